@@ -1,0 +1,7 @@
+export const ROLES = ["GK", "DEF", "MID", "FWD"] as const;
+
+export type Role = (typeof ROLES)[number];
+export type RoleSlots = Record<Role, number>;
+
+export const DEFAULT_ROLE: Role = "MID";
+export const DEFAULT_COST = 10;
