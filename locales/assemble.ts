@@ -12,7 +12,7 @@ export type Assembled<Areas> = { [Name in keyof Areas]: Omit<Areas[Name], "error
 
 /** Each area's file words its own errors; this gathers them, so that `errors.<code>` finds any. */
 export function assemble<Areas extends Record<string, object>>(areas: Areas): Assembled<Areas> {
-  const errors = {};
+  const errors = {} as Assembled<Areas>["errors"] & object;
   for (const area of Object.values(areas)) {
     if ("errors" in area) Object.assign(errors, area.errors);
   }
