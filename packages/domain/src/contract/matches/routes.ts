@@ -1,5 +1,11 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const matchesRoutes = {} as const satisfies RouteTable;
+export const matchesRoutes = {
+  listMatches: { method: "GET", path: "/teams/:teamId/matches", access: "member" },
+  getMatch: { method: "GET", path: "/teams/:teamId/matches/:matchId", access: "member" },
+} as const satisfies RouteTable;
 
-export const matchesErrors = {} as const satisfies ErrorTable;
+export const matchesErrors = {
+  match_cancelled: 409,
+  match_not_started: 409,
+} as const satisfies ErrorTable;

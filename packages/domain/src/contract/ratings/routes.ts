@@ -1,5 +1,19 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const ratingsRoutes = {} as const satisfies RouteTable;
+export const ratingsRoutes = {
+  getRatingsSheet: {
+    method: "GET",
+    path: "/teams/:teamId/matches/:matchId/ratings",
+    access: "admin",
+  },
+  publishRatings: {
+    method: "PUT",
+    path: "/teams/:teamId/matches/:matchId/ratings",
+    access: "admin",
+  },
+} as const satisfies RouteTable;
 
-export const ratingsErrors = {} as const satisfies ErrorTable;
+export const ratingsErrors = {
+  rating_missing: 422,
+  rating_needs_vote: 422,
+} as const satisfies ErrorTable;

@@ -1,5 +1,12 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const standingsRoutes = {} as const satisfies RouteTable;
+export const standingsRoutes = {
+  getLeaderboard: { method: "GET", path: "/teams/:teamId/leaderboard", access: "member" },
+  getMemberStats: {
+    method: "GET",
+    path: "/teams/:teamId/members/:memberId/stats",
+    access: "member",
+  },
+} as const satisfies RouteTable;
 
 export const standingsErrors = {} as const satisfies ErrorTable;
