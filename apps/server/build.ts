@@ -1,0 +1,21 @@
+import { build } from "esbuild";
+
+import manifest from "./package.json";
+
+// Workspace packages are TypeScript source, so they are bundled; the rest load from node_modules.
+const installed = Object.keys(manifest.dependencies).filter(
+  (name) => !name.startsWith("@fantamates/"),
+);
+
+await build({
+  absWorkingDir: import.meta.dirname,
+  entryPoints: ["src/main.ts"],
+  outfile: "dist/main.js",
+  bundle: true,
+  platform: "node",
+  target: "node20",
+  format: "esm",
+  sourcemap: true,
+  external: installed,
+  logLevel: "info",
+});

@@ -1,0 +1,7 @@
+export interface FeedsTables {
+  calendar_feeds: {
+    user_id: string;
+    team_id: string;
+    token_hash: Buffer;
+  };
+}

@@ -1,0 +1,48 @@
+import type { RoleSlots, Role } from "@fantamates/domain/rules/roles";
+import type {
+  Format,
+  Scoring,
+  ModifierSettings,
+  HouseRules,
+} from "@fantamates/domain/rules/settings";
+import type { Generated } from "kysely";
+
+export interface TeamsTables {
+  teams: {
+    id: Generated<string>;
+    name: string;
+    format: Format;
+    season_id: string;
+    invite_code: string;
+    time_zone: string;
+    currency: Generated<string>;
+    lineup_size: number;
+    budget: number;
+    role_slots: RoleSlots;
+    scoring: Scoring;
+    modifiers: ModifierSettings;
+    house_rules: HouseRules;
+    created_at: Generated<Date>;
+  };
+  seasons: {
+    id: Generated<string>;
+    team_id: string;
+    label: string;
+    started_at: Generated<Date>;
+    window_opened_at: Date | null;
+  };
+  memberships: {
+    id: Generated<string>;
+    team_id: string;
+    user_id: string | null;
+    name: string;
+    avatar_url: string | null;
+    role: Role;
+    cost: number;
+    is_admin: Generated<boolean>;
+    is_staff: Generated<boolean>;
+    active: Generated<boolean>;
+    removed: Generated<boolean>;
+    joined_at: Generated<Date>;
+  };
+}

@@ -1,0 +1,5 @@
+import type { avatarsRoutes } from "@fantamates/domain/contract/avatars/routes";
+
+import type { Handlers } from "../../http/handler";
+
+export const avatarsHandlers: Partial<Handlers<typeof avatarsRoutes>> = {};

@@ -1,0 +1,5 @@
+import type { claimsRoutes } from "@fantamates/domain/contract/claims/routes";
+
+import type { Handlers } from "../../http/handler";
+
+export const claimsHandlers: Partial<Handlers<typeof claimsRoutes>> = {};

@@ -1,0 +1,24 @@
+import type { Database } from "../db/tables";
+import { type Job, queueJob } from "../jobs/job";
+import type { Mail } from "./mail";
+
+function isUnknownRecipient(error: unknown): boolean {
+  if (!(error instanceof Error && "command" in error && "responseCode" in error)) return false;
+  return error.command === "RCPT TO" && Number(error.responseCode) >= 500;
+}
+
+export const sendMailJob: Job<{ mail: Mail; uselessAfter?: string }> = {
+  name: "send_mail",
+  async run({ mailer, log }, { mail, uselessAfter }) {
+    if (uselessAfter && new Date(uselessAfter) < new Date()) return;
+    await mailer.send(mail).catch((err: unknown) => {
+      if (!isUnknownRecipient(err)) throw err;
+      log.warn({ err }, "the mail server refused a recipient");
+    });
+  },
+};
+
+/** Retries until the mail server takes it, or until `uselessAfter` has passed. */
+export function queueMail(db: Database, mail: Mail, uselessAfter?: Date): Promise<void> {
+  return queueJob(db, sendMailJob, { mail, uselessAfter: uselessAfter?.toISOString() });
+}
