@@ -1,0 +1,24 @@
+import { Text as BaseText, styled } from "@tamagui/core";
+
+export const Text = styled(BaseText, {
+  color: "$text",
+  flexShrink: 1,
+  fontVariant: ["tabular-nums"],
+
+  variants: {
+    variant: {
+      display: { fontFamily: "$bold", fontSize: 36, lineHeight: 42 },
+      title: { fontFamily: "$bold", fontSize: 23, lineHeight: 28 },
+      heading: { fontFamily: "$bold", fontSize: 18, lineHeight: 22 },
+      strong: { fontFamily: "$semibold", fontSize: 14, lineHeight: 19 },
+      body: { fontFamily: "$body", fontSize: 14, lineHeight: 20 },
+      control: { fontFamily: "$semibold", fontSize: 13, lineHeight: 17 },
+      label: { fontFamily: "$semibold", fontSize: 12, lineHeight: 16 },
+      caption: { fontFamily: "$body", fontSize: 12, lineHeight: 17, color: "$muted" },
+      tag: { fontFamily: "$semibold", fontSize: 11, lineHeight: 14 },
+      micro: { fontFamily: "$body", fontSize: 11, lineHeight: 14, color: "$muted" },
+    },
+  } as const,
+
+  defaultVariants: { variant: "body" },
+});

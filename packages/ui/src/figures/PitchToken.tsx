@@ -1,0 +1,91 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { View, type ViewStyle } from "react-native";
+
+import { Avatar, type Person } from "../basics/Avatar";
+import { Icon } from "../basics/Icon";
+import { Mark } from "../basics/Mark";
+import { Tappable } from "../basics/Tappable";
+import { Text } from "../basics/Text";
+import { radius } from "../theme/measures";
+
+export interface PitchSpot {
+  key: string;
+  label: string;
+  accessibilityLabel: string;
+  /** Without a player, the spot is an empty slot. */
+  player?: Person;
+  value?: string;
+  mark?: string;
+  alert?: boolean;
+  dimmed?: boolean;
+  onPress?: () => unknown;
+}
+
+const frame: ViewStyle = {
+  flex: 1,
+  maxWidth: 184,
+  alignItems: "center",
+  gap: 2,
+  paddingHorizontal: 1,
+};
+
+export function PitchToken({ spot }: { spot: PitchSpot }): ReactNode {
+  const { label, accessibilityLabel, player, value, mark, alert, dimmed, onPress } = spot;
+  const face = (
+    <>
+      <View style={dimmed && { opacity: 0.55 }}>
+        {player ? (
+          <Avatar id={player.id} name={player.name} uri={player.uri} ring="onNavy" />
+        ) : (
+          <YStack
+            width={36}
+            height={36}
+            alignItems="center"
+            justifyContent="center"
+            borderRadius={18}
+            borderWidth={2}
+            borderStyle="dashed"
+            borderColor="$onNavy"
+          >
+            {onPress && <Icon icon={Plus} size={16} color="onNavy" />}
+          </YStack>
+        )}
+        {mark ? (
+          <Mark text={mark} size={19} style={{ position: "absolute", top: -3, right: -11 }} />
+        ) : null}
+        {alert && (
+          <Mark alert text="!" size={19} style={{ position: "absolute", top: -3, left: -11 }} />
+        )}
+      </View>
+      <XStack
+        gap={3}
+        maxWidth="100%"
+        paddingHorizontal={5}
+        paddingVertical={2}
+        borderRadius={radius.badge}
+        backgroundColor="$nameplate"
+      >
+        <Text variant="micro" color="$onNavy" numberOfLines={1}>
+          {label}
+        </Text>
+        {value ? (
+          <Text variant="tag" fontFamily="$bold" color="$onNavy" flexShrink={0}>
+            {value}
+          </Text>
+        ) : null}
+      </XStack>
+    </>
+  );
+
+  return onPress ? (
+    <Tappable label={accessibilityLabel} onPress={onPress} style={frame}>
+      {face}
+    </Tappable>
+  ) : (
+    <View accessible role="img" aria-label={accessibilityLabel} style={frame}>
+      {face}
+    </View>
+  );
+}

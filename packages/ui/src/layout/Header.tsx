@@ -1,0 +1,41 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactNode } from "react";
+
+import { Text } from "../basics/Text";
+import { IconButton } from "../controls/IconButton";
+import { space } from "../theme/measures";
+import { useUi } from "../theme/ui-context";
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  onBack?: () => void;
+  action?: ReactNode;
+}
+
+export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactNode {
+  const { labels } = useUi();
+  return (
+    <XStack alignItems="center" minHeight={66} paddingTop={space.lg} paddingBottom={space.sm}>
+      {onBack && (
+        <YStack marginLeft={-9}>
+          <IconButton icon={ChevronLeft} label={labels.back} onPress={onBack} />
+        </YStack>
+      )}
+      <YStack flex={1} paddingRight={space.sm}>
+        <Text variant="heading" role="heading" aria-level={1} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={2}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </YStack>
+      <XStack alignItems="center" maxWidth="45%">
+        {action}
+      </XStack>
+    </XStack>
+  );
+}

@@ -1,0 +1,102 @@
+import { XStack, YStack } from "@tamagui/stacks";
+import X from "lucide-react-native/icons/x";
+import { type ReactNode, useEffect, useId } from "react";
+import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Text } from "../basics/Text";
+import { IconButton } from "../controls/IconButton";
+import { useGutter } from "../layout/use-gutter";
+import { radius, space, TAP } from "../theme/measures";
+import { useUi } from "../theme/ui-context";
+import { OverlayHost } from "./OverlayHost";
+import { useOverlayActions } from "./OverlayProvider";
+import { Scrim } from "./Scrim";
+
+interface SheetProps {
+  open: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+  /** Turn off for a list, which takes the whole height and scrolls itself. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Sheet({
+  open,
+  title,
+  onClose,
+  footer,
+  scroll = true,
+  children,
+}: SheetProps): ReactNode {
+  const { labels } = useUi();
+  const { raiseSheet } = useOverlayActions();
+  const insets = useSafeAreaInsets();
+  const gutter = useGutter();
+  const id = useId();
+  useEffect(() => (open ? raiseSheet(id) : undefined), [open, id, raiseSheet]);
+  if (!open) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={{ flex: 1, justifyContent: "flex-end", paddingTop: insets.top + TAP }}
+      >
+        <Scrim onPress={onClose} />
+        <YStack
+          position="relative"
+          flexShrink={1}
+          flexGrow={scroll ? 0 : 1}
+          paddingBottom={insets.bottom}
+          borderTopLeftRadius={radius.feature}
+          borderTopRightRadius={radius.feature}
+          borderTopWidth={1}
+          borderColor="$line"
+          backgroundColor="$page"
+        >
+          <XStack
+            alignItems="center"
+            paddingVertical={space.sm}
+            paddingLeft={gutter}
+            paddingRight={gutter - space.md}
+          >
+            <Text flex={1} variant="heading" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={labels.close} onPress={onClose} />
+          </XStack>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{
+                gap: space.md,
+                paddingHorizontal: gutter,
+                paddingBottom: space.page,
+              }}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <YStack flex={1}>{children}</YStack>
+          )}
+          {footer ? (
+            <YStack gap={space.sm} paddingHorizontal={gutter} paddingBottom={space.lg}>
+              {footer}
+            </YStack>
+          ) : null}
+        </YStack>
+      </KeyboardAvoidingView>
+      <OverlayHost sheet={id} />
+    </Modal>
+  );
+}

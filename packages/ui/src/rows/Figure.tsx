@@ -1,0 +1,15 @@
+import { YStack } from "@tamagui/stacks";
+import type { ReactNode } from "react";
+
+import { Text } from "../basics/Text";
+
+export function Figure({ value, unit }: { value: string; unit?: string }): ReactNode {
+  return (
+    <YStack alignItems="flex-end">
+      <Text variant="heading" fontSize={17}>
+        {value}
+      </Text>
+      {unit ? <Text variant="micro">{unit}</Text> : null}
+    </YStack>
+  );
+}
