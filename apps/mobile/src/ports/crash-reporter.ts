@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** Reports an error that the app survived. It never throws. */
+  recordError: (error: Error) => void;
+}

@@ -1,0 +1,35 @@
+import { LargeHeader, Screen, type ScreenProps } from "@fantamates/ui";
+import type { ReactNode } from "react";
+
+import { useMembership } from "../data/membership";
+import { useRefresh } from "../data/refresh";
+import { useDocumentTitle } from "./document-title";
+import { OfflineNote } from "./notes/OfflineNote";
+import { PastSeasonNote } from "./notes/PastSeasonNote";
+import { RefusedWriteNote } from "./notes/RefusedWriteNote";
+import { BareBodyContext } from "./QueryView";
+
+interface TabScreenProps extends Omit<ScreenProps, "header" | "inTabs"> {
+  title: string;
+  /** Stands beside the bell. */
+  action?: ReactNode;
+}
+
+export function TabScreen({ title, action, ...screen }: TabScreenProps): ReactNode {
+  const { team } = useMembership();
+  const refresh = useRefresh();
+  useDocumentTitle(title);
+  const header = (
+    <>
+      <LargeHeader title={title} overline={`${team.name} · ${team.season}`} trailing={action} />
+      <OfflineNote />
+      <RefusedWriteNote />
+      <PastSeasonNote />
+    </>
+  );
+  return (
+    <BareBodyContext value={screen.scroll === false}>
+      <Screen inTabs header={header} onRefresh={refresh} {...screen} />
+    </BareBodyContext>
+  );
+}

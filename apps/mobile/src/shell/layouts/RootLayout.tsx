@@ -1,0 +1,44 @@
+import { UiProvider, useColors, type UiLabels } from "@fantamates/ui";
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+import { hide as hideSplashScreen } from "expo-splash-screen";
+import { useEffect, useMemo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useOptionalAccount } from "../../state/runtime";
+import { AccountChores } from "../AccountChores";
+import { withCrashBoundary } from "../CrashBoundary";
+
+function Screens(): ReactNode {
+  const account = useOptionalAccount();
+  const { page } = useColors();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page, card: page } }),
+    [page],
+  );
+  useEffect(() => hideSplashScreen(), []);
+
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }} screenLayout={withCrashBoundary} />
+      {account && <AccountChores key={account.id} />}
+    </ThemeProvider>
+  );
+}
+
+export function RootLayout(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const labels = useMemo(
+    (): UiLabels => ({
+      ...t("common.controls", { returnObjects: true }),
+      cancel: t("common.cancel"),
+      increase: (name) => t("common.increase", { name }),
+      decrease: (name) => t("common.decrease", { name }),
+    }),
+    [t],
+  );
+  return (
+    <UiProvider locale={i18n.language} labels={labels}>
+      <Screens />
+    </UiProvider>
+  );
+}

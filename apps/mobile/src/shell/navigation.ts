@@ -1,0 +1,13 @@
+import { router } from "expo-router";
+
+/** After a reload or a link there is nothing to go back to, so it goes to `fallback`. */
+export function goBack(fallback = "/"): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(fallback);
+}
+
+/** Opens an address with no screen left beneath it. */
+export function startAfresh(href: string): void {
+  if (router.canDismiss()) router.dismissAll();
+  router.replace(href);
+}

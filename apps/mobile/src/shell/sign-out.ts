@@ -1,0 +1,45 @@
+import { useConfirm, useToast } from "@fantamates/ui";
+import { useTranslation } from "react-i18next";
+
+import { waitBriefly } from "../data/patience";
+import { useErrorText } from "../i18n/error-text";
+import type { Account } from "../state/account";
+import { useAccount } from "../state/runtime";
+import { useSession } from "../state/session";
+
+async function hasUnsentWork({ outbox, drafts }: Account): Promise<boolean> {
+  const entries = await outbox.update((stored) => stored);
+  return (
+    entries.some(({ state, refusal }) => refusal ?? !["accepted", "refused"].includes(state)) ||
+    Object.values(drafts.store.getState()).some((draft) => draft !== undefined)
+  );
+}
+
+export function useSignOut(): (options?: { everywhere?: boolean }) => Promise<void> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const errorText = useErrorText();
+  const account = useAccount();
+  const { forget } = useSession();
+
+  const agreesToLoseWork = (): Promise<boolean> =>
+    confirm({
+      title: t("offline.signOut.title"),
+      message: t("offline.signOut.message"),
+      confirmLabel: t("offline.signOut.confirm"),
+      destructive: true,
+    });
+
+  return async ({ everywhere = false } = {}) => {
+    if ((await hasUnsentWork(account)) && !(await agreesToLoseWork())) return;
+    const revoked = account.client.api.signOut({ body: { everywhere } });
+    try {
+      // This device can sign itself out without signal. Only the server can sign out the others.
+      await (everywhere ? revoked : waitBriefly(revoked.catch(() => undefined)));
+      await forget();
+    } catch (error) {
+      toast(errorText(error), "bad");
+    }
+  };
+}

@@ -1,0 +1,73 @@
+import type { Client } from "@fantamates/client";
+import type { QueryClient } from "@tanstack/react-query";
+import { createStore, type StoreApi } from "zustand";
+
+import { refreshTeam } from "../data/query-keys";
+import { keepQueriesStored } from "../data/stored-queries";
+import { openAccountStorage, type AccountStorage } from "../device/account-storage";
+import type { Backend } from "../ports/backend";
+import { tokensOf } from "./credentials";
+import { openDrafts, type Drafts } from "./draft-store";
+import { openOutbox, type Outbox } from "./outbox/outbox";
+import { openStored } from "./stored";
+
+export interface ViewedSeason {
+  id: string;
+  label: string;
+}
+
+/** What the device holds for the person who is signed in. */
+export interface Account {
+  id: string;
+  client: Client;
+  storage: AccountStorage;
+  chosenTeam: StoreApi<{ teamId: string | null }>;
+  /** By team. It is not stored, so that the app always opens on the current season. */
+  viewedSeasons: StoreApi<Record<string, ViewedSeason | null>>;
+  drafts: Drafts;
+  outbox: Outbox;
+  /** Lets go of the account and keeps what is stored, for when it signs in again. */
+  close: () => void;
+  /** Removes its tokens and all that is stored of it. */
+  wipe: () => Promise<void>;
+}
+
+export interface AccountTools {
+  queryClient: QueryClient;
+  connect: Backend["connect"];
+  report: (error: Error) => void;
+}
+
+export async function openAccount(
+  id: string,
+  { queryClient, connect, report }: AccountTools,
+  onSessionEnded: () => void,
+): Promise<Account> {
+  const storage = openAccountStorage(id);
+  const tokens = tokensOf(id);
+  const client = connect({ tokens, onSessionEnded });
+  const [chosenTeam, drafts, outbox, stopStoring] = await Promise.all([
+    openStored<{ teamId: string | null }>(storage, "team", { teamId: null }),
+    openDrafts(storage, report),
+    openOutbox({ storage, api: client.api, refresh: (team) => refreshTeam(queryClient, team) }),
+    keepQueriesStored({ queryClient, accountId: id, storage, report }),
+  ]);
+
+  return {
+    id,
+    client,
+    storage,
+    chosenTeam,
+    viewedSeasons: createStore(() => ({})),
+    drafts,
+    outbox,
+    close() {
+      stopStoring();
+      queryClient.removeQueries({ queryKey: [{ accountId: id }] });
+    },
+    async wipe() {
+      await storage.wipe();
+      await tokens.write(null);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { ClientOptions } from "@fantamates/client";
+
+import { createQueryClient } from "../data/query-client";
+import { shownLanguage } from "../i18n/language-packs";
+import type { Services } from "../ports/services";
+import { openDeviceState } from "./device-state";
+import type { Runtime } from "./runtime";
+import { openSession } from "./session-store";
+
+// Smaller differences are the network's delay, and not worth a write to storage.
+const CLOCK_TOLERANCE_MS = 1000;
+
+export async function startRuntime(services: Services): Promise<Runtime> {
+  const device = await openDeviceState();
+  const queryClient = createQueryClient();
+
+  const everyClient = {
+    language: () => shownLanguage(device.getState().language),
+    onClockOffset(clockOffsetMs) {
+      const drift = Math.abs(clockOffsetMs - device.getState().clockOffsetMs);
+      if (drift > CLOCK_TOLERANCE_MS) device.setState({ clockOffsetMs });
+    },
+  } satisfies Partial<ClientOptions>;
+
+  const session = await openSession({
+    queryClient,
+    connect: (options) => services.backend.connect({ ...everyClient, ...options }),
+    report: (error) => services.crashReporter?.recordError(error),
+  });
+  return { services, queryClient, device, session, guest: services.backend.connect(everyClient) };
+}
