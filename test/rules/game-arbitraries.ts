@@ -1,11 +1,10 @@
-import fc from "fast-check";
-
 import { MODIFIERS } from "@fantamates/domain/rules/lineup";
 import type { RatedPlayer } from "@fantamates/domain/rules/lineup-score";
 import { scorePlayer, type Performance } from "@fantamates/domain/rules/player-score";
 import { PRESETS } from "@fantamates/domain/rules/presets";
 import { ROLES, type Role } from "@fantamates/domain/rules/roles";
 import { defaultSettings, type GameSettings } from "@fantamates/domain/rules/settings";
+import fc from "fast-check";
 
 export const SEEDED = { seed: 2027, numRuns: 150 };
 export const FIVE_A_SIDE: Role[] = ["GK", "DEF", "MID", "MID", "FWD"];
@@ -42,7 +41,11 @@ export const anyRoster = fc
     { minLength: 5, maxLength: 9 },
   )
   .map((players) =>
-    players.map((player, at) => ({ ...player, id: `p${at}`, role: FIVE_A_SIDE[at] ?? player.role })),
+    players.map((player, at) => ({
+      ...player,
+      id: `p${at}`,
+      role: FIVE_A_SIDE[at] ?? player.role,
+    })),
   );
 
 export function rate(

@@ -1,6 +1,3 @@
-import fc from "fast-check";
-import { describe, expect, test } from "vitest";
-
 import { bestLineup } from "@fantamates/domain/rules/best-lineup";
 import { MODIFIERS, type Lineup, type PricedPlayer } from "@fantamates/domain/rules/lineup";
 import { scoreLineup } from "@fantamates/domain/rules/lineup-score";
@@ -8,8 +5,17 @@ import { lineupProblems, shapeProblems } from "@fantamates/domain/rules/lineup-v
 import { lineupObstacles } from "@fantamates/domain/rules/playability";
 import { defaultSettings, type GameSettings } from "@fantamates/domain/rules/settings";
 import { suggestLineup } from "@fantamates/domain/rules/suggest-lineup";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
 
-import { anyRoster, anySettings, combinations, FIVE_A_SIDE, rate, SEEDED } from "./game-arbitraries";
+import {
+  anyRoster,
+  anySettings,
+  combinations,
+  FIVE_A_SIDE,
+  rate,
+  SEEDED,
+} from "./game-arbitraries";
 
 const classic = defaultSettings(5);
 const idsOf = (players: PricedPlayer[]) => players.map(({ id }) => id);

@@ -1,12 +1,11 @@
-import fc from "fast-check";
-import { describe, expect, test } from "vitest";
-
 import { playersNamed, totalCost } from "@fantamates/domain/rules/lineup";
 import { shapeProblems } from "@fantamates/domain/rules/lineup-validity";
 import { movePrices } from "@fantamates/domain/rules/moving-prices";
 import { lineupObstacles } from "@fantamates/domain/rules/playability";
 import { defaultSettings } from "@fantamates/domain/rules/settings";
 import { suggestPrices } from "@fantamates/domain/rules/suggest-prices";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
 
 import { anyRoster, anySettings, combinations, FIVE_A_SIDE, SEEDED } from "./game-arbitraries";
 
@@ -64,7 +63,11 @@ describe("suggested prices", () => {
 
 describe("moving prices", () => {
   test("move toward form, and leave alone whoever has none", () => {
-    const players = squad.map((player, at) => ({ ...player, cost: 12, form: at === 7 ? null : at }));
+    const players = squad.map((player, at) => ({
+      ...player,
+      cost: 12,
+      form: at === 7 ? null : at,
+    }));
     const moved = movePrices(players, classic);
     expect(moved).toMatchObject({ p0: 10, p14: 14 });
     expect(moved).not.toHaveProperty("p7");

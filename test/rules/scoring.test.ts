@@ -1,6 +1,3 @@
-import fc from "fast-check";
-import { describe, expect, test } from "vitest";
-
 import type { Lineup, Modifier } from "@fantamates/domain/rules/lineup";
 import { scoreLineup, type RatedPlayer } from "@fantamates/domain/rules/lineup-score";
 import { modifierEffect } from "@fantamates/domain/rules/modifiers";
@@ -9,6 +6,8 @@ import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
 import { presetOf, PRESETS } from "@fantamates/domain/rules/presets";
 import type { Role } from "@fantamates/domain/rules/roles";
 import { defaultSettings } from "@fantamates/domain/rules/settings";
+import fc from "fast-check";
+import { describe, expect, test } from "vitest";
 
 import cases from "../cases/rules.json";
 import { anyModifier, anyRoster, FIVE_A_SIDE, rate, SEEDED } from "./game-arbitraries";
@@ -37,8 +36,16 @@ describe("worked examples", () => {
 
   test.each(cases.filter(({ kind }) => kind === "modifier"))("$id", ({ input, expected }) => {
     const row = input.target as CasePlayer;
-    const target = { id: "target", role: row.role, cost: row.costToday ?? row.cost, ...scoreCase(row) };
-    const players = [target, ...input.otherPickScores!.map((vote, at) => player(`p${at}`, "MID", vote))];
+    const target = {
+      id: "target",
+      role: row.role,
+      cost: row.costToday ?? row.cost,
+      ...scoreCase(row),
+    };
+    const players = [
+      target,
+      ...input.otherPickScores!.map((vote, at) => player(`p${at}`, "MID", vote)),
+    ];
     const lineup = {
       picks: players.map(({ id }) => id),
       reserves: [],
