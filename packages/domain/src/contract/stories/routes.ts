@@ -1,5 +1,12 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const storiesRoutes = {} as const satisfies RouteTable;
+export const storiesRoutes = {
+  getMatchStories: {
+    method: "GET",
+    path: "/teams/:teamId/matches/:matchId/stories",
+    access: "member",
+  },
+  getSeasonStories: { method: "GET", path: "/teams/:teamId/stories", access: "member" },
+} as const satisfies RouteTable;
 
 export const storiesErrors = {} as const satisfies ErrorTable;

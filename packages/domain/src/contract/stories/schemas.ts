@@ -1,4 +1,55 @@
+import { z } from "zod";
+
+import { AWARD_KINDS } from "../../rules/awards";
+import { id, seasonQuery } from "../fields";
+import { lineup } from "../lineups/lineup";
+import { matchPerson } from "../matches/match";
 import type { SchemasFor } from "../route";
+import { leaders, matchVote } from "../votes/schemas";
 import type { storiesRoutes } from "./routes";
 
-export const storiesSchemas = {} satisfies SchemasFor<typeof storiesRoutes>;
+const award = leaders.extend({ kind: z.enum(AWARD_KINDS) });
+
+const playerRecord = matchPerson.extend({
+  matchesPlayed: z.number(),
+  goals: z.number(),
+  assists: z.number(),
+  average: z.number().nullable(),
+  trainingsAttended: z.number(),
+  trainingsHeld: z.number(),
+});
+export type PlayerRecord = z.infer<typeof playerRecord>;
+
+const seasonStories = z.object({
+  players: z.array(playerRecord),
+  race: z.object({
+    kickoffs: z.array(z.string()),
+    managers: z
+      .array(z.object({ memberId: id, totals: z.array(z.number()) }))
+      .describe("The leaders and the caller, with their total after each scored match."),
+  }),
+  finished: z.boolean().describe("Until a season or month is over, its awards may change hands."),
+  awards: z.array(award),
+  months: z.array(z.object({ month: z.string(), finished: z.boolean(), awards: z.array(award) })),
+});
+export type SeasonStories = z.infer<typeof seasonStories>;
+
+export const storiesSchemas = {
+  getMatchStories: {
+    summary: "After kickoff: the vote, the most picked player and the best possible lineup.",
+    reply: z.object({
+      vote: matchVote,
+      mostPicked: leaders.nullable(),
+      bestLineup: lineup
+        .omit({ reserves: true })
+        .extend({ totalCost: z.number(), points: z.number() })
+        .nullable()
+        .describe("At the prices of kickoff."),
+    }),
+  },
+  getSeasonStories: {
+    summary: "A season's player tables, title race and awards.",
+    query: seasonQuery,
+    reply: seasonStories,
+  },
+} satisfies SchemasFor<typeof storiesRoutes>;

@@ -1,5 +1,11 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const votesRoutes = {} as const satisfies RouteTable;
+export const votesRoutes = {
+  castVote: { method: "PUT", path: "/teams/:teamId/matches/:matchId/vote", access: "member" },
+} as const satisfies RouteTable;
 
-export const votesErrors = {} as const satisfies ErrorTable;
+export const votesErrors = {
+  vote_closed: 409,
+  vote_for_self: 422,
+  vote_not_a_candidate: 422,
+} as const satisfies ErrorTable;

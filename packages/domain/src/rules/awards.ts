@@ -1,0 +1,91 @@
+import { averageOf, sumPoints } from "./points";
+
+export const AWARD_KINDS = [
+  "manager",
+  "player",
+  "scorer",
+  "assists",
+  "average",
+  "bestMatch",
+  "favourite",
+  "attendance",
+] as const;
+
+export type AwardKind = (typeof AWARD_KINDS)[number];
+
+/** Something that one member did once: a match's points, its goals, a vote won. */
+export interface Feat {
+  memberId: string;
+  value: number;
+}
+
+export interface Leaders {
+  /** Everyone level at the top. */
+  memberIds: string[];
+  value: number;
+}
+
+export interface Award extends Leaders {
+  kind: AwardKind;
+}
+
+/** What happened in a month or a season. */
+export interface Period {
+  matches: number;
+  lineupPoints: Feat[];
+  playerScores: Feat[];
+  goals: Feat[];
+  assists: Feat[];
+}
+
+/** Who leads once each member's feats are measured. Null unless somebody is above zero. */
+export function leadersBy(
+  feats: readonly Feat[],
+  measure: (values: number[]) => number = sumPoints,
+): Leaders | null {
+  const byMember = new Map<string, number[]>();
+  for (const { memberId, value } of feats) {
+    const values = byMember.get(memberId) ?? [];
+    values.push(value);
+    byMember.set(memberId, values);
+  }
+  const measured = [...byMember].map(([memberId, values]) => ({
+    memberId,
+    value: measure(values),
+  }));
+  const value = Math.max(0, ...measured.map((entry) => entry.value));
+  const memberIds = measured
+    .filter((entry) => entry.value === value)
+    .map((entry) => entry.memberId);
+  return value > 0 ? { memberIds, value } : null;
+}
+
+function awarded(leaders: Partial<Record<AwardKind, Leaders | null>>): Award[] {
+  return AWARD_KINDS.flatMap((kind) => {
+    const winners = leaders[kind];
+    return winners ? [{ kind, ...winners }] : [];
+  });
+}
+
+export function monthlyAwards(month: Period): Award[] {
+  return awarded({ manager: leadersBy(month.lineupPoints), player: leadersBy(month.playerScores) });
+}
+
+/** `champion` is the top of the leaderboard, whose tie-breaks leave exactly one. */
+export function seasonAwards(
+  season: Period & { champion: Leaders | null; votesWon: Feat[]; trainings: Feat[] },
+): Award[] {
+  // One good afternoon is not a season: the best average takes a third of the matches.
+  const regularsAverage = (scores: number[]): number =>
+    scores.length * 3 >= season.matches ? (averageOf(sumPoints(scores), scores.length) ?? 0) : 0;
+  return awarded({
+    manager: season.champion,
+    player: leadersBy(season.playerScores),
+    scorer: leadersBy(season.goals),
+    assists: leadersBy(season.assists),
+    average: leadersBy(season.playerScores, regularsAverage),
+    bestMatch: leadersBy(season.lineupPoints, (points) => Math.max(...points)),
+    favourite: leadersBy(season.votesWon),
+    attendance: leadersBy(season.trainings),
+  });
+}
