@@ -1,5 +1,7 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const seasonsRoutes = {} as const satisfies RouteTable;
+export const seasonsRoutes = {
+  startSeason: { method: "POST", path: "/teams/:teamId/seasons", access: "admin", status: 201 },
+} as const satisfies RouteTable;
 
-export const seasonsErrors = {} as const satisfies ErrorTable;
+export const seasonsErrors = { season_label_taken: 422 } as const satisfies ErrorTable;

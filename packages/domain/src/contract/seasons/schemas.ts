@@ -1,4 +1,16 @@
+import { z } from "zod";
+
+import { LIMITS } from "../../rules/limits";
+import { id, line } from "../fields";
 import type { SchemasFor } from "../route";
 import type { seasonsRoutes } from "./routes";
 
-export const seasonsSchemas = {} satisfies SchemasFor<typeof seasonsRoutes>;
+const season = z.object({ id, label: z.string() });
+
+export const seasonsSchemas = {
+  startSeason: {
+    summary: "End the season and start the next, which takes the events not yet started.",
+    body: z.object({ label: line(LIMITS.seasonLabel) }),
+    reply: season,
+  },
+} satisfies SchemasFor<typeof seasonsRoutes>;

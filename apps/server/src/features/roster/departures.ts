@@ -1,0 +1,68 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
+import type { Member } from "@fantamates/domain/contract/roster/member";
+
+import type { TeamWrite } from "../../team-lock/team-write";
+import { requireRoomForTeam, requireRoomInTeam } from "./limits";
+import { requireMember } from "./queries";
+
+/** Refuses if the team would be left with no admin but for this member. */
+export async function requireSuccessor({ db, team }: TeamWrite, member: Member): Promise<void> {
+  if (!member.isAdmin) return;
+  const successor = await db
+    .selectFrom("memberships")
+    .select("id")
+    .where("team_id", "=", team.id)
+    .where("id", "!=", member.id)
+    .where("active", "=", true)
+    .where("is_admin", "=", true)
+    .executeTakeFirst();
+  if (!successor) throw new ApiError("last_admin", { team: team.name, teamId: team.id });
+}
+
+/** Ends a membership and keeps its history. Only someone who `left` can rejoin by code. */
+export async function endMembership(
+  write: TeamWrite,
+  memberId: string,
+  how: "left" | "removed",
+): Promise<void> {
+  const { db, team, now } = write;
+  await requireSuccessor(write, await requireMember(db, team.id, memberId));
+  await db
+    .updateTable("memberships")
+    .set({ active: false, is_admin: false, removed: how === "removed" })
+    .where("id", "=", memberId)
+    .execute();
+  await db
+    .deleteFrom("callups")
+    .using("events")
+    .whereRef("events.id", "=", "callups.event_id")
+    .where("callups.membership_id", "=", memberId)
+    .where("events.starts_at", ">", now)
+    .execute();
+}
+
+export async function resumeMembership(write: TeamWrite, memberId: string): Promise<void> {
+  await write.db
+    .updateTable("memberships")
+    .set({ active: true, removed: false })
+    .where("id", "=", memberId)
+    .execute();
+}
+
+export async function restoreMember(write: TeamWrite, memberId: string): Promise<Member> {
+  const { db, team } = write;
+  const member = await requireMember(db, team.id, memberId, { former: true });
+  if (member.active) return member;
+
+  const { removed, userId } = await db
+    .selectFrom("memberships")
+    .select(["removed", "user_id as userId"])
+    .where("id", "=", memberId)
+    .executeTakeFirstOrThrow();
+  // Coming back after leaving is that person's own choice.
+  if (!removed) throw new ApiError("member_left", { name: member.name });
+  await requireRoomInTeam(write, 1);
+  if (userId) await requireRoomForTeam(db, userId);
+  await resumeMembership(write, memberId);
+  return { ...member, active: true };
+}

@@ -1,0 +1,22 @@
+import type { Body } from "@fantamates/domain/contract/calls";
+
+import type { TeamWrite } from "../../team-lock/team-write";
+import { renameSeason } from "../seasons/service";
+
+export async function updateDetails(write: TeamWrite, change: Body<"updateTeam">): Promise<void> {
+  const { db, team } = write;
+  const { name, timeZone, currency } = { ...team, ...change };
+  await db
+    .updateTable("teams")
+    .set({ name, time_zone: timeZone, currency })
+    .where("id", "=", team.id)
+    .execute();
+  if (change.season !== undefined) await renameSeason(write, change.season);
+  // A season's fees are totalled, so they share one currency. Past seasons keep theirs.
+  if (currency !== team.currency)
+    await db.updateTable("fees").set({ currency }).where("season_id", "=", team.seasonId).execute();
+}
+
+export async function deleteTeam({ db, team }: TeamWrite): Promise<void> {
+  await db.deleteFrom("teams").where("id", "=", team.id).execute();
+}
