@@ -1,0 +1,21 @@
+import type { SmtpInbox } from "../mailbox/smtp-inbox";
+import { NEWCOMER_EMAIL } from "../test-logins";
+import { demoAccounts } from "./accounts";
+import { seedClub } from "./club";
+import { seededRandom, type Demo } from "./demo";
+import { seedEvents } from "./events";
+import { seedGame } from "./game";
+import { CLUB, FRIENDS } from "./rosters";
+import { seedTeam } from "./teams";
+
+/** Makes the demo teams through the same HTTP calls that the app makes. */
+export async function seed(baseUrl: string, inbox: SmtpInbox): Promise<void> {
+  const accountOf = demoAccounts(baseUrl, inbox);
+  await accountOf({ name: "Nico Ferraro", email: NEWCOMER_EMAIL });
+  const demo: Demo = {
+    club: await seedTeam(CLUB, accountOf),
+    friends: await seedTeam(FRIENDS, accountOf),
+    random: seededRandom(),
+  };
+  for (const step of [seedEvents, seedGame, seedClub]) await step(demo);
+}
