@@ -1,5 +1,10 @@
 import type { callupsRoutes } from "@fantamates/domain/contract/callups/routes";
 
 import type { Handlers } from "../../http/handler";
+import { writeTeam } from "../../team-lock/lock-team";
+import { setCallups } from "./service";
 
-export const callupsHandlers: Partial<Handlers<typeof callupsRoutes>> = {};
+export const callupsHandlers: Handlers<typeof callupsRoutes> = {
+  setCallups: (call) =>
+    writeTeam(call, (write) => setCallups(write, call.params.matchId, call.body)),
+};

@@ -1,5 +1,7 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const callupsRoutes = {} as const satisfies RouteTable;
+export const callupsRoutes = {
+  setCallups: { method: "PUT", path: "/teams/:teamId/matches/:matchId/callups", access: "admin" },
+} as const satisfies RouteTable;
 
 export const callupsErrors = {} as const satisfies ErrorTable;

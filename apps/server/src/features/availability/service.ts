@@ -1,0 +1,30 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
+
+import type { Call } from "../../http/handler";
+import type { TeamWrite } from "../../team-lock/team-write";
+import { requireEvent } from "../events/stored-event";
+import { requireMembers } from "../roster/queries";
+
+export async function setAvailability(
+  { db, team, now }: TeamWrite,
+  { caller, params, body: { answer, reason = null } }: Call<"setAvailability">,
+): Promise<void> {
+  const event = await requireEvent(db, team.id, params.eventId);
+  await requireMembers(db, team.id, [params.memberId]);
+  if (event.status === "cancelled") throw new ApiError("answer_to_cancelled");
+  if (event.startsAt <= now && !caller.isAdmin) throw new ApiError("answer_too_late");
+
+  const whose = { event_id: event.id, membership_id: params.memberId };
+  if (answer === null) {
+    await db
+      .deleteFrom("availability")
+      .where((eb) => eb.and(whose))
+      .execute();
+    return;
+  }
+  await db
+    .insertInto("availability")
+    .values({ ...whose, answer, reason })
+    .onConflict((row) => row.columns(["event_id", "membership_id"]).doUpdateSet({ answer, reason }))
+    .execute();
+}
