@@ -14,8 +14,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       membership_id uuid not null references memberships on delete cascade,
       season_id uuid not null references seasons on delete cascade,
-      amount_due numeric(7, 2),
-      currency char(3) not null,
+      amount_due numeric(7, 2) check (amount_due >= 0),
+      currency char(3) not null default 'EUR',
       unique (membership_id, season_id)
     );
     create index on fees (season_id);
@@ -23,9 +23,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create table fee_payments (
       id uuid primary key,
       fee_id uuid not null references fees on delete cascade,
-      amount numeric(7, 2) not null,
+      amount numeric(7, 2) not null check (amount > 0),
       paid_on date not null,
-      note text
+      note text,
+      created_at timestamptz not null default clock_timestamp()
     );
     create index on fee_payments (fee_id);
 
@@ -33,10 +34,26 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       membership_id uuid not null references memberships on delete cascade,
       check_date date not null,
-      expires_on date not null,
+      expires_on date not null check (expires_on >= check_date),
       note text
     );
     create index on medical_checks (membership_id, expires_on);
     create index on medical_checks (expires_on);
+
+    create table exemptions (
+      membership_id uuid primary key references memberships on delete cascade,
+      fees boolean not null default false,
+      medical boolean not null default false
+    );
+
+    create table trial_formations (
+      id uuid primary key,
+      event_id uuid not null references events on delete cascade,
+      name text not null,
+      items jsonb not null,
+      created_at timestamptz not null default clock_timestamp(),
+      updated_at timestamptz not null
+    );
+    create index on trial_formations (event_id);
   `.execute(db);
 }

@@ -1,4 +1,11 @@
-import type { Generated } from "kysely";
+import type { Position } from "@fantamates/domain/rules/formation";
+import type { Generated, JSONColumnType } from "kysely";
+
+export interface StoredPlacing {
+  membership_id: string;
+  position: Position;
+  order: number;
+}
 
 export interface ClubTables {
   attendance: {
@@ -19,6 +26,7 @@ export interface ClubTables {
     amount: string;
     paid_on: string;
     note: string | null;
+    created_at: Generated<Date>;
   };
   medical_checks: {
     id: Generated<string>;
@@ -26,5 +34,18 @@ export interface ClubTables {
     check_date: string;
     expires_on: string;
     note: string | null;
+  };
+  exemptions: {
+    membership_id: string;
+    fees: Generated<boolean>;
+    medical: Generated<boolean>;
+  };
+  trial_formations: {
+    id: string;
+    event_id: string;
+    name: string;
+    items: JSONColumnType<StoredPlacing[]>;
+    created_at: Generated<Date>;
+    updated_at: Date;
   };
 }

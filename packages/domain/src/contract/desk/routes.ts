@@ -1,5 +1,17 @@
 import type { ErrorTable, RouteTable } from "../route";
 
-export const deskRoutes = {} as const satisfies RouteTable;
+export const deskRoutes = {
+  getTodos: { method: "GET", path: "/teams/:teamId/todos", access: "admin" },
+  getPaperwork: {
+    method: "GET",
+    path: "/teams/:teamId/members/:memberId/paperwork",
+    access: "concerned",
+  },
+  setExemptions: {
+    method: "PATCH",
+    path: "/teams/:teamId/members/:memberId/exemptions",
+    access: "admin",
+  },
+} as const satisfies RouteTable;
 
 export const deskErrors = {} as const satisfies ErrorTable;

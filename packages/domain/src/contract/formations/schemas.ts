@@ -1,4 +1,39 @@
+import { z } from "zod";
+
+import { POSITIONS } from "../../rules/formation";
+import { LIMITS } from "../../rules/limits";
+import { hasNoRepeats, id, line, problem } from "../fields";
+import { matchHeader, matchPerson } from "../matches/match";
 import type { SchemasFor } from "../route";
 import type { formationsRoutes } from "./routes";
 
-export const formationsSchemas = {} satisfies SchemasFor<typeof formationsRoutes>;
+const formationDetails = z.object({
+  name: line({ min: 1, max: 40 }),
+  items: z
+    .array(z.object({ memberId: id, position: z.enum(POSITIONS) }))
+    .max(LIMITS.activeMembers)
+    .refine(
+      (items) => hasNoRepeats(items.map(({ memberId }) => memberId)),
+      problem("list_has_repeats"),
+    )
+    .describe("From left to right within each position."),
+});
+
+const trialFormation = formationDetails.extend({ id, updatedAt: z.string() });
+export type TrialFormation = z.infer<typeof trialFormation>;
+
+const formationBoard = z.object({
+  match: matchHeader.omit({ status: true }),
+  players: z.array(matchPerson).describe("Those called up."),
+  formations: z.array(trialFormation).describe("Each holds exactly those now called up."),
+});
+export type FormationBoard = z.infer<typeof formationBoard>;
+
+export const formationsSchemas = {
+  listFormations: { summary: "A match's trial formations, oldest first.", reply: formationBoard },
+  saveFormation: {
+    summary: "Creates or replaces a trial formation, under an id that the caller chooses.",
+    body: formationDetails,
+  },
+  deleteFormation: { summary: "Deletes a trial formation." },
+} satisfies SchemasFor<typeof formationsRoutes>;

@@ -1,0 +1,73 @@
+import {
+  type AliasableExpression,
+  type Expression,
+  expressionBuilder,
+  type SelectQueryBuilder,
+  sql,
+} from "kysely";
+
+import { databaseNow } from "../../db/expressions";
+import type { Database, Tables } from "../../db/tables";
+
+type Aliased = Tables & { training: Tables["events"]; trainee: Tables["memberships"] };
+
+const about = expressionBuilder<Aliased, "training" | "trainee">();
+
+export const isTraining = about.and([
+  about("training.type", "=", sql.lit("training")),
+  about("training.status", "!=", sql.lit("cancelled")),
+]);
+
+export const wasHeld = about.or([
+  about("training.starts_at", "<=", databaseNow),
+  about.exists(
+    about
+      .selectFrom("attendance")
+      .select("event_id")
+      .whereRef("attendance.event_id", "=", "training.id"),
+  ),
+]);
+
+/** A past training that was entered after they joined still counts: the coach is catching up. */
+export function joinedLater(joinedAt: Expression<Date>): AliasableExpression<boolean> {
+  return about
+    .and([about("training.starts_at", "<", joinedAt), about("training.created_at", "<", joinedAt)])
+    .$castTo<boolean>();
+}
+
+interface TrainingCount {
+  memberId: string;
+  attended: number;
+  held: number;
+}
+
+/** Trainings attended and held, for each of `memberships as trainee` that the caller narrows it to. */
+export function trainingCounts(
+  db: Database,
+  seasonId: string | Expression<string>,
+): SelectQueryBuilder<Tables & { trainee: Tables["memberships"] }, "trainee", TrainingCount> {
+  const counted = about
+    .selectFrom("events as training")
+    .leftJoin("attendance as own", (join) =>
+      join.onRef("own.event_id", "=", "training.id").onRef("own.membership_id", "=", "trainee.id"),
+    )
+    .select((eb) => eb.cast<number>(eb.fn.countAll(), "integer").as("count"))
+    .whereRef("training.team_id", "=", "trainee.team_id")
+    .where("training.season_id", "=", seasonId)
+    .where(isTraining);
+  const attended = counted.where("own.present", "=", true);
+  const held = counted.where((eb) =>
+    eb.or([
+      eb("own.present", "is not", null),
+      eb.and([wasHeld, eb.not(joinedLater(eb.ref("trainee.joined_at")))]),
+    ]),
+  );
+
+  return db
+    .selectFrom("memberships as trainee")
+    .select([
+      "trainee.id as memberId",
+      attended.$asScalar().as("attended"),
+      held.$asScalar().as("held"),
+    ]);
+}

@@ -1,0 +1,12 @@
+import type { TeamWrite } from "../../team-lock/team-write";
+
+/** For a deleted account. Amounts stay, so that the club's totals do. */
+export async function eraseClubRecords({ db }: TeamWrite, memberId: string): Promise<void> {
+  await db.deleteFrom("medical_checks").where("membership_id", "=", memberId).execute();
+  await db.deleteFrom("exemptions").where("membership_id", "=", memberId).execute();
+  await db
+    .updateTable("fee_payments")
+    .set({ note: null })
+    .where("fee_id", "in", db.selectFrom("fees").select("id").where("membership_id", "=", memberId))
+    .execute();
+}
