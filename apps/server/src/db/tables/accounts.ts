@@ -12,13 +12,33 @@ export interface AccountsTables {
     avatar_url: string | null;
     created_at: Generated<Date>;
   };
+  /** One pair of tokens. A family is the pairs that descend from one sign-in. */
   sessions: {
     id: Generated<string>;
     user_id: string;
-    family_id: string;
+    family_hash: Buffer;
+    parent_id: string | null;
+    by_magic_link: Generated<boolean>;
     token_hash: Buffer;
     expires_at: Date;
     refresh_hash: Buffer;
     refresh_expires_at: Date;
+  };
+  magic_links: {
+    token_hash: Buffer;
+    email: string;
+    code_hash: Buffer;
+    code_tries: Generated<number>;
+    expires_at: Date;
+  };
+  email_confirmations: {
+    token_hash: Buffer;
+    user_id: string;
+    expires_at: Date;
+  };
+  avatars: {
+    user_id: string;
+    file_name: string;
+    image: Buffer;
   };
 }

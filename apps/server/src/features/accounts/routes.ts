@@ -1,5 +1,46 @@
 import type { accountsRoutes } from "@fantamates/domain/contract/accounts/routes";
 
 import type { Handlers } from "../../http/handler";
+import { listMemberships } from "../teams/memberships";
+import { asUser, ownAccount, writeAccount } from "./account";
+import {
+  confirmEmail,
+  confirmEmailWithPassword,
+  correctEmail,
+  resendConfirmation,
+} from "./confirmations";
+import { requestMagicLink } from "./magic-links";
+import { verifyMagicLink } from "./magic-sign-in";
+import { login, setPassword } from "./passwords";
+import { changeProfile } from "./profile";
+import { register } from "./register";
+import { refreshSession, revokeAllSessions, revokeFamily } from "./sessions";
 
-export const accountsHandlers: Partial<Handlers<typeof accountsRoutes>> = {};
+export const accountsHandlers: Handlers<typeof accountsRoutes> = {
+  register,
+  login,
+  requestMagicLink,
+  verifyMagicLink,
+  setPassword,
+  correctEmail,
+  resendConfirmation,
+  confirmEmail,
+  confirmEmailWithPassword,
+
+  refreshSession: ({ services, body }) => refreshSession(services.db, body.refreshToken),
+
+  signOut: (call) =>
+    writeAccount(call, ({ db, account, familyHash }) =>
+      call.body.everywhere ? revokeAllSessions(db, account.id) : revokeFamily(db, familyHash),
+    ),
+
+  async getMe(call) {
+    const [account, memberships] = await Promise.all([
+      ownAccount(call),
+      listMemberships(call.services.db, call.caller.userId),
+    ]);
+    return { user: asUser(account), memberships };
+  },
+
+  updateProfile: (call) => writeAccount(call, (write) => changeProfile(write, call.body)),
+};

@@ -1,13 +1,27 @@
 import { z } from "zod";
 
 import { LIMITS } from "../../rules/limits";
-import { email, id, language, personName } from "../fields";
+import { MAGIC_LINK } from "../../rules/magic-link";
+import { email, id, language, personName, problem } from "../fields";
 import type { SchemasFor } from "../route";
 import { membership } from "../teams/team";
 import type { accountsRoutes } from "./routes";
 
 const password = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
 const secret = z.string().min(1).max(LIMITS.password.max);
+
+const signInCode = z
+  .string()
+  .overwrite((typed) => typed.replace(/[\s-]/g, ""))
+  .refine(
+    (code) => code.length === MAGIC_LINK.codeDigits && /^\d+$/.test(code),
+    problem("sign_in_code_malformed", undefined, { digits: MAGIC_LINK.codeDigits }),
+  );
+
+const linkOrCode = z
+  .object({ token: secret.optional(), email: email.optional(), code: signInCode.optional() })
+  .refine((given) => given.token ?? given.email, problem("field_required", "email"))
+  .refine((given) => given.token ?? given.code, problem("field_required", "code"));
 
 const user = z.object({
   id,
@@ -25,13 +39,30 @@ export type SignedIn = z.infer<typeof signedIn>;
 
 export const accountsSchemas = {
   register: {
-    summary: "Create an account and sign in.",
+    summary: "Create an account and sign in. A mail asks to confirm the address.",
     body: z.object({ email, password, displayName: personName }),
     reply: signedIn,
   },
   login: {
     summary: "Sign in with a password.",
     body: z.object({ email, password: secret }),
+    reply: signedIn,
+  },
+  requestMagicLink: {
+    summary: "Mail a sign-in link and code. The answer is the same for every address.",
+    body: z.object({ email }),
+  },
+  verifyMagicLink: {
+    summary: "Sign in with a link's `token`, or `email` and `code`. A new address gets an account.",
+    body: linkOrCode,
+    reply: signedIn.extend({
+      isNewAccount: z.boolean(),
+      passwordRevoked: z.boolean().describe("The address had not been confirmed before."),
+    }),
+  },
+  confirmEmailWithPassword: {
+    summary: "Confirm an address with the mailed token and the account's password, and sign in.",
+    body: z.object({ token: secret, password: secret }),
     reply: signedIn,
   },
   refreshSession: {
@@ -46,5 +77,30 @@ export const accountsSchemas = {
   getMe: {
     summary: "The caller's account and teams.",
     reply: z.object({ user, memberships: z.array(membership) }),
+  },
+  updateProfile: {
+    summary: "Change one's name in every team, or the language of one's mail.",
+    body: z.object({ displayName: personName.optional(), language: language.optional() }),
+    reply: user,
+  },
+  setPassword: {
+    summary: "Set a new password, and sign out every other device.",
+    body: z.object({
+      password,
+      currentPassword: secret
+        .optional()
+        .describe("Not needed without one, or in the hour after a magic-link sign-in."),
+    }),
+  },
+  correctEmail: {
+    summary: "Correct an address that is not confirmed yet, voiding every link already mailed.",
+    body: z.object({ email }),
+    reply: user,
+  },
+  resendConfirmation: { summary: "Mail another link that confirms the address." },
+  confirmEmail: {
+    summary: "Confirm the caller's address with the mailed token.",
+    body: z.object({ token: secret }),
+    reply: user,
   },
 } satisfies SchemasFor<typeof accountsRoutes>;

@@ -1,0 +1,27 @@
+import type { User } from "@fantamates/domain/contract/accounts/schemas";
+
+import { type AccountWrite, asUser, updateAccount } from "./account";
+import { lockOwnTeams } from "./own-teams";
+
+type ProfileChanges = Partial<Pick<User, "displayName" | "avatarUrl" | "language">>;
+
+/** Memberships hold a copy of the name and photo, so that a team's reads never touch accounts. */
+export async function changeProfile(write: AccountWrite, changes: ProfileChanges): Promise<User> {
+  const { db, account } = write;
+  const {
+    displayName = account.display_name,
+    avatarUrl = account.avatar_url,
+    language = account.language,
+  } = changes;
+
+  if (displayName !== account.display_name || avatarUrl !== account.avatar_url) {
+    await lockOwnTeams(write);
+    await db
+      .updateTable("memberships")
+      .set({ name: displayName, avatar_url: avatarUrl })
+      .where("user_id", "=", account.id)
+      .execute();
+  }
+  const changed = { display_name: displayName, avatar_url: avatarUrl, language };
+  return asUser(await updateAccount(db, account.id, changed));
+}

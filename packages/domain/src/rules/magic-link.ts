@@ -1,0 +1,1 @@
+export const MAGIC_LINK = { minutes: 15, codeDigits: 6, codeTries: 5 } as const;
