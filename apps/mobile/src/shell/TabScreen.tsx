@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useMembership } from "../data/membership";
 import { useRefresh } from "../data/refresh";
 import { useDocumentTitle } from "./document-title";
+import { NewReleaseNote } from "./notes/NewReleaseNote";
 import { OfflineNote } from "./notes/OfflineNote";
 import { PastSeasonNote } from "./notes/PastSeasonNote";
 import { RefusedWriteNote } from "./notes/RefusedWriteNote";
@@ -25,6 +26,7 @@ export function TabScreen({ title, action, ...screen }: TabScreenProps): ReactNo
       <OfflineNote />
       <RefusedWriteNote />
       <PastSeasonNote />
+      <NewReleaseNote />
     </>
   );
   return (

@@ -16,6 +16,7 @@ export interface Runtime {
   session: SessionStore;
   /** For calls made with nobody signed in. */
   guest: Client;
+  newRelease: StoreApi<{ switchToIt?: () => void }>;
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

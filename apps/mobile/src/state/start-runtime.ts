@@ -1,4 +1,5 @@
 import type { ClientOptions } from "@fantamates/client";
+import { createStore } from "zustand";
 
 import { createQueryClient } from "../data/query-client";
 import { shownLanguage } from "../i18n/language-packs";
@@ -27,5 +28,10 @@ export async function startRuntime(services: Services): Promise<Runtime> {
     connect: (options) => services.backend.connect({ ...everyClient, ...options }),
     report: (error) => services.crashReporter?.recordError(error),
   });
-  return { services, queryClient, device, session, guest: services.backend.connect(everyClient) };
+  const guest = services.backend.connect(everyClient);
+
+  const newRelease: Runtime["newRelease"] = createStore(() => ({}));
+  services.releases?.watch((switchToIt) => newRelease.setState({ switchToIt }));
+
+  return { services, queryClient, device, session, guest, newRelease };
 }
