@@ -3,6 +3,7 @@ import SearchX from "lucide-react-native/icons/search-x";
 import { type ReactNode, useState } from "react";
 
 import { Icon } from "../basics/Icon";
+import { Text } from "../basics/Text";
 import type { Option } from "../controls/Segmented";
 import { EmptyState } from "../feedback/EmptyState";
 import { Sheet } from "../overlays/Sheet";
@@ -15,6 +16,7 @@ import { SearchField } from "./SearchField";
 interface ChoiceSheetProps<Value> {
   open: boolean;
   title: string;
+  message?: string;
   options: readonly Option<Value>[];
   value?: NoInfer<Value> | null;
   onChoose: (value: NoInfer<Value>) => unknown;
@@ -35,7 +37,7 @@ function searchable(text: string): string {
 export function ChoiceSheet<const Value extends string | number>(
   props: ChoiceSheetProps<Value>,
 ): ReactNode {
-  const { open, title, options, value, onChoose, onClose } = props;
+  const { open, title, message, options, value, onChoose, onClose } = props;
   const { labels } = useUi();
   const [search, setSearch] = useState("");
 
@@ -58,10 +60,12 @@ export function ChoiceSheet<const Value extends string | number>(
   );
 
   if (!open) return null;
+  const note = message ? <Text color="$muted">{message}</Text> : null;
   if (options.length <= MOST_WITHOUT_SEARCH) {
     return (
       <Sheet open title={title} onClose={close}>
-        <RowGroup>{options.map(row)}</RowGroup>
+        {note}
+<RowGroup>{options.map(row)}</RowGroup>
       </Sheet>
     );
   }
@@ -73,7 +77,7 @@ export function ChoiceSheet<const Value extends string | number>(
   return (
     <Sheet open title={title} onClose={close} scroll={false}>
       <GroupedList
-        above={<SearchField label={labels.search} value={search} onChange={setSearch} />}
+        above={<>{note}<SearchField label={labels.search} value={search} onChange={setSearch} /></>}
         sections={[{ key: "found", data: found }]}
         keyOf={(option) => String(option.value)}
         renderItem={row}

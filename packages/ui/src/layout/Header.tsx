@@ -9,7 +9,7 @@ import { useUi } from "../theme/ui-context";
 
 export interface HeaderProps {
   title: string;
-  subtitle?: string;
+  subtitle?: ReactNode;
   onBack?: () => void;
   action?: ReactNode;
 }

@@ -3,6 +3,8 @@ import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 
+import type { Action } from "../basics/Tappable";
+import { Button } from "../controls/Button";
 import { Section } from "../layout/Section";
 import { useGutter } from "../layout/use-gutter";
 import { type Refresh, useRefreshControl } from "../layout/use-refresh-control";
@@ -13,6 +15,8 @@ import { useColors } from "../theme/ui-context";
 export interface ListSection<Item> {
   key: string;
   title?: string;
+  /** A link beside the title. */
+  action?: Action;
   data: readonly Item[];
 }
 
@@ -35,11 +39,11 @@ interface Place {
 }
 
 type Cell<Item> =
-  | { type: "title"; key: string; title: string }
+  | { type: "title"; key: string; title: string; action?: Action }
   | ({ type: "item"; key: string; item: Item } & Place);
 
 function cellsOf<Item>(
-  { key, title, data }: ListSection<Item>,
+  { key, title, action, data }: ListSection<Item>,
   keyOf: (item: Item) => string,
 ): Cell<Item>[] {
   const items = data.map((item, index): Cell<Item> => ({
@@ -49,7 +53,7 @@ function cellsOf<Item>(
     first: index === 0,
     last: index === data.length - 1,
   }));
-  return title && items.length > 0 ? [{ type: "title", key, title }, ...items] : items;
+  return title && items.length > 0 ? [{ type: "title", key, title, action }, ...items] : items;
 }
 
 function sliceOfCard({ first, last }: Place, colors: Colors): ViewStyle {
@@ -82,7 +86,7 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
       getItemType={(cell) => cell.type}
       renderItem={({ item: cell }) =>
         cell.type === "title" ? (
-          <Section title={cell.title} />
+          <Section title={cell.title} action={cell.action && <Button variant="quiet" compact {...cell.action} />} />
         ) : (
           <View
             style={layout === "grouped" ? sliceOfCard(cell, colors) : { marginBottom: space.md }}

@@ -1,5 +1,7 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
@@ -26,7 +28,10 @@ export interface RowProps extends RowContentProps {
   onPress?: () => unknown;
   chevron?: boolean;
   highlight?: boolean;
+  /** Makes the row a disclosure. */
   expanded?: boolean;
+  /** Makes the row a checkbox. */
+  checked?: boolean;
   label?: string;
 }
 
@@ -49,7 +54,7 @@ export function RowContent(props: RowContentProps): ReactNode {
         <Text variant="strong" color={destructive ? "$bad" : "$text"} numberOfLines={3}>
           {title}
         </Text>
-        {typeof subtitle === "string" ? (
+        {subtitle && typeof subtitle === "string" ? (
           <Text variant="caption">{subtitle}</Text>
         ) : (
           !!subtitle && (
@@ -69,23 +74,24 @@ export function RowContent(props: RowContentProps): ReactNode {
 }
 
 export function Row(props: RowProps): ReactNode {
-  const { control, below, onPress, chevron, highlight, expanded, label, ...shown } = props;
+  const { control, below, onPress, chevron, highlight, expanded, checked, label, ...shown } = props;
   const style = [rowStyle, { flex: 1 }];
   const content = (
     <>
       <RowContent {...shown} />
       {chevron && <Icon icon={ChevronRight} size={18} color="muted" />}
+{expanded !== undefined && <Icon icon={expanded ? ChevronUp : ChevronDown} size={18} />}
     </>
   );
   return (
     <YStack backgroundColor={highlight ? "$own" : "transparent"}>
       <XStack alignItems="center" paddingRight={control ? space.lg : 0}>
         {onPress ? (
-          <Tappable label={label} expanded={expanded} onPress={onPress} style={style}>
+          <Tappable role={checked === undefined ? "button" : "checkbox"} checked={checked} label={label} expanded={expanded} onPress={onPress} style={style}>
             {content}
           </Tappable>
         ) : (
-          <View style={style}>{content}</View>
+          <View role={label ? "group" : undefined} aria-label={label} style={style}>{content}</View>
         )}
         {control}
       </XStack>

@@ -1,0 +1,29 @@
+import { totalCost } from "@fantamates/domain/rules/lineup";
+import { ProgressBar, Text, Wrap } from "@fantamates/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import type { Builder } from "./use-builder";
+
+export function BudgetMeter({ builder: { picks, settings } }: { builder: Builder }): ReactNode {
+  const { t } = useTranslation();
+  const { budget, lineupSize } = settings;
+  const spent = totalCost(picks);
+  const isOver = spent > budget;
+  const color = isOver ? "$bad" : "$text";
+
+  return (
+    <>
+      <Wrap alignItems="baseline" justifyContent="space-between" rowGap={0} aria-live="polite">
+        <Text variant="strong">{t("lineups.picked", { picked: picks.length, size: lineupSize })}</Text>
+        <Text variant="strong" color={color} lineHeight={22}>
+          <Text variant="heading" color={color}>
+            {Math.abs(budget - spent)}
+          </Text>{" "}
+          {t(isOver ? "lineups.creditsOver" : "lineups.creditsLeft", { budget })}
+        </Text>
+      </Wrap>
+      <ProgressBar label={t("lineups.spent")} value={spent} max={budget} tone={isOver ? "bad" : "action"} />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { MatchHeader } from "@fantamates/domain/contract/matches/match";
+import type { ComponentProps, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StackScreen } from "../../../shell/StackScreen";
+import { Countdown } from "../../matches/Countdown";
+import { dotted, matchTitle } from "../../matches/match-words";
+
+interface BuilderFrameProps extends Omit<ComponentProps<typeof StackScreen>, "title"> {
+  match: MatchHeader;
+}
+
+export function BuilderFrame({ match, ...screen }: BuilderFrameProps): ReactNode {
+  const { t } = useTranslation();
+  const name = matchTitle(t, match);
+  const countdown = <Countdown to={match.startsAt}>{(time) => dotted(name, t("lineups.locksIn", { time }))}</Countdown>;
+  return (
+    <StackScreen
+      title={t("lineups.title")}
+      subtitle={match.status === "scheduled" ? countdown : name}
+      backTo={`/match/${match.id}`}
+      {...screen}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import type { Reply } from "@fantamates/domain/contract/calls";
+import type { BuilderPlayer } from "@fantamates/domain/contract/lineups/schemas";
+import type { Lineup } from "@fantamates/domain/rules/lineup";
+import { useToast } from "@fantamates/ui";
+import { useCallback, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { goBack } from "../../../shell/navigation";
+import { useLineupDraft } from "../lineup-state";
+import { lineupOf, useLineupWrite } from "../lineup-write";
+import { peopleNamed } from "../people";
+import { EMPTY_LINEUP, isSameLineup, limitedTo } from "./lineup-edits";
+
+export type BuilderData = Reply<"getLineupBuilder">;
+
+export interface Builder extends BuilderData {
+  /** What is on the pitch: the draft, or else the latest save. */
+  lineup: Lineup;
+  picks: BuilderPlayer[];
+  pickable: BuilderPlayer[];
+  hasChanges: boolean;
+  /** What another device saved, when that got a save from this one refused. */
+  rival: Lineup | null;
+  isSaving: boolean;
+  edit: (change: (lineup: Lineup) => Lineup) => void;
+  discardChanges: () => void;
+  save: () => Promise<void>;
+}
+
+export function useBuilder(data: BuilderData): Builder {
+  const { match, players, settings, myLineup } = data;
+  const { t } = useTranslation();
+  const toast = useToast();
+  const write = useLineupWrite(match);
+  const [draft, setDraft] = useLineupDraft(match.id);
+  const [isSaving, setSaving] = useState(false);
+
+  const latestSave = write.refusedBody ?? write.body ?? myLineup ?? EMPTY_LINEUP;
+  const start = useMemo(() => lineupOf(latestSave), [latestSave]);
+  const lineup = limitedTo(draft ?? start, players, settings);
+
+  const edit = useCallback<Builder["edit"]>(
+    (change) =>
+      setDraft((current = start) => {
+        const next = change(limitedTo(current, players, settings));
+        return isSameLineup(next, start) ? undefined : next;
+      }),
+    [players, setDraft, settings, start],
+  );
+
+  async function save(): Promise<void> {
+    setSaving(true);
+    const outcome = await write.send({ ...lineup, baseVersion: myLineup?.version ?? 0 });
+    setSaving(false);
+    // A change made while the save was on its way is still a draft.
+    if (outcome !== "failed") setDraft((current) => (current === draft ? undefined : current));
+    if (outcome === "failed" || outcome === "refused") return;
+    if (outcome === "sent") toast(t("lineups.saved"));
+    else toast(t("lineups.queued"), "warning");
+    goBack(`/match/${match.id}`);
+  }
+
+  return {
+    ...data,
+    lineup,
+    picks: peopleNamed(lineup.picks, players),
+    pickable: players.filter((player) => player.pickable),
+    hasChanges: draft !== undefined || write.refusedBody !== undefined,
+    rival: write.refusedBody && write.refusedBody.baseVersion !== myLineup?.version ? myLineup : null,
+    isSaving,
+    edit,
+    discardChanges() {
+      setDraft(undefined);
+      write.discard();
+    },
+    save,
+  };
+}

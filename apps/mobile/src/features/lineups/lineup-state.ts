@@ -1,0 +1,44 @@
+import type { MatchHeader } from "@fantamates/domain/contract/matches/match";
+import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
+import type { Lineup } from "@fantamates/domain/rules/lineup";
+import type { Action } from "@fantamates/ui";
+import { router } from "expo-router";
+import { useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useDraft } from "../../state/drafts";
+import { useLineupWrite } from "./lineup-write";
+
+export type LineupState = "none" | "draft" | "unsent" | "invalid" | "saved";
+
+export function useLineupDraft(matchId: string): ReturnType<typeof useDraft<Lineup>> {
+  return useDraft<Lineup>(`lineup:${matchId}`);
+}
+
+/** A draft for a scored match can never be saved, and would count as unsent work for ever. */
+export function useDraftExpiry({ id, status }: MatchHeader): void {
+  const [draft, setDraft] = useLineupDraft(id);
+  useEffect(() => {
+    if (draft && status === "scored") setDraft(undefined);
+  }, [draft, setDraft, status]);
+}
+
+/** Where a lineup stands before kickoff, counting what only this device knows. */
+export function useLineupState(match: MatchSummary): LineupState {
+  const [draft] = useLineupDraft(match.id);
+  const write = useLineupWrite(match);
+  if (draft || write.refusedBody) return "draft";
+  if (write.body) return write.isUnsent ? "unsent" : "saved";
+  if (match.needsResave) return "invalid";
+  return match.lineupStatus === "none" ? "none" : "saved";
+}
+
+const INVITATIONS = { none: "pick", draft: "finish", unsent: "edit", invalid: "fix", saved: "edit" } as const;
+
+export function useOpenBuilder(match: MatchSummary): Action {
+  const { t } = useTranslation();
+  return {
+    label: t(`lineups.open.${INVITATIONS[useLineupState(match)]}`),
+    onPress: () => router.push(`/match/${match.id}/lineup`),
+  };
+}

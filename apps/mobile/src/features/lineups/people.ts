@@ -1,0 +1,13 @@
+const SHORTEST_SURNAME = 3;
+
+/** The people whom `ids` name, in that order. */
+export function peopleNamed<Person extends { id: string }>(ids: readonly string[], people: readonly Person[]): Person[] {
+  const byId = new Map(people.map((person) => [person.id, person]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}
+
+/** The name on a shirt: "De Santis" for Luca De Santis, but all of "Marco B." */
+export function shortName({ name }: { name: string }): string {
+  const surname = name.slice(name.indexOf(" ") + 1);
+  return surname.length < SHORTEST_SURNAME ? name : surname;
+}

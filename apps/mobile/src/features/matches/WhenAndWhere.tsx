@@ -1,0 +1,25 @@
+import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
+import { Text } from "@fantamates/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useServerNow } from "../../data/server-time";
+import { useFormat } from "../../i18n/format";
+import { dotted } from "./match-words";
+
+const MINUTE_MS = 60_000;
+
+export function WhenAndWhere({ match }: { match: MatchSummary }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useServerNow(MINUTE_MS);
+  return (
+    <Text color="$onNavy">
+      {dotted(
+        `${format.nearDay(match.startsAt, now)} ${format.time(match.startsAt)}`,
+        match.meetAt && t("matches.meet", { time: format.time(match.meetAt) }),
+        match.place,
+      )}
+    </Text>
+  );
+}

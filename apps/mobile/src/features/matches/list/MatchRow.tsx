@@ -1,0 +1,45 @@
+import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
+import { Badge, DateBlock, Figure, Row } from "@fantamates/ui";
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../../i18n/format";
+import { useDraftExpiry } from "../../lineups/lineup-state";
+import { LineupBadge } from "../../lineups/LineupBadge";
+import { dotted, matchTitle, placeText, resultText } from "../match-words";
+
+function Standing({ match }: { match: MatchSummary }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  switch (match.status) {
+    case "scheduled":
+      return <LineupBadge match={match} />;
+    case "locked":
+      return <Badge icon={Lock} label={t(`lineups.status.${match.lineupStatus === "none" ? "missed" : "locked"}`)} />;
+    case "scored":
+      return <Figure value={format.points(match.points)} unit={t("matches.pointsUnit")} />;
+    case "cancelled":
+      return <Badge tone="bad" label={t("matches.cancelled.badge")} />;
+  }
+}
+
+export function MatchRow({ match }: { match: MatchSummary }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  useDraftExpiry(match);
+  return (
+    <Row
+      leading={<DateBlock day={format.pattern(match.startsAt, "d")} month={format.pattern(match.startsAt, "MMM")} />}
+      title={matchTitle(t, match)}
+      subtitle={
+        match.status === "scored"
+          ? dotted(resultText(t, match.result), placeText(t, format, match))
+          : format.pattern(match.startsAt, "EEE HH:mm")
+      }
+      trailing={<Standing match={match} />}
+      onPress={() => router.push(`/match/${match.id}`)}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import type { MatchHeader, MatchResult } from "@fantamates/domain/contract/matches/match";
+import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
+import type { TFunction } from "i18next";
+
+import type { Format } from "../../i18n/format";
+
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function matchTitle(t: TFunction, { opponent }: Pick<MatchHeader, "opponent">): string {
+  return opponent ? t("matches.versus", { opponent }) : t("matches.match");
+}
+
+export function resultText(t: TFunction, result: MatchResult | null): string | null {
+  if (!result) return null;
+  if (result.goalsFor === result.goalsAgainst) return t("matches.result.drew", result);
+  return t(`matches.result.${result.goalsFor > result.goalsAgainst ? "won" : "lost"}`, result);
+}
+
+export function placeText(t: TFunction, format: Format, match: MatchSummary): string {
+  if (match.rank === null) return t("lineups.status.missed");
+  return t("matches.place", { place: format.ordinal(match.rank), total: match.managerCount });
+}

@@ -1,0 +1,44 @@
+import { MainAction } from "@fantamates/ui";
+import type { TFunction } from "i18next";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiForm } from "../../forms/api-form";
+import { FormProblem } from "../../forms/fields";
+import { awaitsVote, countsConceded, publicationOf } from "./ratings-draft";
+import type { RatingsEntry } from "./use-ratings-entry";
+
+function whatIsMissing(t: TFunction, { lines, sheet }: RatingsEntry): string | undefined {
+  const count = lines.filter(({ performance }) => awaitsVote(performance)).length;
+  if (count > 0) return t("ratings.missing.votes", { count });
+  if (!lines.some(({ performance }) => performance.played)) return t("ratings.missing.anyone");
+
+  const keepers = lines.filter((line) => countsConceded(line, sheet.scoring));
+  const name = keepers.find(({ performance }) => performance.goalsConceded === null)?.player.name;
+  return name && t(keepers.length === 1 ? "ratings.missing.result" : "ratings.missing.conceded", { name });
+}
+
+export function PublishAction({ entry }: { entry: RatingsEntry }): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm("publishRatings", {
+    values: entry.draft,
+    toBody: (draft) => publicationOf(draft, entry.sheet),
+    onSubmit: entry.publish,
+    askBeforeLeaving: false,
+  });
+  const { trigger } = form;
+  // A first check fetches the schemas now, in case the signal is gone by the time of publishing.
+  useEffect(() => void trigger(), [trigger]);
+
+  return (
+    <>
+      <FormProblem form={form} />
+      <MainAction
+        label={t(entry.sheet.version > 0 ? "ratings.publishCorrection" : "ratings.publish")}
+        blockedBy={whatIsMissing(t, entry)}
+        busy={form.formState.isSubmitting}
+        onPress={form.submit}
+      />
+    </>
+  );
+}

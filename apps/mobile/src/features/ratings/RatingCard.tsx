@@ -1,0 +1,68 @@
+import { type Performance, scorePlayer } from "@fantamates/domain/rules/player-score";
+import type { Scoring } from "@fantamates/domain/rules/settings";
+import { Badge, Card, Figure, Row, Text } from "@fantamates/ui";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useFormat } from "../../i18n/format";
+import { MemberAvatar } from "../lineups/MemberAvatar";
+import { RoleBadge } from "../lineups/RoleBadge";
+import { BonusBadges } from "../scoring/BonusBadges";
+import { Counter } from "./Counter";
+import { MatchEvents } from "./MatchEvents";
+import { awaitsVote, countsConceded, type RatingLine, withEntries } from "./ratings-draft";
+import type { RatingsEntry } from "./use-ratings-entry";
+import { VoteButtons } from "./VoteButtons";
+
+interface RatingCardProps extends RatingLine {
+  scoring: Scoring;
+  isOpen: boolean;
+  onToggle: (memberId: string) => void;
+  edit: RatingsEntry["edit"];
+}
+
+export const RatingCard = memo(function RatingCard(props: RatingCardProps): ReactNode {
+  const { player, performance, scoring, isOpen, onToggle, edit } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const score = scorePlayer(performance, player.role, scoring);
+  const enter = (change: Partial<Performance>): void => edit((draft) => withEntries(draft, [player.id], change));
+
+  return (
+    <Card role="group" aria-label={player.name} padding={0}>
+      <Row
+        leading={<MemberAvatar member={player} />}
+        title={player.name}
+        subtitle={
+          <>
+            <RoleBadge role={player.role} />
+            {awaitsVote(performance) && <Text variant="caption">{t("ratings.notRated")}</Text>}
+            {!isOpen && <BonusBadges bonuses={score.bonuses} />}
+          </>
+        }
+        trailing={
+          performance.played ? (
+            score.played && <Figure value={format.points(score.fantaScore)} unit={t("ratings.score")} />
+          ) : (
+            <Badge label={t("ratings.didNotPlay")} />
+          )
+        }
+        expanded={isOpen}
+        onPress={() => onToggle(player.id)}
+        below={
+          <>
+            <VoteButtons vote={score.vote} onVote={(vote) => enter({ played: true, vote })} />
+            {countsConceded(props, scoring) && (
+              <Counter
+                label={t("ratings.counters.goalsConceded")}
+                value={performance.goalsConceded}
+                onChange={(goalsConceded) => enter({ goalsConceded })}
+              />
+            )}
+            {isOpen && <MatchEvents performance={performance} scoring={scoring} onChange={enter} />}
+          </>
+        }
+      />
+    </Card>
+  );
+});

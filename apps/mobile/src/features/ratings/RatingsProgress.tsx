@@ -1,0 +1,41 @@
+import type { Performance } from "@fantamates/domain/rules/player-score";
+import { Button, ProgressBar, space, Text, Wrap, XStack, YStack } from "@fantamates/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { restOf, withEntries } from "./ratings-draft";
+import type { RatingsEntry } from "./use-ratings-entry";
+
+const PASS_MARK = 6;
+
+export function RatingsProgress({ entry: { draft, lines, edit } }: { entry: RatingsEntry }): ReactNode {
+  const { t } = useTranslation();
+  const rest = restOf(draft, lines);
+  const rated = lines.length - rest.length;
+  const progress = t("ratings.progress", { rated, total: lines.length });
+
+  const forTheRest = (label: string, change: Partial<Performance>): ReactNode => (
+    <Button
+      variant="quiet"
+      compact
+      label={label}
+      disabled={rest.length === 0}
+      onPress={() => edit((current) => withEntries(current, rest, change))}
+    />
+  );
+
+  return (
+    <YStack marginBottom={-space.md}>
+      <XStack alignItems="center" gap={space.lg}>
+        <Text variant="strong">{progress}</Text>
+        <YStack flex={1}>
+          <ProgressBar label={progress} value={rated} max={lines.length} />
+        </YStack>
+      </XStack>
+      <Wrap justifyContent="space-between" rowGap={0}>
+        {forTheRest(t("ratings.restPass", { vote: PASS_MARK }), { played: true, vote: PASS_MARK })}
+        {forTheRest(t("ratings.restAbsent"), { played: false })}
+      </Wrap>
+    </YStack>
+  );
+}

@@ -1,0 +1,78 @@
+import { EmptyState, GroupedList } from "@fantamates/ui";
+import { useLocalSearchParams } from "expo-router";
+import Clock from "lucide-react-native/icons/clock";
+import { type ReactNode, useCallback, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTeamQuery } from "../../data/team-queries";
+import { StackScreen } from "../../shell/StackScreen";
+import { useMatchStatus } from "../matches/match-status";
+import { dotted, matchTitle } from "../matches/match-words";
+import { QueryScreen } from "../matches/QueryScreen";
+import { PublishAction } from "./PublishAction";
+import { RatingCard } from "./RatingCard";
+import type { RatingsSheet } from "./ratings-draft";
+import { ConflictChoice, RatingsConflict } from "./RatingsConflict";
+import { RatingsNotes } from "./RatingsNotes";
+import { RatingsProgress } from "./RatingsProgress";
+import { ResultCard } from "./ResultCard";
+import { SheetActions } from "./SheetActions";
+import { useRatingsEntry } from "./use-ratings-entry";
+
+function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
+  const { t } = useTranslation();
+  const { match, scoring } = sheet;
+  const status = useMatchStatus(match);
+  const entry = useRatingsEntry(sheet);
+  const [opened, setOpened] = useState<Record<string, boolean>>({});
+  const toggle = useCallback((id: string) => setOpened((open) => ({ ...open, [id]: !open[id] })), []);
+  const frame = {
+    title: t("ratings.title"),
+    subtitle: dotted(matchTitle(t, match), entry.hasChanges && t("ratings.draftKept")),
+    backTo: `/match/${match.id}`,
+  };
+
+  if (status === "scheduled" || status === "cancelled") {
+    return (
+      <StackScreen {...frame}>
+        <EmptyState icon={Clock} tone="neutral" title={t(`ratings.${status}.title`)} message={t(`ratings.${status}.message`)} />
+      </StackScreen>
+    );
+  }
+  if (entry.isOvertaken) {
+    return (
+      <StackScreen {...frame} footer={<ConflictChoice entry={entry} />}>
+        <RatingsConflict entry={entry} />
+      </StackScreen>
+    );
+  }
+  return (
+    <StackScreen {...frame} top={<RatingsProgress entry={entry} />} footer={<PublishAction entry={entry} />} scroll={false}>
+      <GroupedList
+        layout="cards"
+        above={
+          <>
+            <RatingsNotes match={match} />
+            <ResultCard result={entry.draft.result} edit={entry.edit} />
+          </>
+        }
+        sections={[{ key: "players", data: entry.lines }]}
+        keyOf={({ player }) => player.id}
+        renderItem={(line) => (
+          <RatingCard {...line} scoring={scoring} isOpen={!!opened[line.player.id]} onToggle={toggle} edit={entry.edit} />
+        )}
+        below={<SheetActions entry={entry} />}
+      />
+    </StackScreen>
+  );
+}
+
+export function RatingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  return (
+    <QueryScreen title={t("ratings.title")} query={useTeamQuery("getRatingsSheet", { matchId })}>
+      {(sheet) => <LoadedRatings sheet={sheet} />}
+    </QueryScreen>
+  );
+}

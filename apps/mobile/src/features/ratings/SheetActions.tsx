@@ -1,0 +1,40 @@
+import { Button, ChoiceSheet, useConfirm } from "@fantamates/ui";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { withEntries } from "./ratings-draft";
+import type { RatingsEntry } from "./use-ratings-entry";
+
+export function SheetActions({ entry }: { entry: RatingsEntry }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const [isAdding, setAdding] = useState(false);
+  const listed = new Set(entry.lines.map(({ player }) => player.id));
+  const others = entry.sheet.players.filter(({ id }) => !listed.has(id));
+
+  async function discard(): Promise<void> {
+    const question = { title: t("ratings.discard.title"), message: t("ratings.discard.message") };
+    if (await confirm({ ...question, confirmLabel: t("ratings.discard.action"), destructive: true })) {
+      entry.discardChanges();
+    }
+  }
+
+  return (
+    <>
+      {others.length > 0 && (
+        <Button variant="secondary" compact icon={UserPlus} label={t("ratings.addPlayer")} onPress={() => setAdding(true)} />
+      )}
+      {entry.hasChanges && <Button variant="destructive" compact label={t("ratings.discard.action")} onPress={discard} />}
+      {isAdding && (
+        <ChoiceSheet
+          open
+          title={t("ratings.whoElse")}
+          options={others.map(({ id, name, role }) => ({ value: id, label: name, hint: t(`common.roleNames.${role}`) }))}
+          onChoose={(id) => entry.edit((draft) => withEntries(draft, [id], { played: true }))}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </>
+  );
+}
