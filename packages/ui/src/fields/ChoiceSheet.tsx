@@ -65,7 +65,7 @@ export function ChoiceSheet<const Value extends string | number>(
     return (
       <Sheet open title={title} onClose={close}>
         {note}
-<RowGroup>{options.map(row)}</RowGroup>
+        <RowGroup>{options.map(row)}</RowGroup>
       </Sheet>
     );
   }
@@ -77,7 +77,12 @@ export function ChoiceSheet<const Value extends string | number>(
   return (
     <Sheet open title={title} onClose={close} scroll={false}>
       <GroupedList
-        above={<>{note}<SearchField label={labels.search} value={search} onChange={setSearch} /></>}
+        above={
+          <>
+            {note}
+            <SearchField label={labels.search} value={search} onChange={setSearch} />
+          </>
+        }
         sections={[{ key: "found", data: found }]}
         keyOf={(option) => String(option.value)}
         renderItem={row}

@@ -86,7 +86,10 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
       getItemType={(cell) => cell.type}
       renderItem={({ item: cell }) =>
         cell.type === "title" ? (
-          <Section title={cell.title} action={cell.action && <Button variant="quiet" compact {...cell.action} />} />
+          <Section
+            title={cell.title}
+            action={cell.action && <Button variant="quiet" compact {...cell.action} />}
+          />
         ) : (
           <View
             style={layout === "grouped" ? sliceOfCard(cell, colors) : { marginBottom: space.md }}

@@ -1,8 +1,8 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import ChevronUp from "lucide-react-native/icons/chevron-up";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 
@@ -80,18 +80,27 @@ export function Row(props: RowProps): ReactNode {
     <>
       <RowContent {...shown} />
       {chevron && <Icon icon={ChevronRight} size={18} color="muted" />}
-{expanded !== undefined && <Icon icon={expanded ? ChevronUp : ChevronDown} size={18} />}
+      {expanded !== undefined && <Icon icon={expanded ? ChevronUp : ChevronDown} size={18} />}
     </>
   );
   return (
     <YStack backgroundColor={highlight ? "$own" : "transparent"}>
       <XStack alignItems="center" paddingRight={control ? space.lg : 0}>
         {onPress ? (
-          <Tappable role={checked === undefined ? "button" : "checkbox"} checked={checked} label={label} expanded={expanded} onPress={onPress} style={style}>
+          <Tappable
+            role={checked === undefined ? "button" : "checkbox"}
+            checked={checked}
+            label={label}
+            expanded={expanded}
+            onPress={onPress}
+            style={style}
+          >
             {content}
           </Tappable>
         ) : (
-          <View role={label ? "group" : undefined} aria-label={label} style={style}>{content}</View>
+          <View role={label ? "group" : undefined} aria-label={label} style={style}>
+            {content}
+          </View>
         )}
         {control}
       </XStack>

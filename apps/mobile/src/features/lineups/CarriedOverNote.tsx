@@ -5,5 +5,11 @@ import { useTranslation } from "react-i18next";
 
 export function CarriedOverNote(): ReactNode {
   const { t } = useTranslation();
-  return <Banner icon={Repeat} title={t("lineups.carriedOver.title")} message={t("lineups.carriedOver.message")} />;
+  return (
+    <Banner
+      icon={Repeat}
+      title={t("lineups.carriedOver.title")}
+      message={t("lineups.carriedOver.message")}
+    />
+  );
 }

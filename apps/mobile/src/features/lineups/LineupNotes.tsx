@@ -24,7 +24,9 @@ export function LineupNotes({ match, saved }: LineupNotesProps): ReactNode {
 
   if (isUnsent) {
     const message = t(hasStarted ? "lineups.unsent.late" : "lineups.unsent.inTime");
-    return <Banner tone="warning" icon={CloudOff} title={t("offline.notSentYet")} message={message} />;
+    return (
+      <Banner tone="warning" icon={CloudOff} title={t("offline.notSentYet")} message={message} />
+    );
   }
   if (refusal?.code === "lineup_locked" || (draft && hasStarted)) {
     const stands = refusal?.details?.earlierLineupStands ?? saved !== null;
@@ -41,10 +43,19 @@ export function LineupNotes({ match, saved }: LineupNotesProps): ReactNode {
     );
   }
   if (refusal) {
-    return <Banner tone="bad" title={t("lineups.notSaved")} message={errorText(refusal)} onDismiss={dismiss} />;
+    return (
+      <Banner
+        tone="bad"
+        title={t("lineups.notSaved")}
+        message={errorText(refusal)}
+        onDismiss={dismiss}
+      />
+    );
   }
   if (saved?.needsResave && match.status === "scheduled") {
-    return <Banner tone="warning" title={t("lineups.status.invalid")} message={t("lineups.resave")} />;
+    return (
+      <Banner tone="warning" title={t("lineups.status.invalid")} message={t("lineups.resave")} />
+    );
   }
   return null;
 }

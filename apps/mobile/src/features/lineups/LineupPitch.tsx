@@ -17,19 +17,27 @@ interface LineupPitchProps<Person> {
   slots?: { rules: LineupRules; onFill: (role: Role | null) => void };
 }
 
-export function LineupPitch<Person extends MatchPerson>({ lineup, people, describe, slots }: LineupPitchProps<Person>): ReactNode {
+export function LineupPitch<Person extends MatchPerson>({
+  lineup,
+  people,
+  describe,
+  slots,
+}: LineupPitchProps<Person>): ReactNode {
   const { t } = useTranslation();
   const serverUrl = useServerUrl();
 
   function playerSpot(person: Person): PitchSpot {
     const { id, name, avatarUrl } = person;
     const { value, warning, onPress } = describe?.(person) ?? {};
-    const modifier = id === lineup.modifierTarget && lineup.modifier !== "none" ? lineup.modifier : undefined;
+    const modifier =
+      id === lineup.modifierTarget && lineup.modifier !== "none" ? lineup.modifier : undefined;
     return {
       key: id,
       player: { id, name, uri: serverUrl(avatarUrl) },
       label: shortName(person),
-      accessibilityLabel: [name, value, modifier && t(`scoring.modifiers.${modifier}`), warning].filter(Boolean).join(", "),
+      accessibilityLabel: [name, value, modifier && t(`scoring.modifiers.${modifier}`), warning]
+        .filter(Boolean)
+        .join(", "),
       mark: modifier && t(`scoring.marks.${modifier}`),
       alert: warning !== undefined,
       value,
@@ -47,9 +55,11 @@ export function LineupPitch<Person extends MatchPerson>({ lineup, people, descri
     };
   }
 
-  const rows = pitchRows(peopleNamed(lineup.picks, people), slots?.rules).map(({ role, players, emptySlots }) => [
-    ...players.map(playerSpot),
-    ...Array.from({ length: emptySlots }, (_, index) => emptySpot(role, index)),
-  ]);
+  const rows = pitchRows(peopleNamed(lineup.picks, people), slots?.rules).map(
+    ({ role, players, emptySlots }) => [
+      ...players.map(playerSpot),
+      ...Array.from({ length: emptySlots }, (_, index) => emptySpot(role, index)),
+    ],
+  );
   return <Pitch label={t("lineups.pitch")} rows={rows} />;
 }

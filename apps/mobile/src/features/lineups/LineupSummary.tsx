@@ -31,12 +31,19 @@ export function LineupSummary({ lineup, people, modifiers }: LineupSummaryProps)
       <LineupPitch lineup={lineup} people={people} />
       {(modifier !== "none" || reserves.length > 0) && (
         <RowGroup>
-          {modifier !== "none" && <ModifierRow modifier={modifier} subtitle={words.rule(modifier, target && shortName(target))} />}
+          {modifier !== "none" && (
+            <ModifierRow
+              modifier={modifier}
+              subtitle={words.rule(modifier, target && shortName(target))}
+            />
+          )}
           {reserves.length > 0 && (
             <Row
               leading={<IconDisc icon={ArrowLeftRight} variant="outlined" size={18} />}
               title={t("lineups.reserves.title")}
-              subtitle={dotted(...reserves.map((reserve, index) => `${index + 1}. ${shortName(reserve)}`))}
+              subtitle={dotted(
+                ...reserves.map((reserve, index) => `${index + 1}. ${shortName(reserve)}`),
+              )}
             />
           )}
         </RowGroup>

@@ -33,7 +33,13 @@ export function useLineupState(match: MatchSummary): LineupState {
   return match.lineupStatus === "none" ? "none" : "saved";
 }
 
-const INVITATIONS = { none: "pick", draft: "finish", unsent: "edit", invalid: "fix", saved: "edit" } as const;
+const INVITATIONS = {
+  none: "pick",
+  draft: "finish",
+  unsent: "edit",
+  invalid: "fix",
+  saved: "edit",
+} as const;
 
 export function useOpenBuilder(match: MatchSummary): Action {
   const { t } = useTranslation();

@@ -11,7 +11,10 @@ export function useLineupWrite(match: MatchHeader): QueuedWrite<"saveLineup"> {
   return useQueuedWrite(
     "saveLineup",
     { matchId: match.id },
-    { title: dotted(t("lineups.title"), matchTitle(t, match)), screen: `/match/${match.id}/lineup` },
+    {
+      title: dotted(t("lineups.title"), matchTitle(t, match)),
+      screen: `/match/${match.id}/lineup`,
+    },
   );
 }
 

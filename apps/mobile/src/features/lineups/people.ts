@@ -1,7 +1,10 @@
 const SHORTEST_SURNAME = 3;
 
 /** The people whom `ids` name, in that order. */
-export function peopleNamed<Person extends { id: string }>(ids: readonly string[], people: readonly Person[]): Person[] {
+export function peopleNamed<Person extends { id: string }>(
+  ids: readonly string[],
+  people: readonly Person[],
+): Person[] {
   const byId = new Map(people.map((person) => [person.id, person]));
   return ids.flatMap((id) => byId.get(id) ?? []);
 }

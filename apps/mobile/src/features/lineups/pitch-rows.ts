@@ -8,7 +8,10 @@ interface PitchRow<Player> {
 }
 
 /** Where picks stand, from the attack down. Without rules there are no slots left to show. */
-export function pitchRows<Player extends { role: Role }>(picks: readonly Player[], rules?: LineupRules): PitchRow<Player>[] {
+export function pitchRows<Player extends { role: Role }>(
+  picks: readonly Player[],
+  rules?: LineupRules,
+): PitchRow<Player>[] {
   const rows = ROLES.map((role) => ({
     role,
     players: picks.filter((pick) => pick.role === role),
@@ -24,5 +27,9 @@ export function pitchRows<Player extends { role: Role }>(picks: readonly Player[
       }
     }
   }
-  return rows.map(({ role, players, slots }) => ({ role, players, emptySlots: Math.max(0, slots - players.length) }));
+  return rows.map(({ role, players, slots }) => ({
+    role,
+    players,
+    emptySlots: Math.max(0, slots - players.length),
+  }));
 }

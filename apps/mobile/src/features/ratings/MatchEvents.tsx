@@ -51,7 +51,13 @@ export function MatchEvents({ performance, scoring, onChange }: MatchEventsProps
             onPress={() => onChange({ played: true, [card]: !performance[card] })}
           />
         ))}
-        <Chip grow tone="neutral" label={t("ratings.didNotPlay")} selected={!played} onPress={() => onChange({ played: !played })} />
+        <Chip
+          grow
+          tone="neutral"
+          label={t("ratings.didNotPlay")}
+          selected={!played}
+          onPress={() => onChange({ played: !played })}
+        />
       </XStack>
     </>
   );

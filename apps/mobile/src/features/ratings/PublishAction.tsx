@@ -15,7 +15,10 @@ function whatIsMissing(t: TFunction, { lines, sheet }: RatingsEntry): string | u
 
   const keepers = lines.filter((line) => countsConceded(line, sheet.scoring));
   const name = keepers.find(({ performance }) => performance.goalsConceded === null)?.player.name;
-  return name && t(keepers.length === 1 ? "ratings.missing.result" : "ratings.missing.conceded", { name });
+  return (
+    name &&
+    t(keepers.length === 1 ? "ratings.missing.result" : "ratings.missing.conceded", { name })
+  );
 }
 
 export function PublishAction({ entry }: { entry: RatingsEntry }): ReactNode {

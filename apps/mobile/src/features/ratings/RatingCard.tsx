@@ -26,7 +26,8 @@ export const RatingCard = memo(function RatingCard(props: RatingCardProps): Reac
   const { t } = useTranslation();
   const format = useFormat();
   const score = scorePlayer(performance, player.role, scoring);
-  const enter = (change: Partial<Performance>): void => edit((draft) => withEntries(draft, [player.id], change));
+  const enter = (change: Partial<Performance>): void =>
+    edit((draft) => withEntries(draft, [player.id], change));
 
   return (
     <Card role="group" aria-label={player.name} padding={0}>
@@ -42,7 +43,9 @@ export const RatingCard = memo(function RatingCard(props: RatingCardProps): Reac
         }
         trailing={
           performance.played ? (
-            score.played && <Figure value={format.points(score.fantaScore)} unit={t("ratings.score")} />
+            score.played && (
+              <Figure value={format.points(score.fantaScore)} unit={t("ratings.score")} />
+            )
           ) : (
             <Badge label={t("ratings.didNotPlay")} />
           )

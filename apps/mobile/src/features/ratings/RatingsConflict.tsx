@@ -9,7 +9,11 @@ import { ScoreRow } from "../scoring/ScoreRow";
 import type { RatingsEntry } from "./use-ratings-entry";
 
 /** The draft beside what someone else has published, wherever the two differ. */
-export function RatingsConflict({ entry: { sheet, draft, lines } }: { entry: RatingsEntry }): ReactNode {
+export function RatingsConflict({
+  entry: { sheet, draft, lines },
+}: {
+  entry: RatingsEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const published = new Map(sheet.ratings.map((rating) => [rating.memberId, rating]));
   const results = { mine: draft.result, theirs: sheet.result };
@@ -19,17 +23,29 @@ export function RatingsConflict({ entry: { sheet, draft, lines } }: { entry: Rat
       mine: scorePlayer(performance, player.role, sheet.scoring),
       theirs: scorePlayer(published.get(player.id) ?? DID_NOT_PLAY, player.role, sheet.scoring),
     }))
-    .filter(({ player, mine, theirs }) => draft.entered[player.id] && JSON.stringify(mine) !== JSON.stringify(theirs));
+    .filter(
+      ({ player, mine, theirs }) =>
+        draft.entered[player.id] && JSON.stringify(mine) !== JSON.stringify(theirs),
+    );
 
   return (
     <>
-      <Banner tone="warning" title={t("ratings.conflict.title")} message={t("ratings.conflict.message")} />
+      <Banner
+        tone="warning"
+        title={t("ratings.conflict.title")}
+        message={t("ratings.conflict.message")}
+      />
       {(["mine", "theirs"] as const).map((side) => (
         <Section key={side} title={t(`ratings.conflict.${side}`)}>
           <RowGroup>
             <Row title={resultText(t, results[side]) ?? t("ratings.result.none")} />
             {differences.map(({ player, [side]: score }) => (
-              <ScoreRow key={player.id} name={player.name} leading={<MemberAvatar member={player} />} score={score} />
+              <ScoreRow
+                key={player.id}
+                name={player.name}
+                leading={<MemberAvatar member={player} />}
+                score={score}
+              />
             ))}
           </RowGroup>
         </Section>
@@ -43,7 +59,11 @@ export function ConflictChoice({ entry }: { entry: RatingsEntry }): ReactNode {
   return (
     <>
       <Button label={t("ratings.conflict.keepMine")} onPress={entry.keepChanges} />
-      <Button variant="secondary" label={t("ratings.conflict.keepTheirs")} onPress={entry.discardChanges} />
+      <Button
+        variant="secondary"
+        label={t("ratings.conflict.keepTheirs")}
+        onPress={entry.discardChanges}
+      />
     </>
   );
 }

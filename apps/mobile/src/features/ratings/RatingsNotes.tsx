@@ -13,7 +13,23 @@ export function RatingsNotes({ match }: { match: MatchHeader }): ReactNode {
   const errorText = useErrorText();
   const { isUnsent, refusal, dismiss } = useRatingsWrite(match);
   if (isUnsent) {
-    return <Banner tone="warning" icon={CloudOff} title={t("offline.notSentYet")} message={t("ratings.unsent")} />;
+    return (
+      <Banner
+        tone="warning"
+        icon={CloudOff}
+        title={t("offline.notSentYet")}
+        message={t("ratings.unsent")}
+      />
+    );
   }
-  return refusal && <Banner tone="bad" title={t("ratings.notPublished")} message={errorText(refusal)} onDismiss={dismiss} />;
+  return (
+    refusal && (
+      <Banner
+        tone="bad"
+        title={t("ratings.notPublished")}
+        message={errorText(refusal)}
+        onDismiss={dismiss}
+      />
+    )
+  );
 }

@@ -8,7 +8,11 @@ import type { RatingsEntry } from "./use-ratings-entry";
 
 const PASS_MARK = 6;
 
-export function RatingsProgress({ entry: { draft, lines, edit } }: { entry: RatingsEntry }): ReactNode {
+export function RatingsProgress({
+  entry: { draft, lines, edit },
+}: {
+  entry: RatingsEntry;
+}): ReactNode {
   const { t } = useTranslation();
   const rest = restOf(draft, lines);
   const rated = lines.length - rest.length;

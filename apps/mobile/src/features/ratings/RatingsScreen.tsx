@@ -25,7 +25,10 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
   const status = useMatchStatus(match);
   const entry = useRatingsEntry(sheet);
   const [opened, setOpened] = useState<Record<string, boolean>>({});
-  const toggle = useCallback((id: string) => setOpened((open) => ({ ...open, [id]: !open[id] })), []);
+  const toggle = useCallback(
+    (id: string) => setOpened((open) => ({ ...open, [id]: !open[id] })),
+    [],
+  );
   const frame = {
     title: t("ratings.title"),
     subtitle: dotted(matchTitle(t, match), entry.hasChanges && t("ratings.draftKept")),
@@ -35,7 +38,12 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
   if (status === "scheduled" || status === "cancelled") {
     return (
       <StackScreen {...frame}>
-        <EmptyState icon={Clock} tone="neutral" title={t(`ratings.${status}.title`)} message={t(`ratings.${status}.message`)} />
+        <EmptyState
+          icon={Clock}
+          tone="neutral"
+          title={t(`ratings.${status}.title`)}
+          message={t(`ratings.${status}.message`)}
+        />
       </StackScreen>
     );
   }
@@ -47,7 +55,12 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
     );
   }
   return (
-    <StackScreen {...frame} top={<RatingsProgress entry={entry} />} footer={<PublishAction entry={entry} />} scroll={false}>
+    <StackScreen
+      {...frame}
+      top={<RatingsProgress entry={entry} />}
+      footer={<PublishAction entry={entry} />}
+      scroll={false}
+    >
       <GroupedList
         layout="cards"
         above={
@@ -59,7 +72,13 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
         sections={[{ key: "players", data: entry.lines }]}
         keyOf={({ player }) => player.id}
         renderItem={(line) => (
-          <RatingCard {...line} scoring={scoring} isOpen={!!opened[line.player.id]} onToggle={toggle} edit={entry.edit} />
+          <RatingCard
+            {...line}
+            scoring={scoring}
+            isOpen={!!opened[line.player.id]}
+            onToggle={toggle}
+            edit={entry.edit}
+          />
         )}
         below={<SheetActions entry={entry} />}
       />

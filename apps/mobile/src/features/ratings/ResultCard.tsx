@@ -15,7 +15,8 @@ interface ResultCardProps {
 
 export const ResultCard = memo(function ResultCard({ result, edit }: ResultCardProps): ReactNode {
   const { t } = useTranslation();
-  const setResult = (next: MatchResult | null): void => edit((draft) => ({ ...draft, result: next }));
+  const setResult = (next: MatchResult | null): void =>
+    edit((draft) => ({ ...draft, result: next }));
 
   if (!result) {
     return (
@@ -29,7 +30,12 @@ export const ResultCard = memo(function ResultCard({ result, edit }: ResultCardP
     );
   }
   return (
-    <Card role="group" aria-label={t("ratings.result.title")} paddingTop={space.md} paddingRight={0}>
+    <Card
+      role="group"
+      aria-label={t("ratings.result.title")}
+      paddingTop={space.md}
+      paddingRight={0}
+    >
       <XStack alignItems="flex-end" gap={space.sm}>
         {(["goalsFor", "goalsAgainst"] as const).map((side) => (
           <Counter
@@ -39,7 +45,12 @@ export const ResultCard = memo(function ResultCard({ result, edit }: ResultCardP
             onChange={(goals) => setResult({ ...result, [side]: goals })}
           />
         ))}
-        <IconButton icon={X} size={18} label={t("ratings.result.remove")} onPress={() => setResult(null)} />
+        <IconButton
+          icon={X}
+          size={18}
+          label={t("ratings.result.remove")}
+          onPress={() => setResult(null)}
+        />
       </XStack>
     </Card>
   );

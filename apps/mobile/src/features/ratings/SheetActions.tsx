@@ -15,7 +15,9 @@ export function SheetActions({ entry }: { entry: RatingsEntry }): ReactNode {
 
   async function discard(): Promise<void> {
     const question = { title: t("ratings.discard.title"), message: t("ratings.discard.message") };
-    if (await confirm({ ...question, confirmLabel: t("ratings.discard.action"), destructive: true })) {
+    if (
+      await confirm({ ...question, confirmLabel: t("ratings.discard.action"), destructive: true })
+    ) {
       entry.discardChanges();
     }
   }
@@ -23,14 +25,31 @@ export function SheetActions({ entry }: { entry: RatingsEntry }): ReactNode {
   return (
     <>
       {others.length > 0 && (
-        <Button variant="secondary" compact icon={UserPlus} label={t("ratings.addPlayer")} onPress={() => setAdding(true)} />
+        <Button
+          variant="secondary"
+          compact
+          icon={UserPlus}
+          label={t("ratings.addPlayer")}
+          onPress={() => setAdding(true)}
+        />
       )}
-      {entry.hasChanges && <Button variant="destructive" compact label={t("ratings.discard.action")} onPress={discard} />}
+      {entry.hasChanges && (
+        <Button
+          variant="destructive"
+          compact
+          label={t("ratings.discard.action")}
+          onPress={discard}
+        />
+      )}
       {isAdding && (
         <ChoiceSheet
           open
           title={t("ratings.whoElse")}
-          options={others.map(({ id, name, role }) => ({ value: id, label: name, hint: t(`common.roleNames.${role}`) }))}
+          options={others.map(({ id, name, role }) => ({
+            value: id,
+            label: name,
+            hint: t(`common.roleNames.${role}`),
+          }))}
           onChoose={(id) => entry.edit((draft) => withEntries(draft, [id], { played: true }))}
           onClose={() => setAdding(false)}
         />

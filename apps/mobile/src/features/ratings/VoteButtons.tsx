@@ -30,11 +30,31 @@ export function VoteButtons({ vote, onVote }: VoteButtonsProps): ReactNode {
 
   return (
     <XStack gap={space.xs}>
-      <Chip grow iconOnly icon={Minus} label={t("ratings.lower")} disabled={lower < min} onPress={() => onVote(lower)} />
+      <Chip
+        grow
+        iconOnly
+        icon={Minus}
+        label={t("ratings.lower")}
+        disabled={lower < min}
+        onPress={() => onVote(lower)}
+      />
       {votesAround(vote ?? USUAL.lowest).map((offered) => (
-        <Chip key={offered} grow label={format.number(offered)} selected={offered === vote} onPress={() => onVote(offered)} />
+        <Chip
+          key={offered}
+          grow
+          label={format.number(offered)}
+          selected={offered === vote}
+          onPress={() => onVote(offered)}
+        />
       ))}
-      <Chip grow iconOnly icon={Plus} label={t("ratings.higher")} disabled={higher > max} onPress={() => onVote(higher)} />
+      <Chip
+        grow
+        iconOnly
+        icon={Plus}
+        label={t("ratings.higher")}
+        disabled={higher > max}
+        onPress={() => onVote(higher)}
+      />
     </XStack>
   );
 }

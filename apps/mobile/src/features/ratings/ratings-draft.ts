@@ -38,11 +38,17 @@ function loneKeeper(lines: readonly RatingLine[], scoring: Scoring): RatingLine 
 }
 
 /** The players to rate, as they would be published now. With no call-up, that is everyone. */
-export function linesOf({ entered, result }: RatingsDraft, { players, scoring }: Roster): RatingLine[] {
+export function linesOf(
+  { entered, result }: RatingsDraft,
+  { players, scoring }: Roster,
+): RatingLine[] {
   const hasCallup = players.some((player) => player.calledUp);
   const lines = players
     .filter((player) => !hasCallup || player.calledUp || entered[player.id])
-    .map((player) => ({ player, performance: entered[player.id] ?? (hasCallup ? AWAITING_VOTE : DID_NOT_PLAY) }));
+    .map((player) => ({
+      player,
+      performance: entered[player.id] ?? (hasCallup ? AWAITING_VOTE : DID_NOT_PLAY),
+    }));
 
   const keeper = loneKeeper(lines, scoring);
   if (result && keeper?.performance.goalsConceded === null) {
@@ -51,7 +57,10 @@ export function linesOf({ entered, result }: RatingsDraft, { players, scoring }:
   return lines;
 }
 
-export function draftOf({ ratings, result = null, baseVersion = 0 }: Publication, roster: Roster): RatingsDraft {
+export function draftOf(
+  { ratings, result = null, baseVersion = 0 }: Publication,
+  roster: Roster,
+): RatingsDraft {
   const entered = Object.fromEntries(
     ratings.map(({ memberId, ...performance }) => [memberId, { ...DID_NOT_PLAY, ...performance }]),
   );
@@ -71,12 +80,20 @@ export function publicationOf(draft: RatingsDraft, roster: Roster): Publication 
   return { ratings, result: draft.result, baseVersion: draft.baseVersion };
 }
 
-export function withEntries(draft: RatingsDraft, memberIds: readonly string[], change: Partial<Performance>): RatingsDraft {
-  const changed = memberIds.map((id) => [id, { ...(draft.entered[id] ?? AWAITING_VOTE), ...change }] as const);
+export function withEntries(
+  draft: RatingsDraft,
+  memberIds: readonly string[],
+  change: Partial<Performance>,
+): RatingsDraft {
+  const changed = memberIds.map(
+    (id) => [id, { ...(draft.entered[id] ?? AWAITING_VOTE), ...change }] as const,
+  );
   return { ...draft, entered: { ...draft.entered, ...Object.fromEntries(changed) } };
 }
 
 /** Those about whom the admin has not yet said anything final. */
 export function restOf(draft: RatingsDraft, lines: readonly RatingLine[]): string[] {
-  return lines.map(({ player }) => player.id).filter((id) => awaitsVote(draft.entered[id] ?? AWAITING_VOTE));
+  return lines
+    .map(({ player }) => player.id)
+    .filter((id) => awaitsVote(draft.entered[id] ?? AWAITING_VOTE));
 }

@@ -9,6 +9,9 @@ export function useRatingsWrite(match: MatchHeader): QueuedWrite<"publishRatings
   return useQueuedWrite(
     "publishRatings",
     { matchId: match.id },
-    { title: dotted(t("ratings.title"), matchTitle(t, match)), screen: `/match/${match.id}/ratings` },
+    {
+      title: dotted(t("ratings.title"), matchTitle(t, match)),
+      screen: `/match/${match.id}/ratings`,
+    },
   );
 }

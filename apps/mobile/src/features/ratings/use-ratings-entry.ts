@@ -5,7 +5,14 @@ import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDraft } from "../../state/drafts";
-import { draftOf, linesOf, type Publication, type RatingLine, type RatingsDraft, type RatingsSheet } from "./ratings-draft";
+import {
+  draftOf,
+  linesOf,
+  type Publication,
+  type RatingLine,
+  type RatingsDraft,
+  type RatingsSheet,
+} from "./ratings-draft";
 import { useRatingsWrite } from "./ratings-write";
 
 export interface RatingsEntry {
@@ -53,10 +60,16 @@ export function useRatingsEntry(sheet: RatingsSheet): RatingsEntry {
   return {
     sheet,
     draft,
-    lines: linesOf(draft, sheet).sort((a, b) => ROLES.indexOf(a.player.role) - ROLES.indexOf(b.player.role)),
+    lines: linesOf(draft, sheet).sort(
+      (a, b) => ROLES.indexOf(a.player.role) - ROLES.indexOf(b.player.role),
+    ),
     hasChanges,
-    isOvertaken: hasChanges && !body && (refusedBody?.baseVersion ?? draft.baseVersion) < sheet.version,
-    edit: useCallback((change) => setStored((current = start) => change(current)), [setStored, start]),
+    isOvertaken:
+      hasChanges && !body && (refusedBody?.baseVersion ?? draft.baseVersion) < sheet.version,
+    edit: useCallback(
+      (change) => setStored((current = start) => change(current)),
+      [setStored, start],
+    ),
     keepChanges: () => replaceDraft({ ...draft, baseVersion: sheet.version }),
     discardChanges: () => replaceDraft(undefined),
     publish,

@@ -30,7 +30,10 @@ export function HouseRulesInPlay(): ReactNode {
             key={name}
             icon={icon}
             title={t(`scoring.houseRules.${name}.name`)}
-            subtitle={t(`scoring.houseRules.${name}.rule`, { reserves: LIMITS.reserves, move: LARGEST_PRICE_MOVE })}
+            subtitle={t(`scoring.houseRules.${name}.rule`, {
+              reserves: LIMITS.reserves,
+              move: LARGEST_PRICE_MOVE,
+            })}
           />
         ))}
       </RowGroup>

@@ -14,7 +14,12 @@ interface ModifierEffectRowProps {
   effect: number;
 }
 
-export function ModifierEffectRow({ modifier, target, settings, effect }: ModifierEffectRowProps): ReactNode {
+export function ModifierEffectRow({
+  modifier,
+  target,
+  settings,
+  effect,
+}: ModifierEffectRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useModifierWords(settings);

@@ -10,5 +10,11 @@ interface ModifierRowProps extends Omit<RowProps, "title" | "leading"> {
 
 export function ModifierRow({ modifier, ...row }: ModifierRowProps): ReactNode {
   const { t } = useTranslation();
-  return <Row leading={<Mark text={t(`scoring.marks.${modifier}`)} />} title={t(`scoring.modifiers.${modifier}`)} {...row} />;
+  return (
+    <Row
+      leading={<Mark text={t(`scoring.marks.${modifier}`)} />}
+      title={t(`scoring.modifiers.${modifier}`)}
+      {...row}
+    />
+  );
 }

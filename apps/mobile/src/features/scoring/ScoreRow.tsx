@@ -26,7 +26,9 @@ export function ScoreRow({ name, leading, score, note }: ScoreRowProps): ReactNo
       label={name}
       subtitle={
         <>
-          <Text variant="caption">{score.played ? format.points(score.vote) : t("ratings.didNotPlay")}</Text>
+          <Text variant="caption">
+            {score.played ? format.points(score.vote) : t("ratings.didNotPlay")}
+          </Text>
           <BonusBadges bonuses={score.bonuses} />
           {note ? <Badge tone="info" icon={ArrowLeftRight} label={note} /> : null}
         </>

@@ -5,5 +5,12 @@ import { useTranslation } from "react-i18next";
 
 export function ScoringLink(): ReactNode {
   const { t } = useTranslation();
-  return <Button variant="quiet" compact label={t("scoring.title")} onPress={() => router.push("/scoring")} />;
+  return (
+    <Button
+      variant="quiet"
+      compact
+      label={t("scoring.title")}
+      onPress={() => router.push("/scoring")}
+    />
+  );
 }

@@ -1,7 +1,16 @@
 import { LIMITS } from "@fantamates/domain/rules/limits";
 import { BONUS_KINDS } from "@fantamates/domain/rules/player-score";
 import { ROLES } from "@fantamates/domain/rules/roles";
-import { Badge, FeatureCard, roleTones, RowGroup, Section, StatGrid, Text, Wrap } from "@fantamates/ui";
+import {
+  Badge,
+  FeatureCard,
+  roleTones,
+  RowGroup,
+  Section,
+  StatGrid,
+  Text,
+  Wrap,
+} from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +33,11 @@ function LineupRules(): ReactNode {
       {!houseRules.anyRole && (
         <Wrap>
           {ROLES.filter((role) => roleSlots[role] > 0).map((role) => (
-            <Badge key={role} tone={roleTones[role]} label={`${roleSlots[role]} ${t(`common.roles.${role}`)}`} />
+            <Badge
+              key={role}
+              tone={roleTones[role]}
+              label={`${roleSlots[role]} ${t(`common.roles.${role}`)}`}
+            />
           ))}
         </Wrap>
       )}

@@ -8,5 +8,12 @@ export function TotalRow({ points }: { points: number | null }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const title = t("scoring.total");
-  return <Row highlight title={title} label={title} trailing={<Figure value={format.points(points)} />} />;
+  return (
+    <Row
+      highlight
+      title={title}
+      label={title}
+      trailing={<Figure value={format.points(points)} />}
+    />
+  );
 }

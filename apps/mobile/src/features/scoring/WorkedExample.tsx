@@ -25,10 +25,17 @@ export function WorkedExample(): ReactNode {
 
   return (
     <Section title={t("scoring.example.title")}>
-      <Text color="$muted">{t("scoring.example.story", { vote: format.number(GOOD_DAY.vote) })}</Text>
+      <Text color="$muted">
+        {t("scoring.example.story", { vote: format.number(GOOD_DAY.vote) })}
+      </Text>
       <RowGroup>
         <ScoreRow name={member.name} leading={<MemberAvatar member={member} />} score={score} />
-        <ModifierEffectRow modifier="captain" target={target} settings={team.modifiers} effect={effect} />
+        <ModifierEffectRow
+          modifier="captain"
+          target={target}
+          settings={team.modifiers}
+          effect={effect}
+        />
         <TotalRow points={sumPoints([score.fantaScore, effect])} />
       </RowGroup>
     </Section>

@@ -34,7 +34,8 @@ export function useModifierWords(settings: ModifierSettings): ModifierWords {
   };
 
   return {
-    rule: (modifier, name) => t(`scoring.${name ? "ruleFor" : "rule"}.${modifier}`, { ...figures, name }),
+    rule: (modifier, name) =>
+      t(`scoring.${name ? "ruleFor" : "rule"}.${modifier}`, { ...figures, name }),
     outcome: (modifier, { name, vote, cost }) =>
       vote === null
         ? t("scoring.outcome.absent", { name })

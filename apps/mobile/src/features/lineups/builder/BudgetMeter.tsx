@@ -15,7 +15,9 @@ export function BudgetMeter({ builder: { picks, settings } }: { builder: Builder
   return (
     <>
       <Wrap alignItems="baseline" justifyContent="space-between" rowGap={0} aria-live="polite">
-        <Text variant="strong">{t("lineups.picked", { picked: picks.length, size: lineupSize })}</Text>
+        <Text variant="strong">
+          {t("lineups.picked", { picked: picks.length, size: lineupSize })}
+        </Text>
         <Text variant="strong" color={color} lineHeight={22}>
           <Text variant="heading" color={color}>
             {Math.abs(budget - spent)}
@@ -23,7 +25,12 @@ export function BudgetMeter({ builder: { picks, settings } }: { builder: Builder
           {t(isOver ? "lineups.creditsOver" : "lineups.creditsLeft", { budget })}
         </Text>
       </Wrap>
-      <ProgressBar label={t("lineups.spent")} value={spent} max={budget} tone={isOver ? "bad" : "action"} />
+      <ProgressBar
+        label={t("lineups.spent")}
+        value={spent}
+        max={budget}
+        tone={isOver ? "bad" : "action"}
+      />
     </>
   );
 }

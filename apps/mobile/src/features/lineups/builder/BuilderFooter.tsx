@@ -18,7 +18,11 @@ export function BuilderFooter({ builder }: { builder: Builder }): ReactNode {
 
   return (
     <>
-      {picks.length === 0 ? <SameAsLastTime builder={builder} /> : <ModifierChoice builder={builder} />}
+      {picks.length === 0 ? (
+        <SameAsLastTime builder={builder} />
+      ) : (
+        <ModifierChoice builder={builder} />
+      )}
       {doubtful.length > 0 && (
         <Text variant="label" color="$warning" textAlign="center" numberOfLines={2}>
           {t("lineups.doubtful", { count: doubtful.length, names: format.list(doubtful) })}

@@ -13,7 +13,11 @@ interface BuilderFrameProps extends Omit<ComponentProps<typeof StackScreen>, "ti
 export function BuilderFrame({ match, ...screen }: BuilderFrameProps): ReactNode {
   const { t } = useTranslation();
   const name = matchTitle(t, match);
-  const countdown = <Countdown to={match.startsAt}>{(time) => dotted(name, t("lineups.locksIn", { time }))}</Countdown>;
+  const countdown = (
+    <Countdown to={match.startsAt}>
+      {(time) => dotted(name, t("lineups.locksIn", { time }))}
+    </Countdown>
+  );
   return (
     <StackScreen
       title={t("lineups.title")}

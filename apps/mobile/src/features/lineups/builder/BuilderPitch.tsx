@@ -28,7 +28,9 @@ export function BuilderPitch({ builder, onFill }: BuilderPitchProps): ReactNode 
           onPress: () => setOpenId(player.id),
         })}
       />
-      {opened && <PickSheet builder={builder} player={opened} onClose={() => setOpenId(undefined)} />}
+      {opened && (
+        <PickSheet builder={builder} player={opened} onClose={() => setOpenId(undefined)} />
+      )}
     </>
   );
 }

@@ -18,14 +18,26 @@ export function ClosedBuilder({ builder }: { builder: Builder }): ReactNode {
   return (
     <BuilderFrame
       match={match}
-      footer={<MainAction icon={Lock} label={t("lineups.save")} blockedBy={reason} onPress={builder.save} />}
+      footer={
+        <MainAction
+          icon={Lock}
+          label={t("lineups.save")}
+          blockedBy={reason}
+          onPress={builder.save}
+        />
+      }
     >
       <LineupNotes match={match} saved={myLineup} />
       {myLineup?.carriedOver && <CarriedOverNote />}
       {myLineup ? (
         <LineupSummary lineup={myLineup} people={players} modifiers={settings.modifiers} />
       ) : (
-        <EmptyState icon={Lock} tone="neutral" title={t("lineups.status.missed")} message={t("lineups.closed")} />
+        <EmptyState
+          icon={Lock}
+          tone="neutral"
+          title={t("lineups.status.missed")}
+          message={t("lineups.closed")}
+        />
       )}
     </BuilderFrame>
   );

@@ -15,12 +15,24 @@ export function LineupConflict({ builder, rival }: { builder: Builder; rival: Li
       match={match}
       footer={
         <>
-          <Button label={t("lineups.conflict.keepHere")} busy={builder.isSaving} onPress={builder.save} />
-          <Button variant="secondary" label={t("lineups.conflict.keepThere")} onPress={builder.discardChanges} />
+          <Button
+            label={t("lineups.conflict.keepHere")}
+            busy={builder.isSaving}
+            onPress={builder.save}
+          />
+          <Button
+            variant="secondary"
+            label={t("lineups.conflict.keepThere")}
+            onPress={builder.discardChanges}
+          />
         </>
       }
     >
-      <Banner tone="warning" title={t("lineups.conflict.title")} message={t("lineups.conflict.message")} />
+      <Banner
+        tone="warning"
+        title={t("lineups.conflict.title")}
+        message={t("lineups.conflict.message")}
+      />
       <Section title={t("lineups.conflict.here")}>
         <LineupSummary lineup={lineup} people={players} modifiers={settings.modifiers} />
       </Section>

@@ -9,13 +9,19 @@ import { useModifierLine } from "./modifier-line";
 import { PlayerRow } from "./PlayerRow";
 import type { Builder } from "./use-builder";
 
-export function ModifierChoice({ builder: { lineup, picks, settings, edit } }: { builder: Builder }): ReactNode {
+export function ModifierChoice({
+  builder: { lineup, picks, settings, edit },
+}: {
+  builder: Builder;
+}): ReactNode {
   const { t } = useTranslation();
   const words = useModifierWords(settings.modifiers);
   const lineFor = useModifierLine(settings.modifiers);
   const [aiming, setAiming] = useState<ActiveModifier>();
   const target = picks.find(({ id }) => id === lineup.modifierTarget);
-  const likeliestFirst = [...picks].sort((a, b) => (aiming === "underdog" ? a.cost - b.cost : b.cost - a.cost));
+  const likeliestFirst = [...picks].sort((a, b) =>
+    aiming === "underdog" ? a.cost - b.cost : b.cost - a.cost,
+  );
 
   function give(modifier: Modifier, targetId: string | null): void {
     edit((current) => withModifier(current, modifier, targetId));
@@ -31,7 +37,9 @@ export function ModifierChoice({ builder: { lineup, picks, settings, edit } }: {
         onChange={(modifier) => (modifier === "none" ? give(modifier, null) : setAiming(modifier))}
       />
       <Text variant="caption" textAlign="center">
-        {target && lineup.modifier !== "none" ? lineFor(lineup.modifier, target) : t("lineups.noModifier")}
+        {target && lineup.modifier !== "none"
+          ? lineFor(lineup.modifier, target)
+          : t("lineups.noModifier")}
       </Text>
       {aiming && (
         <Sheet open title={t(`lineups.aim.${aiming}`)} onClose={() => setAiming(undefined)}>

@@ -14,7 +14,10 @@ export function ObstacleNote({ obstacles: [first] }: { obstacles: Obstacle[] }):
   const { isAdmin } = useMembership().member;
   if (!first) return null;
   const reason = obstacleText(t, first);
-  const mend = { label: t(`lineups.obstacles.mend.${first.kind}`), onPress: () => router.push(MENDED_AT[first.kind]) };
+  const mend = {
+    label: t(`lineups.obstacles.mend.${first.kind}`),
+    onPress: () => router.push(MENDED_AT[first.kind]),
+  };
   return (
     <Banner
       tone="warning"

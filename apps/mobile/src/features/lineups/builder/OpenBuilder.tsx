@@ -68,7 +68,9 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
         }
         sections={[{ key: "roster", data: listed }]}
         keyOf={(player) => player.id}
-        renderItem={(player) => <RosterRow player={player} isPicked={lineup.picks.includes(player.id)} edit={edit} />}
+        renderItem={(player) => (
+          <RosterRow player={player} isPicked={lineup.picks.includes(player.id)} edit={edit} />
+        )}
         empty={<EmptyState icon={Users} tone="neutral" title={t("lineups.nobodyInRole")} />}
         below={<Shortcuts builder={builder} />}
       />

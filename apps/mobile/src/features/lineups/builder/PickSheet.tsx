@@ -18,7 +18,11 @@ interface PickSheetProps {
 }
 
 /** What can be done with a player on the pitch. */
-export function PickSheet({ builder: { lineup, settings, edit }, player, onClose }: PickSheetProps): ReactNode {
+export function PickSheet({
+  builder: { lineup, settings, edit },
+  player,
+  onClose,
+}: PickSheetProps): ReactNode {
   const { t } = useTranslation();
   const lineFor = useModifierLine(settings.modifiers);
   const carried = lineup.modifierTarget === player.id ? lineup.modifier : "none";
@@ -40,11 +44,19 @@ export function PickSheet({ builder: { lineup, settings, edit }, player, onClose
             subtitle={lineFor(modifier, player)}
             highlight={modifier === carried}
             trailing={modifier === carried && <Icon icon={Check} color="action" />}
-            onPress={() => apply((current) => withModifier(current, modifier === carried ? "none" : modifier, player.id))}
+            onPress={() =>
+              apply((current) =>
+                withModifier(current, modifier === carried ? "none" : modifier, player.id),
+              )
+            }
           />
         ))}
       </RowGroup>
-      <Button variant="destructive" label={t("lineups.takeOff")} onPress={() => apply((current) => withPickToggled(current, player.id))} />
+      <Button
+        variant="destructive"
+        label={t("lineups.takeOff")}
+        onPress={() => apply((current) => withPickToggled(current, player.id))}
+      />
     </Sheet>
   );
 }

@@ -14,7 +14,9 @@ export function Reserves({ builder: { lineup, players, edit } }: { builder: Buil
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
   const { picks, reserves } = lineup;
-  const free = players.filter(({ id, pickable }) => pickable && !picks.includes(id) && !reserves.includes(id));
+  const free = players.filter(
+    ({ id, pickable }) => pickable && !picks.includes(id) && !reserves.includes(id),
+  );
   const setReserves = (ids: string[]): void => edit((current) => ({ ...current, reserves: ids }));
 
   return (
@@ -23,7 +25,10 @@ export function Reserves({ builder: { lineup, players, edit } }: { builder: Buil
         <Chip
           key={reserve.id}
           icon={X}
-          label={dotted(`${index + 1}. ${shortName(reserve)}`, doubtAbout(t, reserve) ?? t(`common.roles.${reserve.role}`))}
+          label={dotted(
+            `${index + 1}. ${shortName(reserve)}`,
+            doubtAbout(t, reserve) ?? t(`common.roles.${reserve.role}`),
+          )}
           accessibilityLabel={t("lineups.reserves.remove", { name: reserve.name })}
           onPress={() => setReserves(reserves.filter((id) => id !== reserve.id))}
         />

@@ -14,13 +14,23 @@ interface RosterRowProps {
   edit: Builder["edit"];
 }
 
-export const RosterRow = memo(function RosterRow({ player, isPicked, edit }: RosterRowProps): ReactNode {
+export const RosterRow = memo(function RosterRow({
+  player,
+  isPicked,
+  edit,
+}: RosterRowProps): ReactNode {
   return (
     <PlayerRow
       player={player}
       checked={isPicked}
       highlight={isPicked}
-      trailing={isPicked ? <IconDisc icon={Minus} variant="outlined" /> : <IconDisc icon={Plus} variant="filled" />}
+      trailing={
+        isPicked ? (
+          <IconDisc icon={Minus} variant="outlined" />
+        ) : (
+          <IconDisc icon={Plus} variant="filled" />
+        )
+      }
       onPress={() => edit((lineup) => withPickToggled(lineup, player.id))}
     />
   );

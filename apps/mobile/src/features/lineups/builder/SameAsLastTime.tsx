@@ -6,7 +6,11 @@ import { useTranslation } from "react-i18next";
 import { limitedTo } from "./lineup-edits";
 import type { Builder } from "./use-builder";
 
-export function SameAsLastTime({ builder: { previousLineup, pickable, settings, edit } }: { builder: Builder }): ReactNode {
+export function SameAsLastTime({
+  builder: { previousLineup, pickable, settings, edit },
+}: {
+  builder: Builder;
+}): ReactNode {
   const { t } = useTranslation();
   if (!previousLineup) return null;
   return (

@@ -12,7 +12,12 @@ export function Shortcuts({ builder }: { builder: Builder }): ReactNode {
     <>
       {builder.picks.length > 0 && <SameAsLastTime builder={builder} />}
       {builder.hasChanges && (
-        <Button variant="secondary" compact label={t("common.leave.discard")} onPress={builder.discardChanges} />
+        <Button
+          variant="secondary"
+          compact
+          label={t("common.leave.discard")}
+          onPress={builder.discardChanges}
+        />
       )}
       <ScoringLink />
     </>

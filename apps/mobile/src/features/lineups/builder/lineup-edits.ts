@@ -2,7 +2,12 @@ import type { BuilderPlayer } from "@fantamates/domain/contract/lineups/schemas"
 import type { Lineup, LineupRules, Modifier } from "@fantamates/domain/rules/lineup";
 import { suggestLineup } from "@fantamates/domain/rules/suggest-lineup";
 
-export const EMPTY_LINEUP: Lineup = { picks: [], reserves: [], modifier: "none", modifierTarget: null };
+export const EMPTY_LINEUP: Lineup = {
+  picks: [],
+  reserves: [],
+  modifier: "none",
+  modifierTarget: null,
+};
 
 /** A reserve who is picked leaves the bench, and a modifier goes when its target does. */
 function withPicks(lineup: Lineup, picks: string[]): Lineup {
@@ -16,19 +21,34 @@ export function withModifier(lineup: Lineup, modifier: Modifier, target: string 
 
 export function withPickToggled(lineup: Lineup, id: string): Lineup {
   const { picks } = lineup;
-  return withPicks(lineup, picks.includes(id) ? picks.filter((pick) => pick !== id) : [...picks, id]);
+  return withPicks(
+    lineup,
+    picks.includes(id) ? picks.filter((pick) => pick !== id) : [...picks, id],
+  );
 }
 
 /** Leaves out whoever is not among `players`, and the reserves of a team that plays without. */
-export function limitedTo(lineup: Lineup, players: readonly { id: string }[], rules: LineupRules): Lineup {
+export function limitedTo(
+  lineup: Lineup,
+  players: readonly { id: string }[],
+  rules: LineupRules,
+): Lineup {
   const known = new Set(players.map(({ id }) => id));
   const reserves = rules.houseRules.reserves ? lineup.reserves.filter((id) => known.has(id)) : [];
-  return withPicks({ ...lineup, reserves }, [...new Set(lineup.picks)].filter((id) => known.has(id)));
+  return withPicks(
+    { ...lineup, reserves },
+    [...new Set(lineup.picks)].filter((id) => known.has(id)),
+  );
 }
 
 /** Fills the empty slots. A lineup that is full, or cannot be completed, is drawn afresh. */
-export function withSuggestion(lineup: Lineup, pickable: readonly BuilderPlayer[], rules: LineupRules): Lineup {
-  const completed = lineup.picks.length < rules.lineupSize ? suggestLineup(lineup.picks, pickable, rules) : null;
+export function withSuggestion(
+  lineup: Lineup,
+  pickable: readonly BuilderPlayer[],
+  rules: LineupRules,
+): Lineup {
+  const completed =
+    lineup.picks.length < rules.lineupSize ? suggestLineup(lineup.picks, pickable, rules) : null;
   return withPicks(lineup, completed ?? suggestLineup([], pickable, rules) ?? lineup.picks);
 }
 

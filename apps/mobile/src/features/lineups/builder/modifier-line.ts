@@ -6,7 +6,9 @@ import { type ActiveModifier, useModifierWords } from "../../scoring/modifier-wo
 import { shortName } from "../people";
 
 /** What a modifier would do on one player, in a line. */
-export function useModifierLine(settings: ModifierSettings): (modifier: ActiveModifier, player: BuilderPlayer) => string {
+export function useModifierLine(
+  settings: ModifierSettings,
+): (modifier: ActiveModifier, player: BuilderPlayer) => string {
   const { t } = useTranslation();
   const words = useModifierWords(settings);
   const maxCost = settings.underdogMaxCost;

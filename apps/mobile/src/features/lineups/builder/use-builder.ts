@@ -66,7 +66,8 @@ export function useBuilder(data: BuilderData): Builder {
     picks: peopleNamed(lineup.picks, players),
     pickable: players.filter((player) => player.pickable),
     hasChanges: draft !== undefined || write.refusedBody !== undefined,
-    rival: write.refusedBody && write.refusedBody.baseVersion !== myLineup?.version ? myLineup : null,
+    rival:
+      write.refusedBody && write.refusedBody.baseVersion !== myLineup?.version ? myLineup : null,
     isSaving,
     edit,
     discardChanges() {

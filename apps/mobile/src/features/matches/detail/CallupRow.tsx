@@ -9,7 +9,9 @@ import { usePersonRow } from "./person-row";
 
 export function calledUpPeople({ people, callups }: MatchDetail): MatchPerson[] {
   const called = new Set(callups);
-  return ROLES.flatMap((role) => people.filter((person) => person.role === role && called.has(person.id)));
+  return ROLES.flatMap((role) =>
+    people.filter((person) => person.role === role && called.has(person.id)),
+  );
 }
 
 export function CallupRow({ person }: { person: MatchPerson }): ReactNode {

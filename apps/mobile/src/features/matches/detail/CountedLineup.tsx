@@ -6,7 +6,13 @@ import { CarriedOverNote } from "../../lineups/CarriedOverNote";
 import { LineupSummary } from "../../lineups/LineupSummary";
 import { ScoredLineup } from "./ScoredLineup";
 
-export function CountedLineup({ match, lineup }: { match: MatchDetail; lineup: SavedLineup }): ReactNode {
+export function CountedLineup({
+  match,
+  lineup,
+}: {
+  match: MatchDetail;
+  lineup: SavedLineup;
+}): ReactNode {
   return (
     <>
       {lineup.carriedOver && <CarriedOverNote />}

@@ -24,7 +24,8 @@ export function ManagerRow({ match, person, lineups }: ManagerRowProps): ReactNo
   const format = useFormat();
   const row = usePersonRow(person);
   const [isOpen, setOpen] = useState(false);
-  const { rank = null, points = null } = match.managers.find(({ memberId }) => memberId === person.id) ?? {};
+  const { rank = null, points = null } =
+    match.managers.find(({ memberId }) => memberId === person.id) ?? {};
   const lineup = lineups.data?.lineups.find(({ memberId }) => memberId === person.id);
   const target = match.people.find(({ id }) => id === lineup?.modifierTarget);
 

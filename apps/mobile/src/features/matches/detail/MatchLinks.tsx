@@ -36,7 +36,10 @@ export function MatchLinks({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   if (!useMembership().member.isAdmin) return null;
-  const managers = peopleNamed(match.managers.map(({ memberId }) => memberId), match.people);
+  const managers = peopleNamed(
+    match.managers.map(({ memberId }) => memberId),
+    match.people,
+  );
 
   return (
     <Section title={t("matches.links.title")}>

@@ -16,14 +16,23 @@ import { TotalRow } from "../../scoring/TotalRow";
 import { bestFirst, scoresIn } from "./scores";
 
 /** A lineup on the pitch, and under it every line of the sum that makes its points. */
-export function ScoredLineup({ match, lineup }: { match: MatchDetail; lineup: SavedLineup }): ReactNode {
+export function ScoredLineup({
+  match,
+  lineup,
+}: {
+  match: MatchDetail;
+  lineup: SavedLineup;
+}): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { picks, substitutions, modifier, modifierTarget } = lineup;
   const scoreOf = scoresIn(match);
   const effect = lineup.modifierEffect ?? 0;
   const fielded = picks.map((id) => substitutions.find(({ out }) => out === id)?.in ?? id);
-  const involved = peopleNamed([...picks, ...substitutions.map((change) => change.in)], match.people);
+  const involved = peopleNamed(
+    [...picks, ...substitutions.map((change) => change.in)],
+    match.people,
+  );
 
   function pointsOf({ id }: MatchPerson): string {
     return format.points(sumPoints([scoreOf(id).fantaScore, id === modifierTarget ? effect : 0]));
@@ -38,7 +47,11 @@ export function ScoredLineup({ match, lineup }: { match: MatchDetail; lineup: Sa
 
   return (
     <>
-      <LineupPitch lineup={{ ...lineup, picks: fielded }} people={match.people} describe={(person) => ({ value: pointsOf(person) })} />
+      <LineupPitch
+        lineup={{ ...lineup, picks: fielded }}
+        people={match.people}
+        describe={(person) => ({ value: pointsOf(person) })}
+      />
       <RowGroup>
         {bestFirst(involved, scoreOf).flatMap((person) => [
           <ScoreRow
@@ -52,7 +65,11 @@ export function ScoredLineup({ match, lineup }: { match: MatchDetail; lineup: Sa
             <ModifierEffectRow
               key={modifier}
               modifier={modifier}
-              target={{ ...scoreOf(person.id), name: shortName(person), cost: lineup.targetCost ?? 0 }}
+              target={{
+                ...scoreOf(person.id),
+                name: shortName(person),
+                cost: lineup.targetCost ?? 0,
+              }}
               settings={match.modifiers}
               effect={effect}
             />

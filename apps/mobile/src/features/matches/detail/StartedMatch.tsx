@@ -31,7 +31,12 @@ export function StartedMatch({ match }: { match: MatchDetail }): ReactNode {
       subtitle={dotted(format.day(match.startsAt), resultText(t, match.result))}
       footer={
         isAdmin &&
-        !isScored && <MainAction label={t("matches.enterRatings")} onPress={() => router.push(`/match/${match.id}/ratings`)} />
+        !isScored && (
+          <MainAction
+            label={t("matches.enterRatings")}
+            onPress={() => router.push(`/match/${match.id}/ratings`)}
+          />
+        )
       }
       scroll={false}
     >
@@ -50,7 +55,10 @@ export function StartedMatch({ match }: { match: MatchDetail }): ReactNode {
               options={[
                 { value: "mine", label: t("matches.tabs.mine") },
                 { value: "everyone", label: t("matches.tabs.everyone") },
-                { value: "players", label: t(isScored ? "matches.tabs.ratings" : "matches.tabs.callup") },
+                {
+                  value: "players",
+                  label: t(isScored ? "matches.tabs.ratings" : "matches.tabs.callup"),
+                },
               ]}
             />
           </>

@@ -1,5 +1,13 @@
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
-import { Banner, FeatureCard, GroupedList, MainAction, Section, Text, YStack } from "@fantamates/ui";
+import {
+  Banner,
+  FeatureCard,
+  GroupedList,
+  MainAction,
+  Section,
+  Text,
+  YStack,
+} from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -47,7 +55,10 @@ function OwnLineup({ match }: { match: MatchDetail }): ReactNode {
       {lineup ? (
         <LineupSummary lineup={lineup} people={match.people} modifiers={match.modifiers} />
       ) : (
-        <Banner tone="neutral" message={t(carryOver ? "matches.noLineup.carries" : "matches.noLineup.ahead")} />
+        <Banner
+          tone="neutral"
+          message={t(carryOver ? "matches.noLineup.carries" : "matches.noLineup.ahead")}
+        />
       )}
     </Section>
   );
@@ -76,13 +87,23 @@ export function UnplayedMatch({ match }: { match: MatchDetail }): ReactNode {
             {isOn ? (
               <CountdownCard match={match} />
             ) : (
-              <Banner tone="warning" title={t("matches.cancelled.title")} message={t("matches.cancelled.message")} />
+              <Banner
+                tone="warning"
+                title={t("matches.cancelled.title")}
+                message={t("matches.cancelled.message")}
+              />
             )}
             <OwnLineup match={match} />
             <MatchLinks match={match} />
           </>
         }
-        sections={[{ key: "callup", title: t("matches.callup.count", { total: called.length }), data: called }]}
+        sections={[
+          {
+            key: "callup",
+            title: t("matches.callup.count", { total: called.length }),
+            data: called,
+          },
+        ]}
         keyOf={(person) => person.id}
         renderItem={(person) => <CallupRow person={person} />}
         empty={

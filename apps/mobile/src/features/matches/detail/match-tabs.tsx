@@ -26,7 +26,11 @@ interface TabContent {
 
 export function useMatchTab(match: MatchDetail, tab: MatchTab): TabContent {
   const { t } = useTranslation();
-  const lineups = useTeamQuery("listLineups", { matchId: match.id }, { enabled: tab === "everyone" });
+  const lineups = useTeamQuery(
+    "listLineups",
+    { matchId: match.id },
+    { enabled: tab === "everyone" },
+  );
 
   if (tab === "mine") {
     const message = t(match.lineupVoided ? "matches.noLineup.voided" : "matches.noLineup.missed");
@@ -36,14 +40,24 @@ export function useMatchTab(match: MatchDetail, tab: MatchTab): TabContent {
       otherwise: match.myLineup ? (
         <CountedLineup match={match} lineup={match.myLineup} />
       ) : (
-        <EmptyState icon={Shirt} tone="neutral" title={t("lineups.status.missed")} message={message} />
+        <EmptyState
+          icon={Shirt}
+          tone="neutral"
+          title={t("lineups.status.missed")}
+          message={message}
+        />
       ),
     };
   }
   if (tab === "everyone") {
     return {
-      people: peopleNamed(match.managers.map(({ memberId }) => memberId), match.people),
-      row: (person) => <ManagerRow key={person.id} match={match} person={person} lineups={lineups} />,
+      people: peopleNamed(
+        match.managers.map(({ memberId }) => memberId),
+        match.people,
+      ),
+      row: (person) => (
+        <ManagerRow key={person.id} match={match} person={person} lineups={lineups} />
+      ),
       otherwise: <EmptyState icon={Shirt} tone="neutral" title={t("matches.nobodyPicked")} />,
     };
   }
@@ -56,7 +70,19 @@ export function useMatchTab(match: MatchDetail, tab: MatchTab): TabContent {
   }
   const scoreOf = scoresIn(match);
   return {
-    people: bestFirst(peopleNamed(match.ratings.map(({ memberId }) => memberId), match.people), scoreOf),
-    row: (person) => <ScoreRow name={person.name} leading={<MemberAvatar member={person} />} score={scoreOf(person.id)} />,
+    people: bestFirst(
+      peopleNamed(
+        match.ratings.map(({ memberId }) => memberId),
+        match.people,
+      ),
+      scoreOf,
+    ),
+    row: (person) => (
+      <ScoreRow
+        name={person.name}
+        leading={<MemberAvatar member={person} />}
+        score={scoreOf(person.id)}
+      />
+    ),
   };
 }

@@ -17,7 +17,12 @@ function Standing({ match }: { match: MatchSummary }): ReactNode {
     case "scheduled":
       return <LineupBadge match={match} />;
     case "locked":
-      return <Badge icon={Lock} label={t(`lineups.status.${match.lineupStatus === "none" ? "missed" : "locked"}`)} />;
+      return (
+        <Badge
+          icon={Lock}
+          label={t(`lineups.status.${match.lineupStatus === "none" ? "missed" : "locked"}`)}
+        />
+      );
     case "scored":
       return <Figure value={format.points(match.points)} unit={t("matches.pointsUnit")} />;
     case "cancelled":
@@ -31,7 +36,12 @@ export function MatchRow({ match }: { match: MatchSummary }): ReactNode {
   useDraftExpiry(match);
   return (
     <Row
-      leading={<DateBlock day={format.pattern(match.startsAt, "d")} month={format.pattern(match.startsAt, "MMM")} />}
+      leading={
+        <DateBlock
+          day={format.pattern(match.startsAt, "d")}
+          month={format.pattern(match.startsAt, "MMM")}
+        />
+      }
       title={matchTitle(t, match)}
       subtitle={
         match.status === "scored"

@@ -24,7 +24,9 @@ export function MatchesScreen(): ReactNode {
   return (
     <TabScreen
       title={t("common.tabs.matches")}
-      action={addMatch && !!matches.data?.matches.length && <IconButton icon={Plus} {...addMatch} />}
+      action={
+        addMatch && !!matches.data?.matches.length && <IconButton icon={Plus} {...addMatch} />
+      }
       scroll={false}
     >
       <QueryView query={matches} loading={<Skeleton feature />}>

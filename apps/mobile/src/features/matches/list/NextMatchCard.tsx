@@ -1,5 +1,15 @@
 import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
-import { Badge, Button, FeatureCard, Icon, space, Tappable, Text, Wrap, XStack } from "@fantamates/ui";
+import {
+  Badge,
+  Button,
+  FeatureCard,
+  Icon,
+  space,
+  Tappable,
+  Text,
+  Wrap,
+  XStack,
+} from "@fantamates/ui";
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import Clock from "lucide-react-native/icons/clock";
