@@ -1,35 +1,16 @@
-import type { AddressInfo } from "node:net";
-import { buffer } from "node:stream/consumers";
 import { setTimeout as pause } from "node:timers/promises";
 
-import PostalMime, { type Email } from "postal-mime";
-import { SMTPServer, type SMTPServerOptions } from "smtp-server";
+import { openSmtpInbox } from "@fantamates/dev/mailbox/smtp-inbox";
+import type { Email } from "postal-mime";
+import type { SMTPServerOptions } from "smtp-server";
 
-/** A real SMTP server on loopback that keeps what it is sent. */
 export async function openMailbox(port = 0, options: SMTPServerOptions = {}) {
-  const received: Email[] = [];
+  const { received, ...inbox } = await openSmtpInbox(port, options);
   const taken = new Set<Email>();
-  const smtp = new SMTPServer({
-    authOptional: true,
-    disableReverseLookup: true,
-    disabledCommands: ["STARTTLS"],
-    closeTimeout: 100,
-    onData(stream, _session, done) {
-      buffer(stream)
-        .then(async (raw) => received.push(await PostalMime.parse(raw)))
-        .then(() => done(), done);
-    },
-    ...options,
-  });
-  // A sender that is killed mid-mail resets its connection.
-  smtp.on("error", () => {});
-  await new Promise<void>((resolve) => smtp.listen(port, "127.0.0.1", resolve));
-  const address = smtp.server.address() as AddressInfo;
   const allTo = (to: string) => received.filter((mail) => mail.to?.[0]?.address === to);
 
   return {
-    port: address.port,
-    url: `smtp://127.0.0.1:${address.port}`,
+    ...inbox,
     allTo,
     /** Waits for a mail to this address that no earlier call returned. */
     async nextTo(to: string, subject = /./) {
@@ -43,7 +24,6 @@ export async function openMailbox(port = 0, options: SMTPServerOptions = {}) {
       }
       throw new Error(`No mail reached ${to}.`);
     },
-    close: () => new Promise<void>((resolve) => smtp.close(resolve)),
   };
 }
 

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { sql } from "kysely";
 
 import type { Database } from "../db/tables";
@@ -19,7 +21,16 @@ export async function queueJob<Payload extends object>(
   db: Database,
   job: Job<Payload>,
   payload: Payload,
+  tag?: string,
 ): Promise<void> {
+  const key = tag ? `${tag}:${randomUUID()}` : null;
   await sql`select 1 from graphile_worker.add_job(
-    ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${MOST_ATTEMPTS})`.execute(db);
+    ${job.name}, ${JSON.stringify(payload)}::json, max_attempts => ${MOST_ATTEMPTS}, job_key => ${key})`.execute(
+    db,
+  );
+}
+
+export async function dropJobsTagged(db: Database, tag: string): Promise<void> {
+  await sql`select graphile_worker.remove_job(key) from graphile_worker.jobs
+    where starts_with(key, ${`${tag}:`})`.execute(db);
 }

@@ -2,12 +2,14 @@ import { parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type { Pool } from "pg";
 
 import { accountJobs } from "../features/accounts/jobs";
+import { notificationJobs } from "../features/notifications/jobs";
 import { sendMailJob } from "../mail/queue-mail";
 import type { Services } from "../services";
 import type { Job } from "./job";
+import { tidyUpJob } from "./tidy-up";
 import { workerLogger } from "./worker-log";
 
-const jobs: Job<unknown>[] = [sendMailJob, ...accountJobs];
+const jobs: Job<unknown>[] = [sendMailJob, tidyUpJob, ...accountJobs, ...notificationJobs];
 
 function asTask(job: Job<unknown>, services: Services): Task {
   return async (payload) => {

@@ -1,5 +1,6 @@
 import type { Database } from "../db/tables";
-import { type Job, queueJob } from "../jobs/job";
+import { dropJobsTagged, type Job, queueJob } from "../jobs/job";
+import { digestOf } from "../secrets";
 import type { Mail } from "./mail";
 
 function isUnknownRecipient(error: unknown): boolean {
@@ -18,7 +19,18 @@ export const sendMailJob: Job<{ mail: Mail; uselessAfter?: string }> = {
   },
 };
 
+const tagOf = (address: string): string => digestOf(address).toString("hex");
+
 /** Retries until the mail server takes it, or until `uselessAfter` has passed. */
 export function queueMail(db: Database, mail: Mail, uselessAfter?: Date): Promise<void> {
-  return queueJob(db, sendMailJob, { mail, uselessAfter: uselessAfter?.toISOString() });
+  return queueJob(
+    db,
+    sendMailJob,
+    { mail, uselessAfter: uselessAfter?.toISOString() },
+    tagOf(mail.to),
+  );
+}
+
+export function dropMailTo(db: Database, address: string): Promise<void> {
+  return dropJobsTagged(db, tagOf(address));
 }

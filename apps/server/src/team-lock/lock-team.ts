@@ -12,7 +12,7 @@ import {
 import { settleMatches } from "../features/matches/settle";
 import type { MemberCaller } from "../http/handler";
 import type { Services } from "../services";
-import type { TeamWrite } from "./team-write";
+import { SETTINGS_COLUMNS, type TeamWrite } from "./team-write";
 
 const takeLock = precompile((db, given: Placeholders<{ teamId: string }>) =>
   db
@@ -23,12 +23,7 @@ const takeLock = precompile((db, given: Placeholders<{ teamId: string }>) =>
       "season_id as seasonId",
       "time_zone as timeZone",
       "currency",
-      "budget",
-      "lineup_size as lineupSize",
-      "role_slots as roleSlots",
-      "scoring",
-      "modifiers",
-      "house_rules as houseRules",
+      ...SETTINGS_COLUMNS,
     ])
     .where("id", "=", given.teamId)
     .forNoKeyUpdate(),

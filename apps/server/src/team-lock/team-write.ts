@@ -2,6 +2,16 @@ import type { GameSettings } from "@fantamates/domain/rules/settings";
 
 import type { Database } from "../db/tables";
 
+/** Selects a team row as `GameSettings`. */
+export const SETTINGS_COLUMNS = [
+  "budget",
+  "lineup_size as lineupSize",
+  "role_slots as roleSlots",
+  "scoring",
+  "modifiers",
+  "house_rules as houseRules",
+] as const;
+
 export interface LockedTeam extends GameSettings {
   id: string;
   name: string;

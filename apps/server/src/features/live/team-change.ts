@@ -1,3 +1,7 @@
+import { sql } from "kysely";
+
+import type { Database } from "../../db/tables";
+
 export const CHANGE_CHANNEL = "team_changes";
 
 /** Who may learn that a change happened. Admins and whoever made it always may. */
@@ -17,4 +21,9 @@ export function adminsAnd(memberId: string): Audience {
 export interface TeamChange extends Audience {
   teamId: string;
   actorId: string | null;
+}
+
+/** For a change made without the team's lock, which otherwise does this. */
+export async function announceChange(db: Database, change: TeamChange): Promise<void> {
+  await sql`select pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(change)})`.execute(db);
 }

@@ -4,7 +4,7 @@ import { EVENT_TYPES } from "../../rules/event-status";
 import { calendarDate, id, instant } from "../fields";
 
 /** The event as it stood when the notice was made. */
-const noticedEvent = z.object({
+export const noticedEvent = z.object({
   id,
   type: z.enum(EVENT_TYPES),
   startsAt: instant,
@@ -32,6 +32,7 @@ export const notice = z.discriminatedUnion("kind", [
       "scores_corrected",
     ]),
     event: noticedEvent,
+    movedFrom: instant.optional(),
     count: z.number().optional().describe("How many events changed together, from `event` on."),
   }),
   z.object({ kind: z.literal("medical_expiring"), expiresOn: calendarDate }),

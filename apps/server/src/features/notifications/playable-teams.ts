@@ -1,0 +1,32 @@
+import { lineupObstacles } from "@fantamates/domain/rules/playability";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+
+import { anyOf } from "../../db/expressions";
+import type { Database } from "../../db/tables";
+import { SETTINGS_COLUMNS } from "../../team-lock/team-write";
+
+/** Those of these teams in which a lineup can be saved. Nobody is reminded to do the impossible. */
+export async function playableTeams(
+  db: Database,
+  teamIds: readonly string[],
+): Promise<Set<string>> {
+  const teams = await db
+    .selectFrom("teams")
+    .select((eb) => [
+      "id",
+      ...SETTINGS_COLUMNS,
+      jsonArrayFrom(
+        eb
+          .selectFrom("memberships as m")
+          .select(["m.id", "m.role", "m.cost"])
+          .whereRef("m.team_id", "=", "teams.id")
+          .where("m.active", "=", true)
+          .where("m.is_staff", "=", false),
+      ).as("players"),
+    ])
+    .where("id", "=", anyOf(teamIds))
+    .execute();
+  return new Set(
+    teams.filter((team) => lineupObstacles(team.players, team).length === 0).map((team) => team.id),
+  );
+}
