@@ -1,0 +1,4 @@
+import { InviteScreen } from "../../src/features/teams/invites/InviteScreen";
+import { guarded } from "../../src/shell/guarded";
+
+export default guarded("admin", InviteScreen);

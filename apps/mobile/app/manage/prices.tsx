@@ -1,0 +1,4 @@
+import { PricesScreen } from "../../src/features/roster/prices/PricesScreen";
+import { guarded } from "../../src/shell/guarded";
+
+export default guarded("admin", PricesScreen);

@@ -1,0 +1,4 @@
+import { RosterScreen } from "../../../src/features/roster/RosterScreen";
+import { guarded } from "../../../src/shell/guarded";
+
+export default guarded("admin", RosterScreen);

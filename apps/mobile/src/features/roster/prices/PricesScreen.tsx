@@ -1,0 +1,90 @@
+import type { ListedPlayer } from "@fantamates/domain/contract/roster/schemas";
+import { LIMITS } from "@fantamates/domain/rules/limits";
+import { GroupedList, MainAction, Text } from "@fantamates/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTeamQuery } from "../../../data/team-queries";
+import { useFormat } from "../../../i18n/format";
+import { QueryView } from "../../../shell/QueryView";
+import { StackScreen } from "../../../shell/StackScreen";
+import { RoleBadge } from "../../lineups/RoleBadge";
+import { LockNotice } from "../../teams/lock/LockNotice";
+import { NumberRow } from "../../teams/NumberRow";
+import { NoPlayers } from "../NoPlayers";
+import { usePlayerEdits } from "../player-edits";
+import { BudgetSummary } from "./BudgetSummary";
+import { SuggestPrices } from "./SuggestPrices";
+
+interface PriceRowProps {
+  player: ListedPlayer;
+  storedCost: number | undefined;
+  onChange: (cost: number) => void;
+}
+
+function PriceRow({ player, storedCost, onChange }: PriceRowProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const notes = [
+    player.average !== null &&
+      t("roster.prices.average", { average: format.average(player.average) }),
+    player.cost !== storedCost && t("roster.prices.was", { cost: storedCost }),
+  ].filter(Boolean);
+  return (
+    <NumberRow
+      title={player.name}
+      subtitle={
+        <>
+          <RoleBadge role={player.role} />
+          <Text variant="caption">{notes.join(" · ")}</Text>
+        </>
+      }
+      value={player.cost}
+      onChange={onChange}
+      range={LIMITS.cost}
+      disabled={player.costLocked}
+    />
+  );
+}
+
+export function PricesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useTeamQuery("getPriceList");
+  const stored = query.data?.players ?? [];
+  const storedCosts = new Map(stored.map(({ id, cost }) => [id, cost]));
+  const { players, edit, save, isSaving } = usePlayerEdits(stored, "cost");
+  const isLocked = players.some((player) => player.costLocked);
+  const canEdit = players.some((player) => !player.costLocked);
+  const tools = isLocked ? <LockNotice /> : <SuggestPrices players={players} onSuggest={edit} />;
+
+  return (
+    <StackScreen
+      title={t("roster.prices.title")}
+      subtitle={t("roster.prices.subtitle")}
+      backTo="/manage"
+      scroll={false}
+      top={players.length > 0 && <BudgetSummary players={players} />}
+      footer={
+        canEdit && <MainAction label={t("roster.prices.save")} onPress={save} busy={isSaving} />
+      }
+    >
+      <QueryView query={query}>
+        {() => (
+          <GroupedList
+            above={players.length > 0 && tools}
+            sections={[{ key: "players", data: players }]}
+            keyOf={(player) => player.id}
+            empty={<NoPlayers />}
+            renderItem={(player) => (
+              <PriceRow
+                player={player}
+                storedCost={storedCosts.get(player.id)}
+                onChange={(cost) => edit({ [player.id]: cost })}
+              />
+            )}
+          />
+        )}
+      </QueryView>
+    </StackScreen>
+  );
+}

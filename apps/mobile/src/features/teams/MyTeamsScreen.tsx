@@ -1,0 +1,31 @@
+import { MainAction } from "@fantamates/ui";
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { StackScreen } from "../../shell/StackScreen";
+import { LeaveTeamButton } from "./LeaveTeamButton";
+import { useOpenTeam } from "./open-team";
+import { TeamList } from "./TeamList";
+
+export function MyTeamsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const openTeam = useOpenTeam();
+  return (
+    <StackScreen
+      title={t("teams.mine.title")}
+      backTo="/profile"
+      footer={
+        <MainAction
+          icon={Plus}
+          label={t("teams.choice.another")}
+          onPress={() => router.push("/start")}
+        />
+      }
+    >
+      <TeamList onChoose={openTeam} />
+      <LeaveTeamButton />
+    </StackScreen>
+  );
+}

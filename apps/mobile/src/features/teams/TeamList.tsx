@@ -1,0 +1,37 @@
+import { Avatar, Badge, Icon, Row, RowGroup, Text } from "@fantamates/ui";
+import Check from "lucide-react-native/icons/check";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMe } from "../../data/me";
+import { useMembership } from "../../data/membership";
+
+export function TeamList({ onChoose }: { onChoose: (teamId: string) => void }): ReactNode {
+  const { t } = useTranslation();
+  const { memberships } = useMe();
+  const shownId = useMembership().team.id;
+  const tick = <Icon icon={Check} color="action" label={t("teams.mine.current")} />;
+
+  return (
+    <RowGroup>
+      {memberships.map(({ team, member }) => (
+        <Row
+          key={team.id}
+          leading={<Avatar id={team.id} name={team.name} />}
+          title={team.name}
+          subtitle={
+            <>
+              <Text variant="caption">
+                {`${t("teams.format", { size: team.format })} · ${team.season}`}
+              </Text>
+              {member.isAdmin && <Badge label={t("roster.admin")} tone="info" />}
+            </>
+          }
+          highlight={team.id === shownId}
+          trailing={team.id === shownId && tick}
+          onPress={() => onChoose(team.id)}
+        />
+      ))}
+    </RowGroup>
+  );
+}

@@ -1,0 +1,59 @@
+import { Overline, Row, RowGroup, Sheet } from "@fantamates/ui";
+import { router, usePathname } from "expo-router";
+import History from "lucide-react-native/icons/history";
+import Plus from "lucide-react-native/icons/plus";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "../../data/membership";
+import { useChooseTeam, useViewedSeason } from "../../state/team-choice";
+import { TeamList } from "./TeamList";
+
+export function TeamSwitcher(): ReactNode {
+  const { t } = useTranslation();
+  const { team } = useMembership();
+  const { season } = useViewedSeason();
+  const chooseTeam = useChooseTeam();
+  const pathname = usePathname();
+  const [isOpen, setOpen] = useState(false);
+  const shown = `${team.name} · ${season?.label ?? team.season}`;
+
+  function switchTo(teamId: string): void {
+    setOpen(false);
+    chooseTeam(teamId);
+    // The other team may have no Manage tab for this person.
+    if (teamId !== team.id && pathname === "/manage") router.navigate("/");
+  }
+
+  function leaveFor(href: string): void {
+    setOpen(false);
+    router.push(href);
+  }
+
+  return (
+    <>
+      <Overline
+        text={shown}
+        label={t("teams.mine.switch", { shown })}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet open={isOpen} title={t("teams.mine.title")} onClose={() => setOpen(false)}>
+        <TeamList onChoose={switchTo} />
+        <RowGroup>
+          <Row
+            icon={History}
+            title={t("seasons.title")}
+            chevron
+            onPress={() => leaveFor("/seasons")}
+          />
+          <Row
+            icon={Plus}
+            title={t("teams.choice.another")}
+            chevron
+            onPress={() => leaveFor("/start")}
+          />
+        </RowGroup>
+      </Sheet>
+    </>
+  );
+}

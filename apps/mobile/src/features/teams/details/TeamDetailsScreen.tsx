@@ -1,0 +1,86 @@
+import { Button, MainAction, type Option, useToast } from "@fantamates/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "../../../data/membership";
+import { useTeamMutation, useTeamQuery } from "../../../data/team-queries";
+import { useApiForm } from "../../../forms/api-form";
+import { FormChoiceField, FormProblem, FormTextField } from "../../../forms/fields";
+import { goBack } from "../../../shell/navigation";
+import { QueryView } from "../../../shell/QueryView";
+import { StackScreen } from "../../../shell/StackScreen";
+
+/** A device may know its zone by another name than the server lists, such as Asia/Kolkata. */
+function zoneOptions(current: string, listed: readonly string[]): Option<string>[] {
+  return [...new Set([current, ...listed])].map((value) => ({
+    value,
+    label: value.replaceAll("_", " "),
+  }));
+}
+
+export function TeamDetailsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { name, season, timeZone, currency } = useMembership().team;
+  const options = useTeamQuery("getTeamOptions");
+  const save = useTeamMutation("updateTeam");
+  const form = useApiForm("updateTeam", {
+    values: { name, season, timeZone, currency },
+    toBody: (values) => values,
+    onSubmit: (body) => save.mutateAsync({ body }),
+    onDone: () => {
+      toast(t("common.saved"));
+      goBack("/manage");
+    },
+    fieldFor: { season_label_taken: "season" },
+  });
+  const { control, formState } = form;
+
+  return (
+    <StackScreen
+      title={t("teams.details")}
+      backTo="/manage"
+      footer={
+        <MainAction label={t("common.save")} onPress={form.submit} busy={formState.isSubmitting} />
+      }
+    >
+      <FormProblem form={form} />
+      <FormTextField control={control} name="name" label={t("teams.fields.name")} />
+      <FormTextField
+        control={control}
+        name="season"
+        label={t("teams.fields.season")}
+        hint={t("teams.fields.renameHint")}
+      />
+      <QueryView query={options}>
+        {({ timeZones, currencies }) => (
+          <>
+            <FormChoiceField
+              control={control}
+              name="timeZone"
+              label={t("teams.fields.timeZone")}
+              hint={t("teams.fields.timeZoneHint")}
+              options={zoneOptions(timeZone, timeZones)}
+            />
+            <FormChoiceField
+              control={control}
+              name="currency"
+              label={t("teams.fields.currency")}
+              hint={t("teams.fields.currencyHint")}
+              options={currencies.map((each) => ({
+                value: each.code,
+                label: `${each.code} · ${each.name}`,
+              }))}
+            />
+          </>
+        )}
+      </QueryView>
+      <Button
+        variant="destructive"
+        label={t("teams.delete.action")}
+        onPress={() => router.push("/manage/delete-team")}
+      />
+    </StackScreen>
+  );
+}

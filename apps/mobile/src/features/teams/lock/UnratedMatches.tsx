@@ -1,0 +1,72 @@
+import type { UnratedMatch } from "@fantamates/domain/contract/teams/schemas";
+import { Button, Row, RowGroup, Section, useConfirm, Wrap } from "@fantamates/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTeamAction } from "../../../data/team-queries";
+import { useFormat } from "../../../i18n/format";
+import { matchTitle } from "../../matches/match-words";
+
+interface UnratedMatchesProps {
+  matches: readonly UnratedMatch[];
+  /** Called before another screen opens. */
+  onLeave?: () => void;
+}
+
+function MatchRow({ match, onLeave }: { match: UnratedMatch; onLeave?: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const confirm = useConfirm();
+  const update = useTeamAction("updateEvent");
+
+  function rate(): void {
+    onLeave?.();
+    router.push(`/match/${match.id}/ratings`);
+  }
+
+  async function cancel(): Promise<void> {
+    const agreed = await confirm({
+      title: t("settings.unrated.cancelQuestion"),
+      message: t("settings.unrated.cancelWarning"),
+      confirmLabel: t("settings.unrated.cancel"),
+      cancelLabel: t("settings.unrated.keep"),
+      destructive: true,
+    });
+    if (agreed) await update.run({ eventId: match.id, body: { status: "cancelled" } });
+  }
+
+  return (
+    <Row
+      title={matchTitle(t, match)}
+      subtitle={format.dayAndTime(match.startsAt)}
+      below={
+        <Wrap>
+          <Button compact variant="secondary" label={t("settings.unrated.rate")} onPress={rate} />
+          <Button
+            compact
+            variant="destructive"
+            label={t("settings.unrated.cancel")}
+            busy={update.isPending}
+            onPress={cancel}
+          />
+        </Wrap>
+      }
+    />
+  );
+}
+
+/** The matches that stand in the way, each with the two ways to clear it. */
+export function UnratedMatches({ matches, onLeave }: UnratedMatchesProps): ReactNode {
+  const { t } = useTranslation();
+  if (matches.length === 0) return null;
+  return (
+    <Section title={t("settings.unrated.title")}>
+      <RowGroup>
+        {matches.map((match) => (
+          <MatchRow key={match.id} match={match} onLeave={onLeave} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
