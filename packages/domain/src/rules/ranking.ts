@@ -3,15 +3,11 @@ export interface Tally {
   total: number;
   /** The best single match; 0 with none. */
   best: number;
-  /** Any number that grows with the time of joining. */
-  joinOrder: number;
 }
 
-/** The leaderboard's order: total, then best single match, then earlier join. */
+/** By total, then best single match, then earlier join: `rows` must come in the order of joining. */
 export function rankManagers<Row extends Tally>(rows: readonly Row[]): Row[] {
-  return [...rows].sort(
-    (a, b) => b.total - a.total || b.best - a.best || a.joinOrder - b.joinOrder,
-  );
+  return [...rows].sort((a, b) => b.total - a.total || b.best - a.best);
 }
 
 /** A place that equal scores share: 50, 50 and 40 come 1st, 1st and 3rd. */

@@ -1,5 +1,15 @@
 import type { standingsRoutes } from "@fantamates/domain/contract/standings/routes";
 
 import type { Handlers } from "../../http/handler";
+import { readLeaderboard } from "./leaderboard";
+import { readMemberStats } from "./member-stats";
+import { seasonAsked } from "./season";
 
-export const standingsHandlers: Partial<Handlers<typeof standingsRoutes>> = {};
+export const standingsHandlers: Handlers<typeof standingsRoutes> = {
+  getLeaderboard: async (call) => ({
+    rows: await readLeaderboard(call.services.db, seasonAsked(call)),
+  }),
+
+  getMemberStats: (call) =>
+    readMemberStats(call.services.db, { ...seasonAsked(call), memberId: call.params.memberId }),
+};

@@ -11,7 +11,7 @@ import type { lineupsRoutes } from "./routes";
 
 const builderPlayer = matchPerson.extend({
   cost,
-  form: z.number().nullable().describe("The mean score of their last five matches played."),
+  form: z.number().nullable().describe("Their mean score in the team's last five matches."),
   calledUp: z.boolean().nullable().describe("Null until there is a call-up."),
   isOut: z.boolean(),
   pickable: z.boolean().describe("False for a saved pick who has since left or become staff."),

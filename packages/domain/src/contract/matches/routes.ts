@@ -8,4 +8,5 @@ export const matchesRoutes = {
 export const matchesErrors = {
   match_cancelled: 409,
   match_not_started: 409,
+  match_already_scored: 409,
 } as const satisfies ErrorTable;

@@ -1,0 +1,82 @@
+import type { EventStatus } from "@fantamates/domain/rules/event-status";
+import type { RosterPlayer } from "@fantamates/domain/rules/saved-lineup";
+import type { GameSettings } from "@fantamates/domain/rules/settings";
+import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
+
+import { isoInstant } from "../../db/expressions";
+import { arrayOf } from "../../db/rows";
+import type { Database, Tables } from "../../db/tables";
+
+/** An id, or a placeholder or column that holds one. */
+export type Id = string | Expression<string>;
+
+export interface MatchKey {
+  teamId: string;
+  matchId: string;
+}
+
+export interface Kickoff {
+  status: EventStatus;
+  startsAt: string;
+}
+
+/** Selects a `MatchHeader` from `events as e`. */
+export const MATCH_HEADER = [
+  "e.id",
+  "e.status",
+  isoInstant(sql.ref<Date>("e.starts_at")).as("startsAt"),
+  "e.opponent",
+] as const;
+
+/** Whether `memberships as m` can be picked today. */
+export const isPickable = sql<boolean>`(m.active and not m.is_staff)`;
+
+export function teamMatches(
+  db: Database,
+  teamId: Id,
+): SelectQueryBuilder<Tables & { e: Tables["events"] }, "e", object> {
+  return db
+    .selectFrom("events as e")
+    .where("e.team_id", "=", teamId)
+    .where("e.type", "=", sql.lit("match"));
+}
+
+export function settingsOf(teamId: Id): RawBuilder<GameSettings> {
+  return sql`(
+    select jsonb_build_object('budget', budget, 'lineupSize', lineup_size, 'roleSlots', role_slots,
+      'scoring', scoring, 'modifiers', modifiers, 'houseRules', house_rules)
+    from teams where id = ${teamId})`;
+}
+
+export function rosterOf(db: Database, teamId: Id): RawBuilder<RosterPlayer[]> {
+  return jsonArrayFrom(
+    db
+      .selectFrom("memberships as m")
+      .leftJoin("member_merges as merge", "merge.merged_id", "m.id")
+      .select([
+        "m.id",
+        "m.role",
+        "m.cost",
+        isPickable.as("pickable"),
+        "merge.kept_id as mergedInto",
+      ])
+      .where("m.team_id", "=", teamId),
+  );
+}
+
+export function callupsOf(db: Database, matchId: Id): RawBuilder<string[]> {
+  return arrayOf(db.selectFrom("callups").select("membership_id").where("event_id", "=", matchId));
+}
+
+/** A team's game as it stands at this point of a write, the write's own changes included. */
+export interface Game {
+  settings: GameSettings;
+  roster: RosterPlayer[];
+}
+
+export function readGame(db: Database, teamId: string): Promise<Game> {
+  return db
+    .selectNoFrom([settingsOf(teamId).as("settings"), rosterOf(db, teamId).as("roster")])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,38 @@
+import { movePrices } from "@fantamates/domain/rules/moving-prices";
+
+import { rowsOf } from "../../db/rows";
+import type { TeamWrite } from "../../team-lock/team-write";
+import { chargeNewCosts } from "../lineups/new-costs";
+import { reviewLineups } from "../lineups/review";
+import { isPickable, teamMatches } from "../matches/match-queries";
+import { formOf } from "../standings/form";
+
+export async function movePricesAfterMatch(write: TeamWrite): Promise<void> {
+  const { db, team } = write;
+  const players = await db
+    .selectFrom("memberships as m")
+    .select((eb) => ["m.id", "m.role", "m.cost", formOf(eb.ref("m.id")).as("form")])
+    .where("m.team_id", "=", team.id)
+    .where(isPickable)
+    .orderBy("m.joined_at")
+    .execute();
+  const costs = movePrices(players, team);
+  const rows = Object.entries(costs).map(([id, cost]) => ({ id, cost }));
+  if (rows.length === 0) return;
+
+  await db
+    .updateTable("memberships as m")
+    .from(rowsOf("memberships", JSON.stringify(rows)).as("moved"))
+    .set((eb) => ({ cost: eb.ref("moved.cost") }))
+    .whereRef("m.id", "=", "moved.id")
+    .execute();
+
+  // Only the next match is spared, or a whole season could be bought at its opening prices.
+  const laterMatches = teamMatches(db, team.id)
+    .select("e.id")
+    .where("e.status", "=", "scheduled")
+    .orderBy("e.starts_at")
+    .offset(1);
+  await chargeNewCosts(db, laterMatches, Object.keys(costs));
+  await reviewLineups(write);
+}
