@@ -1,0 +1,1 @@
+export { EmailLinkScreen as default } from "../../src/features/accounts/magic-link/EmailLinkScreen";

@@ -1,0 +1,55 @@
+import { MainAction } from "@fantamates/ui";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiMutation } from "../../data/account-queries";
+import { useMe } from "../../data/me";
+import { useApiForm } from "../../forms/api-form";
+import { FormProblem, FormTextField } from "../../forms/fields";
+import { goBack } from "../../shell/navigation";
+import { StackScreen } from "../../shell/StackScreen";
+import { AvatarEditor } from "../avatars/AvatarEditor";
+import { INPUT_KINDS } from "./input-kinds";
+
+/** With `first`, it greets an account that a magic link has just made, which has no name yet. */
+export function EditProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { first } = useLocalSearchParams<{ first?: string }>();
+  const backTo = first ? "/" : "/account";
+  const { displayName } = useMe().user;
+  const save = useApiMutation("updateProfile");
+  const form = useApiForm("updateProfile", {
+    values: { displayName: first ? "" : displayName },
+    toBody: (values) => values,
+    onSubmit: (body) => save.mutateAsync({ body }),
+    onDone: () => goBack(backTo),
+  });
+
+  return (
+    <StackScreen
+      title={t(first ? "accounts.profile.welcome" : "accounts.profile.title")}
+      subtitle={t("accounts.profile.subtitle")}
+      backTo={backTo}
+      footer={
+        <MainAction
+          label={t(first ? "common.continue" : "common.save")}
+          onPress={form.submit}
+          busy={form.formState.isSubmitting}
+        />
+      }
+    >
+      <AvatarEditor />
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label={t("accounts.fields.name")}
+        hint={t("accounts.fields.nameHint")}
+        {...INPUT_KINDS.name}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+      <FormProblem form={form} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,78 @@
+import { MAGIC_LINK } from "@fantamates/domain/rules/magic-link";
+import { Button } from "@fantamates/ui";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApi } from "../../../data/api";
+import { useApiForm } from "../../../forms/api-form";
+import { FormProblem, FormTextField } from "../../../forms/fields";
+import { goBack } from "../../../shell/navigation";
+import { useSession } from "../../../state/session";
+import { useCarriedAddress } from "../entrance/carried-address";
+import { EntranceScreen } from "../entrance/EntranceScreen";
+import { INPUT_KINDS } from "../input-kinds";
+import { CodeForm } from "./CodeForm";
+import { stopOnTheWay } from "./magic-sign-in";
+
+export function EmailLinkScreen(): ReactNode {
+  const { t } = useTranslation();
+  const api = useApi();
+  const { signIn } = useSession();
+  const [sentTo, setSentTo] = useState<string>();
+  const form = useApiForm("requestMagicLink", {
+    defaultValues: { email: useCarriedAddress() },
+    toBody: (values) => values,
+    onSubmit: (body) => api.requestMagicLink({ body }),
+    onDone: askForCode,
+    askBeforeLeaving: false,
+  });
+
+  async function askForCode(): Promise<void> {
+    if (await form.trigger()) setSentTo(form.getValues("email").trim());
+  }
+
+  if (sentTo) {
+    return (
+      <EntranceScreen
+        compact
+        title={t("accounts.link.sentTitle")}
+        intro={t("accounts.link.sent", { email: sentTo, minutes: MAGIC_LINK.minutes })}
+      >
+        <CodeForm
+          email={sentTo}
+          onVerified={(signedIn) => signIn(signedIn, { via: stopOnTheWay(signedIn) })}
+        />
+        <Button
+          variant="quiet"
+          label={t("accounts.link.otherAddress")}
+          onPress={() => setSentTo(undefined)}
+        />
+      </EntranceScreen>
+    );
+  }
+
+  return (
+    <EntranceScreen compact title={t("accounts.link.title")} intro={t("accounts.link.intro")}>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label={t("accounts.fields.email")}
+        {...INPUT_KINDS.email}
+        enterKeyHint="send"
+        onSubmitEditing={form.submit}
+      />
+      <FormProblem form={form} />
+      <Button
+        label={t("accounts.link.send")}
+        onPress={form.submit}
+        busy={form.formState.isSubmitting}
+      />
+      <Button variant="secondary" label={t("accounts.link.haveCode")} onPress={askForCode} />
+      <Button
+        variant="quiet"
+        label={t("accounts.link.usePassword")}
+        onPress={() => goBack("/sign-in")}
+      />
+    </EntranceScreen>
+  );
+}

@@ -1,0 +1,87 @@
+import { LIMITS } from "@fantamates/domain/rules/limits";
+import { Banner, Button, MainAction, Text, useToast } from "@fantamates/ui";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiMutation } from "../../../data/account-queries";
+import { useApiForm } from "../../../forms/api-form";
+import { FormProblem, FormTextField } from "../../../forms/fields";
+import { goBack } from "../../../shell/navigation";
+import { StackScreen } from "../../../shell/StackScreen";
+import { INPUT_KINDS } from "../input-kinds";
+import { ForgottenPassword } from "./ForgottenPassword";
+import { usePasswordQuestion } from "./password-question";
+
+export function PasswordScreen(): ReactNode {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const { offer } = useLocalSearchParams<{ offer?: string }>();
+  const backTo = offer ? "/" : "/account";
+  const question = usePasswordQuestion(offer !== undefined);
+  const save = useApiMutation("setPassword");
+  const form = useApiForm("setPassword", {
+    defaultValues: { currentPassword: "", password: "" },
+    toBody: (values) => (question.isAsked ? values : { password: values.password }),
+    onSubmit: (body) => save.mutateAsync({ body }).catch(question.askIfRefused),
+    onDone() {
+      toast(t("accounts.password.saved"));
+      goBack(backTo);
+    },
+    fieldFor: { password_wrong: "currentPassword" },
+    askBeforeLeaving: false,
+  });
+
+  return (
+    <StackScreen
+      title={t("accounts.password.title")}
+      backTo={backTo}
+      footer={
+        <>
+          <MainAction
+            label={t("accounts.password.save")}
+            onPress={form.submit}
+            busy={form.formState.isSubmitting}
+          />
+          {offer ? (
+            <Button
+              variant="quiet"
+              label={t("accounts.password.notNow")}
+              onPress={() => goBack()}
+            />
+          ) : null}
+        </>
+      }
+    >
+      {offer ? (
+        <Banner
+          tone="good"
+          title={t("accounts.password.signedIn")}
+          message={t(offer === "revoked" ? "accounts.password.revoked" : "accounts.password.offer")}
+        />
+      ) : null}
+      {question.isAsked && (
+        <FormTextField
+          control={form.control}
+          name="currentPassword"
+          label={t("accounts.fields.currentPassword")}
+          {...INPUT_KINDS.currentPassword}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+      )}
+      <FormTextField
+        control={form.control}
+        name="password"
+        label={t("accounts.fields.newPassword")}
+        hint={t("accounts.fields.passwordHint", { min: LIMITS.password.min })}
+        {...INPUT_KINDS.newPassword}
+        enterKeyHint="done"
+        onSubmitEditing={form.submit}
+      />
+      <Text color="$muted">{t("accounts.password.signsOthersOut")}</Text>
+      <FormProblem form={form} />
+      {question.isAsked && <ForgottenPassword onProved={question.waive} />}
+    </StackScreen>
+  );
+}

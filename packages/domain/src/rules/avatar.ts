@@ -1,0 +1,1 @@
+export const AVATAR = { side: 320, mostMegapixels: 16 } as const;
