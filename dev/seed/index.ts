@@ -11,7 +11,13 @@ import { seedTeam } from "./teams";
 /** Makes the demo teams through the same HTTP calls that the app makes. */
 export async function seed(baseUrl: string, inbox: SmtpInbox): Promise<void> {
   const accountOf = demoAccounts(baseUrl, inbox);
-  await accountOf({ name: "Nico Ferraro", email: NEWCOMER_EMAIL });
+  const people = [
+    ...CLUB.others,
+    ...FRIENDS.others,
+    { name: "Nico Ferraro", email: NEWCOMER_EMAIL },
+  ];
+  await Promise.all(people.flatMap(({ name, email }) => (email ? accountOf({ name, email }) : [])));
+
   const demo: Demo = {
     club: await seedTeam(CLUB, accountOf),
     friends: await seedTeam(FRIENDS, accountOf),

@@ -1,3 +1,5 @@
+import { DAY_MS, daysBetween } from "@fantamates/domain/rules/calendar-dates";
+import { dateIn, toLocal } from "@fantamates/domain/rules/zoned-time";
 import type { Locale } from "date-fns";
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import type { TFunction } from "i18next";
@@ -28,7 +30,6 @@ export interface DateFormats {
 const SECOND_MS = 1000;
 const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
 const DAY = "EEE d MMM";
 const DATE = "d MMM yyyy";
 const NEAR_DAYS = ["yesterday", "today", "tomorrow"] as const;
@@ -50,17 +51,16 @@ function partsOf(t: TFunction, milliseconds: number): string[] {
 export function dateFormats(t: TFunction, locale: Locale, timeZone: string): DateFormats {
   const pattern: DateFormats["pattern"] = (instant, shape) =>
     formatInTimeZone(instant, timeZone, shape, { locale });
-  const dayNumber = (instant: Instant): number =>
-    Date.parse(pattern(instant, "yyyy-MM-dd")) / DAY_MS;
+  const time: DateFormats["time"] = (instant) => toLocal(instant, timeZone).time;
 
   return {
     pattern,
-    time: (instant) => pattern(instant, "HH:mm"),
+    time,
     day: (instant) => pattern(instant, DAY),
-    dayAndTime: (instant) => pattern(instant, `${DAY}, HH:mm`),
+    dayAndTime: (instant) => `${pattern(instant, DAY)}, ${time(instant)}`,
     date: (instant) => pattern(instant, DATE),
     nearDay(instant, now) {
-      const near = NEAR_DAYS[dayNumber(instant) - dayNumber(now) + 1];
+      const near = NEAR_DAYS[daysBetween(dateIn(now, timeZone), dateIn(instant, timeZone)) + 1];
       return near ? t(`common.${near}`) : pattern(instant, DAY);
     },
     calendarDate: (date, shape = DATE) =>
