@@ -3,6 +3,8 @@ import { Text as BaseText, styled } from "@tamagui/core";
 export const Text = styled(BaseText, {
   color: "$text",
   flexShrink: 1,
+  // Browsers centre whatever is inside a button.
+  textAlign: "left",
   fontVariant: ["tabular-nums"],
 
   variants: {

@@ -48,9 +48,9 @@ export function Stepper(props: StepperProps): ReactNode {
         variant="strong"
         fontFamily="$bold"
         textAlign="center"
-        minWidth={26}
+        minWidth={22}
         flexShrink={0}
-        marginHorizontal={-7}
+        marginHorizontal={-5}
         pointerEvents="none"
         aria-live="polite"
       >

@@ -33,6 +33,7 @@ export function PickerField(props: PickerFieldProps): ReactNode {
           onBlur={() => setFocused(false)}
           style={{
             ...inputStyle,
+            paddingRight: optional && value ? 0 : inputStyle.paddingRight,
             border: 0,
             background: "none",
             colorScheme: scheme,
