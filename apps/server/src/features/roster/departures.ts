@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Member } from "@fantamates/domain/contract/roster/member";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { reviewLineups } from "../lineups/review";
 import { requireRoomForTeam, requireRoomInTeam } from "./limits";
 import { requireMember } from "./queries";
 
@@ -39,6 +40,7 @@ export async function endMembership(
     .where("callups.membership_id", "=", memberId)
     .where("events.starts_at", ">", now)
     .execute();
+  await reviewLineups(write);
 }
 
 export async function resumeMembership(write: TeamWrite, memberId: string): Promise<void> {
@@ -47,6 +49,7 @@ export async function resumeMembership(write: TeamWrite, memberId: string): Prom
     .set({ active: true, removed: false })
     .where("id", "=", memberId)
     .execute();
+  await reviewLineups(write);
 }
 
 export async function restoreMember(write: TeamWrite, memberId: string): Promise<Member> {

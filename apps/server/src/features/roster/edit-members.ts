@@ -8,6 +8,7 @@ import { DEFAULT_COST, DEFAULT_ROLE } from "@fantamates/domain/rules/roles";
 import { sql } from "kysely";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { reviewLineups } from "../lineups/review";
 import { requireSuccessor } from "./departures";
 import { requireRoomInTeam } from "./limits";
 import { requireMember } from "./queries";
@@ -59,9 +60,9 @@ export async function updatePlayers(
     const member = membersById.get(change.memberId);
     if (!member) throw new ApiError("member_not_found");
     const { role = member.role, cost = member.cost } = change;
-    if (member.costLocked && cost !== member.cost)
-      throw new ApiError("cost_locked", { name: member.name });
-    return { id: member.id, role, cost };
+    const isRepriced = cost !== member.cost;
+    if (isRepriced && member.costLocked) throw new ApiError("cost_locked", { name: member.name });
+    return { id: member.id, role, cost, isRepriced };
   });
 
   await write.db
@@ -74,6 +75,8 @@ export async function updatePlayers(
     .set((eb) => ({ role: eb.ref("given.role"), cost: eb.ref("given.cost") }))
     .whereRef("m.id", "=", "given.id")
     .execute();
+  const repricedIds = rows.filter((row) => row.isRepriced).map((row) => row.id);
+  await reviewLineups(write, repricedIds);
 }
 
 export async function updateMember(

@@ -28,23 +28,16 @@ export async function readRoster(db: Database, teamId: string): Promise<Reply<"l
 
 async function latestAverages(db: Database, teamId: string): Promise<Map<string, number | null>> {
   const rows = await db
-    .selectFrom("ratings as r")
-    .innerJoin("events as e", "e.id", "r.event_id")
-    .innerJoin("seasons as s", "s.id", "e.season_id")
-    .distinctOn("r.membership_id")
-    .select((eb) => [
-      "r.membership_id as id",
-      eb.fn.sum("r.fanta_score").as("total"),
-      eb.fn.countAll().as("matches"),
-    ])
-    .where("e.team_id", "=", teamId)
-    .where("e.status", "=", "scored")
-    .where("r.played", "=", true)
-    .groupBy(["r.membership_id", "s.id"])
-    .orderBy("r.membership_id")
-    .orderBy("s.started_at", "desc")
+    .selectFrom("standings")
+    .innerJoin("seasons", "seasons.id", "standings.season_id")
+    .distinctOn("membership_id")
+    .select(["membership_id as id", "score_total as total", "matches_played as matches"])
+    .where("seasons.team_id", "=", teamId)
+    .where("matches_played", ">", 0)
+    .orderBy("membership_id")
+    .orderBy("seasons.started_at", "desc")
     .execute();
-  return new Map(rows.map((row) => [row.id, averageOf(Number(row.total), Number(row.matches))]));
+  return new Map(rows.map((row) => [row.id, averageOf(Number(row.total), row.matches)]));
 }
 
 export async function readPriceList(db: Database, teamId: string): Promise<ListedPlayer[]> {

@@ -5,6 +5,7 @@ import { slotTotal } from "@fantamates/domain/rules/team-setup";
 
 import type { Tables } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { reviewLineups } from "../lineups/review";
 import { notify } from "../notifications/notify";
 import { areSettingsLocked } from "./settings-lock";
 import { requireMatchesRated } from "./setup";
@@ -47,6 +48,7 @@ export async function updateSettings(
     .set(settingsColumns(team))
     .where("id", "=", team.id)
     .execute();
+  await reviewLineups(write);
 }
 
 export async function openTransferWindow(write: TeamWrite): Promise<void> {

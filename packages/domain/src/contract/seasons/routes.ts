@@ -1,6 +1,7 @@
 import type { ErrorTable, RouteTable } from "../route";
 
 export const seasonsRoutes = {
+  listSeasons: { method: "GET", path: "/teams/:teamId/seasons", access: "member" },
   startSeason: { method: "POST", path: "/teams/:teamId/seasons", access: "admin", status: 201 },
 } as const satisfies RouteTable;
 
