@@ -2,12 +2,11 @@ import { isDeepStrictEqual } from "node:util";
 
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import { startingAt } from "@fantamates/domain/rules/event-times";
-import { type Selectable, sql } from "kysely";
 
 import { anyOf } from "../../db/expressions";
-import type { Tables } from "../../db/tables";
+import { rowsOf } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
-import { settleMatches } from "../matches/settle";
+import { reconcileMatches } from "../matches/reconcile";
 import { announceChanges, type EventChange } from "./announce";
 import { toColumns } from "./event-columns";
 import { selectEvents, type StoredEvent } from "./stored-event";
@@ -18,12 +17,9 @@ export async function storeEdits(
   events: readonly StoredEvent[],
 ): Promise<void> {
   const rows = events.map((event) => ({ ...toColumns(event), status: event.status }));
-  const edits = sql<
-    Selectable<Tables["events"]>
-  >`jsonb_populate_recordset(null::events, ${JSON.stringify(rows)})`;
   await db
     .updateTable("events")
-    .from(edits.as("edit"))
+    .from(rowsOf("events", JSON.stringify(rows)).as("edit"))
     .set((eb) => ({
       type: eb.ref("edit.type"),
       status: eb.ref("edit.status"),
@@ -51,8 +47,22 @@ export async function changeEvents(write: TeamWrite, edits: readonly EventChange
     throw new ApiError("past_season_in_future");
 
   await storeEdits(write, events);
-  await settleMatches(write);
-  await announceChanges(write, changes);
+  const retimed = changes.filter(
+    ({ before, after }) =>
+      before.status !== after.status ||
+      before.type !== after.type ||
+      before.startsAt.getTime() !== after.startsAt.getTime(),
+  );
+  const alreadyTold = new Set(
+    await reconcileMatches(
+      write,
+      retimed.map(({ after }) => after.id),
+    ),
+  );
+  await announceChanges(
+    write,
+    changes.filter(({ after }) => !alreadyTold.has(after.id)),
+  );
 }
 
 export interface EventMove {

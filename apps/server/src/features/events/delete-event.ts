@@ -4,6 +4,7 @@ import type { SeriesScope } from "@fantamates/domain/rules/weekly-repeats";
 import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { rebuildStandings } from "../standings/rebuild";
 import { announceDeletion } from "./announce";
 import { countRecords } from "./records";
 import { followingEvents, requireEvent, type StoredEvent } from "./stored-event";
@@ -35,5 +36,7 @@ export async function deleteEvent(write: TeamWrite, deletion: Deletion): Promise
     .where("id", "=", anyOf(events.map(({ id }) => id)))
     .execute();
 
+  const match = events.find(({ type }) => type === "match");
+  if (match) await rebuildStandings(write, match.seasonId);
   await announceDeletion(write, events);
 }

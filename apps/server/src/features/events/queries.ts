@@ -5,9 +5,8 @@ import { sql } from "kysely";
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
 import { listInvitees } from "../availability/invitees";
+import { rowCount } from "./records";
 import { presentEvent, selectEvents } from "./stored-event";
-
-const count = sql<number>`count(*)::int`.as("count");
 
 export async function listCalendar(
   db: Database,
@@ -30,7 +29,7 @@ export async function listCalendar(
       eb
         .selectFrom("availability")
         .innerJoin("memberships", "memberships.id", "membership_id")
-        .select(count)
+        .select(rowCount)
         .whereRef("event_id", "=", "events.id")
         .where("answer", "=", "in")
         .where("active", "=", true)
@@ -59,7 +58,7 @@ export async function readEvent(
     .select((eb) =>
       eb
         .selectFrom("events as later")
-        .select(count)
+        .select(rowCount)
         .whereRef("later.season_id", "=", "events.season_id")
         .whereRef("later.series_id", "=", "events.series_id")
         .whereRef("later.starts_at", ">", "events.starts_at")

@@ -4,7 +4,15 @@ import { sql } from "kysely";
 import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 
-type RecordTable = "lineups" | "ratings" | "callups" | "attendance" | "availability";
+export const rowCount = sql<number>`count(*)::int`.as("count");
+
+type RecordTable =
+  | "lineups"
+  | "ratings"
+  | "callups"
+  | "trial_formations"
+  | "attendance"
+  | "availability";
 
 /** What hangs on these events, and how many of them have been locked. */
 export async function countRecords(
@@ -12,21 +20,20 @@ export async function countRecords(
   events: readonly { id: string }[],
 ): Promise<EventRecords & { locked: number }> {
   const ids = anyOf(events.map(({ id }) => id));
-  const count = sql<number>`count(*)::int`.as("count");
-  const rowsOf = (table: RecordTable) =>
-    db.selectFrom(table).select(count).where("event_id", "=", ids).$asScalar();
+  const countOf = (table: RecordTable) =>
+    db.selectFrom(table).select(rowCount).where("event_id", "=", ids).$asScalar();
 
-  const counts = await db
+  return db
     .selectFrom("events")
     .select([
       sql<number>`count(locked_at)::int`.as("locked"),
-      rowsOf("lineups").as("lineups"),
-      rowsOf("ratings").as("ratings"),
-      rowsOf("callups").as("callups"),
-      rowsOf("attendance").as("attendance"),
-      rowsOf("availability").as("answers"),
+      countOf("lineups").as("lineups"),
+      countOf("ratings").as("ratings"),
+      countOf("callups").as("callups"),
+      countOf("trial_formations").as("formations"),
+      countOf("attendance").as("attendance"),
+      countOf("availability").as("answers"),
     ])
     .where("id", "=", ids)
     .executeTakeFirstOrThrow();
-  return { ...counts, events: events.length };
 }

@@ -32,8 +32,8 @@ function carriedTo(later: StoredEvent, named: StoredEvent, edit: Edit, timeZone:
 /** Lineups mean nothing on a training, nor attendance on a match. */
 async function refuseRetyping({ db }: TeamWrite, events: readonly StoredEvent[]): Promise<void> {
   if (events.length === 0) return;
-  const { lineups, ratings, callups, attendance, locked } = await countRecords(db, events);
-  if (lineups + ratings + callups + attendance + locked > 0) throw new ApiError("event_type_fixed");
+  const { answers: _answers, ...tiedToType } = await countRecords(db, events);
+  if (Object.values(tiedToType).some((count) => count > 0)) throw new ApiError("event_type_fixed");
 }
 
 async function extendSeries(write: TeamWrite, lastId: string, until: string): Promise<void> {

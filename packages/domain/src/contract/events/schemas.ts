@@ -44,7 +44,7 @@ const ownPart = {
 const calendarEntry = teamEvent.extend({ ...ownPart, inCount: z.number() });
 export type CalendarEntry = z.infer<typeof calendarEntry>;
 
-const invitee = member
+export const invitee = member
   .pick({ id: true, name: true, avatarUrl: true, role: true, isStaff: true })
   .extend({
     answer: z.enum(ANSWERS).nullable(),
@@ -60,10 +60,10 @@ const eventDetail = teamEvent.extend({
 export type EventDetail = z.infer<typeof eventDetail>;
 
 const eventRecords = z.object({
-  events: z.number(),
   lineups: z.number(),
   ratings: z.number(),
   callups: z.number(),
+  formations: z.number(),
   attendance: z.number(),
   answers: z.number(),
 });

@@ -1,0 +1,116 @@
+import type { CallupSheet, Candidate } from "@fantamates/domain/contract/callups/schemas";
+import { Chip, EmptyState, GroupedList, space, TimeField, XStack } from "@fantamates/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import Ban from "lucide-react-native/icons/ban";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTeamQuery } from "../../data/team-queries";
+import { useFormat } from "../../i18n/format";
+import { StackScreen } from "../../shell/StackScreen";
+import { useLatestAnswers } from "../availability/use-answer";
+import { eventTitle } from "../events/event-title";
+import { QueryScreen } from "../matches/QueryScreen";
+import { CallupActions } from "./CallupActions";
+import { CandidateRow } from "./CandidateRow";
+import { useChecklist } from "./use-checklist";
+
+function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { match } = sheet;
+  const candidates = useLatestAnswers(match.id, sheet.candidates);
+  const checklist = useChecklist(sheet);
+  const { ticked, edit } = checklist;
+  const squad = candidates.filter(({ id }) => ticked.has(id));
+
+  function shortcut(label: string, isChosen: (candidate: Candidate) => boolean): ReactNode {
+    const ids = candidates.filter(isChosen).map(({ id }) => id);
+    return (
+      ids.length > 0 && <Chip grow label={label} onPress={() => edit({ ticked: new Set(ids) })} />
+    );
+  }
+
+  return (
+    <StackScreen
+      title={t("callups.title")}
+      subtitle={`${eventTitle(t, match)} · ${format.dayAndTime(match.startsAt)}`}
+      backTo={`/match/${match.id}`}
+      scroll={false}
+      footer={<CallupActions match={match} squad={squad} checklist={checklist} />}
+    >
+      <GroupedList
+        above={
+          <>
+            <TimeField
+              optional
+              label={t("events.fields.meetTime")}
+              value={checklist.meetTime}
+              error={checklist.meetingProblem}
+              onChange={(meetTime) => edit({ meetTime })}
+            />
+            <XStack gap={space.sm}>
+              {shortcut(t("callups.everyoneIn"), ({ answer }) => answer === "in")}
+              {shortcut(t("callups.sameAsLast"), ({ calledUpLast }) => calledUpLast)}
+            </XStack>
+          </>
+        }
+        sections={[{ key: "candidates", data: candidates }]}
+        keyOf={({ id }) => id}
+        extraData={ticked}
+        renderItem={(candidate) => (
+          <CandidateRow
+            candidate={candidate}
+            value={ticked.has(candidate.id)}
+            onChange={(isTicked) => checklist.tick(candidate.id, isTicked)}
+          />
+        )}
+        empty={
+          <EmptyState
+            icon={Users}
+            title={t("callups.noPlayers")}
+            action={{
+              label: t("callups.addPlayers"),
+              onPress: () => router.push("/manage/roster"),
+            }}
+          />
+        }
+      />
+    </StackScreen>
+  );
+}
+
+function CancelledMatch({ matchId }: { matchId: string }): ReactNode {
+  const { t } = useTranslation();
+  const edit = {
+    label: t("events.editor.editTitle"),
+    onPress: () => router.push(`/event/${matchId}/edit`),
+  };
+  return (
+    <StackScreen title={t("callups.title")} backTo={`/match/${matchId}`}>
+      <EmptyState
+        icon={Ban}
+        title={t("errors.match_cancelled")}
+        message={t("callups.restoreFirst")}
+        action={edit}
+      />
+    </StackScreen>
+  );
+}
+
+export function CallupsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { matchId } = useLocalSearchParams<{ matchId: string }>();
+  return (
+    <QueryScreen title={t("callups.title")} query={useTeamQuery("getCallupSheet", { matchId })}>
+      {(sheet) =>
+        sheet.match.status === "cancelled" ? (
+          <CancelledMatch matchId={matchId} />
+        ) : (
+          <Callups key={matchId} sheet={sheet} />
+        )
+      }
+    </QueryScreen>
+  );
+}

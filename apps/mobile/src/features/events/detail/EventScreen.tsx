@@ -1,0 +1,81 @@
+import type { EventDetail, Invitee } from "@fantamates/domain/contract/events/schemas";
+import { byAnswer } from "@fantamates/domain/rules/availability";
+import { Banner, Button, Card, Row, RowGroup, Text } from "@fantamates/ui";
+import { router } from "expo-router";
+import Shirt from "lucide-react-native/icons/shirt";
+import Users from "lucide-react-native/icons/users";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "../../../data/membership";
+import { useRefresh } from "../../../data/refresh";
+import { useErrorText } from "../../../i18n/error-text";
+import { StackScreen } from "../../../shell/StackScreen";
+import { ReasonRow } from "../../availability/ReasonRow";
+import { useAnswer, useIsOpenToAnswers, useLatestAnswers } from "../../availability/use-answer";
+import { eventTitle } from "../event-title";
+import { WithEvent } from "../WithEvent";
+import { CoachLinks } from "./CoachLinks";
+import { EventCard } from "./EventCard";
+
+function RefusedAnswer({ event, me }: { event: EventDetail; me: Invitee }): ReactNode {
+  const errorText = useErrorText();
+  const { refusal, discard } = useAnswer(event, me);
+  return refusal && <Banner tone="bad" message={errorText(refusal)} onDismiss={discard} />;
+}
+
+function EventPage({ event }: { event: EventDetail }): ReactNode {
+  const { t } = useTranslation();
+  const { team, member } = useMembership();
+  const isOpen = useIsOpenToAnswers(event);
+  const invitees = useLatestAnswers(event.id, event.invitees);
+  const me = invitees.find(({ id }) => id === member.id);
+  const groups = byAnswer(invitees);
+  const edit = { label: t("common.edit"), onPress: () => router.push(`/event/${event.id}/edit`) };
+
+  return (
+    <StackScreen
+      title={eventTitle(t, event)}
+      subtitle={team.name}
+      backTo="/calendar"
+      action={member.isAdmin && <Button compact variant="quiet" {...edit} />}
+      onRefresh={useRefresh()}
+    >
+      {me && <RefusedAnswer event={event} me={me} />}
+      <EventCard event={event} me={me} />
+      {event.note ? (
+        <Card title={t("events.fields.note")}>
+          <Text>{event.note}</Text>
+        </Card>
+      ) : null}
+      <RowGroup>
+        {isOpen && me?.answer && <ReasonRow event={event} me={me} />}
+        <Row
+          icon={Users}
+          title={t("availability.title")}
+          subtitle={[
+            t("availability.inCount", { count: groups.in.length }),
+            t("availability.outCount", { count: groups.out.length }),
+            t("availability.silentCount", { count: groups.silent.length }),
+          ].join(" · ")}
+          chevron
+          onPress={() => router.push(`/event/${event.id}/answers`)}
+        />
+        {event.type === "match" && (
+          <Row
+            icon={Shirt}
+            title={t("events.detail.match")}
+            chevron
+            onPress={() => router.push(`/match/${event.id}`)}
+          />
+        )}
+      </RowGroup>
+      {member.isAdmin && event.status !== "cancelled" && <CoachLinks event={event} />}
+    </StackScreen>
+  );
+}
+
+export function EventScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <WithEvent title={t("events.detail.title")} screen={EventPage} />;
+}
