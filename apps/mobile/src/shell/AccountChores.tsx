@@ -1,3 +1,4 @@
+import { useFetchAhead } from "../data/sync/fetch-ahead";
 import { useLiveSync } from "../data/sync/live-sync";
 import { useLostAccessWipe } from "../data/sync/lost-access";
 
@@ -5,5 +6,6 @@ import { useLostAccessWipe } from "../data/sync/lost-access";
 export function AccountChores(): null {
   useLiveSync();
   useLostAccessWipe();
+  useFetchAhead();
   return null;
 }

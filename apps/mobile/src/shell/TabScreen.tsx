@@ -1,8 +1,9 @@
 import { LargeHeader, Screen, type ScreenProps } from "@fantamates/ui";
 import type { ReactNode } from "react";
 
-import { useMembership } from "../data/membership";
 import { useRefresh } from "../data/refresh";
+import { InboxBell } from "../features/notifications/InboxBell";
+import { TeamSwitcher } from "../features/teams/TeamSwitcher";
 import { useDocumentTitle } from "./document-title";
 import { NewReleaseNote } from "./notes/NewReleaseNote";
 import { OfflineNote } from "./notes/OfflineNote";
@@ -17,12 +18,20 @@ interface TabScreenProps extends Omit<ScreenProps, "header" | "inTabs"> {
 }
 
 export function TabScreen({ title, action, ...screen }: TabScreenProps): ReactNode {
-  const { team } = useMembership();
   const refresh = useRefresh();
   useDocumentTitle(title);
   const header = (
     <>
-      <LargeHeader title={title} overline={`${team.name} · ${team.season}`} trailing={action} />
+      <LargeHeader
+        title={title}
+        overline={<TeamSwitcher />}
+        trailing={
+          <>
+            {action}
+            <InboxBell />
+          </>
+        }
+      />
       <OfflineNote />
       <RefusedWriteNote />
       <PastSeasonNote />

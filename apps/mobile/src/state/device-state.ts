@@ -1,4 +1,5 @@
 import type { Language } from "@fantamates/domain/rules/languages";
+import type { PhoneSwitches } from "@fantamates/domain/rules/notices/phone-reminders";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import type { StoreApi } from "zustand";
 
@@ -12,6 +13,7 @@ export interface DeviceState {
   clockOffsetMs: number;
   /** Where someone was heading when asked to sign in. A mailed link opens in another tab. */
   destination: { href: string; savedAt: number } | null;
+  phoneReminders: PhoneSwitches;
 }
 
 export function openDeviceState(): Promise<StoreApi<DeviceState>> {
@@ -19,5 +21,6 @@ export function openDeviceState(): Promise<StoreApi<DeviceState>> {
     language: null,
     clockOffsetMs: 0,
     destination: null,
+    phoneReminders: { lineups: true, events: true },
   });
 }

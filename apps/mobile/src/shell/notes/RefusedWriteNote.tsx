@@ -20,12 +20,18 @@ export function RefusedWriteNote(): ReactNode {
     entries.find(({ refusal, params }) => refusal && params.teamId === team.id),
   );
   if (!entry) return null;
+
+  const stands = entry.refusal?.details?.earlierLineupStands;
+  const outcome =
+    typeof stands === "boolean"
+      ? t(stands ? "lineups.late.stands" : "lineups.late.none")
+      : t("offline.notAccepted");
   return (
     <YStack paddingBottom={space.md}>
       <Banner
         tone="bad"
         title={errorText(refusalOf(entry))}
-        message={t("offline.refused", { title: entry.title })}
+        message={t("offline.refused", { title: entry.title, outcome })}
         action={{ label: t("common.open"), onPress: () => router.push(entry.screen) }}
         onDismiss={() => update((entries) => withChange(entries, entry.id, { refusal: undefined }))}
       />
