@@ -39,7 +39,7 @@ export interface Period {
 }
 
 /** Who leads once each member's feats are measured. Null unless somebody is above zero. */
-export function leadersBy(
+function leadersBy(
   feats: readonly Feat[],
   measure: (values: number[]) => number = sumPoints,
 ): Leaders | null {
@@ -58,6 +58,11 @@ export function leadersBy(
     .filter((entry) => entry.value === value)
     .map((entry) => entry.memberId);
   return value > 0 ? { memberIds, value } : null;
+}
+
+/** Who is named most often, as in votes or picks. */
+export function mostNamed(memberIds: readonly string[]): Leaders | null {
+  return leadersBy(memberIds.map((memberId) => ({ memberId, value: 1 })));
 }
 
 function awarded(leaders: Partial<Record<AwardKind, Leaders | null>>): Award[] {

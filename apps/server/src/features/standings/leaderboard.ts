@@ -8,7 +8,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { type Placeholders, precompile } from "../../db/precompile";
 import type { Database, Tables } from "../../db/tables";
 import type { Id } from "../matches/match-queries";
-import { seasonEnd, type SeasonKey, teamSeason } from "./season";
+import { joinedInTime, type SeasonKey, teamSeason } from "./season";
 
 type Joined = Tables & { m: Tables["memberships"]; s: Nullable<Tables["standings"]> };
 
@@ -36,10 +36,7 @@ export function managerTallies(
 ): SelectQueryBuilder<Joined, "m" | "s", Tally> {
   return memberStandings(db, season)
     .select(["m.id as memberId", tally("total").as("total"), tally("best").as("best")])
-    .where(
-      sql<boolean>`(s.matches > 0 or
-        m.active and m.user_id is not null and m.joined_at < coalesce(${seasonEnd}, 'infinity'))`,
-    )
+    .where(sql<boolean>`(s.matches > 0 or m.active and m.user_id is not null and ${joinedInTime})`)
     .orderBy("m.joined_at");
 }
 

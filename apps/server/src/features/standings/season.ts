@@ -35,3 +35,6 @@ export function teamSeason(
 export const seasonEnd: RawBuilder<Date | null> = sql`(
   select min(later.started_at) from seasons as later
   where later.team_id = season.team_id and later.started_at > season.started_at)`;
+
+/** Whether `memberships as m` joined before `seasons as season` was over. */
+export const joinedInTime = sql<boolean>`m.joined_at < coalesce(${seasonEnd}, 'infinity')`;

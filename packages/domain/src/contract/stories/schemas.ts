@@ -11,6 +11,7 @@ import type { storiesRoutes } from "./routes";
 const award = leaders.extend({ kind: z.enum(AWARD_KINDS) });
 
 const playerRecord = matchPerson.extend({
+  isPlayer: z.boolean().describe("False for staff who never played."),
   matchesPlayed: z.number(),
   goals: z.number(),
   assists: z.number(),
@@ -21,7 +22,7 @@ const playerRecord = matchPerson.extend({
 export type PlayerRecord = z.infer<typeof playerRecord>;
 
 const seasonStories = z.object({
-  players: z.array(playerRecord),
+  people: z.array(playerRecord),
   race: z.object({
     kickoffs: z.array(z.string()),
     managers: z

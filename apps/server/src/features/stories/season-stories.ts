@@ -1,0 +1,96 @@
+import type { SeasonStories } from "@fantamates/domain/contract/stories/schemas";
+import {
+  type Feat,
+  monthlyAwards,
+  mostNamed,
+  type Period,
+  seasonAwards,
+} from "@fantamates/domain/rules/awards";
+import { votePhase } from "@fantamates/domain/rules/match-vote";
+import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
+import { rankManagers } from "@fantamates/domain/rules/ranking";
+import { dateIn } from "@fantamates/domain/rules/zoned-time";
+
+import type { MemberCaller } from "../../http/handler";
+import { byName } from "../roster/queries";
+import type { SeasonHistory } from "./season-history";
+
+type Match = SeasonHistory["matches"][number];
+
+const RACE_LEADERS = 4;
+
+function periodOf(matches: readonly Match[]): Period {
+  const appearances = matches.flatMap((match) => match.appearances);
+  return {
+    matches: matches.length,
+    lineupPoints: matches.flatMap((match) => match.lineups),
+    playerScores: appearances,
+    goals: appearances.map(({ memberId, goals }) => ({ memberId, value: goals })),
+    assists: appearances.map(({ memberId, assists }) => ({ memberId, value: assists })),
+  };
+}
+
+function runningTotals(memberId: string, matches: readonly Match[]): number[] {
+  let total = 0;
+  return matches.map(({ lineups }) => {
+    total = sumPoints([total, lineups.find((lineup) => lineup.memberId === memberId)?.value ?? 0]);
+    return total;
+  });
+}
+
+function votesWon(matches: readonly Match[], now: Date): Feat[] {
+  return matches
+    .filter(({ status, startsAt }) => votePhase(status, new Date(startsAt), now) === "closed")
+    .flatMap((match) => mostNamed(match.votes)?.memberIds ?? [])
+    .map((memberId) => ({ memberId, value: 1 }));
+}
+
+/** Latest first, by the team's calendar. */
+function monthsOf(
+  scored: readonly Match[],
+  isSeasonOver: boolean,
+  { now, timeZone }: MemberCaller,
+): SeasonStories["months"] {
+  const monthOf = (instant: string | Date): string =>
+    dateIn(instant, timeZone).slice(0, "YYYY-MM".length);
+  const byMonth = new Map<string, Match[]>();
+  for (const match of scored.toReversed()) {
+    const month = monthOf(match.startsAt);
+    byMonth.set(month, [...(byMonth.get(month) ?? []), match]);
+  }
+  return [...byMonth].map(([month, matches]) => ({
+    month,
+    finished: isSeasonOver || month < monthOf(now),
+    awards: monthlyAwards(periodOf(matches)),
+  }));
+}
+
+export function tellSeason(history: SeasonHistory, caller: MemberCaller): SeasonStories {
+  const { finished, people, matches } = history;
+  const scored = matches.filter((match) => match.status === "scored");
+  const table = rankManagers(history.managers);
+  const [leader] = table;
+
+  return {
+    people: people.toSorted(byName).map(({ scoreTotal, ...person }) => ({
+      ...person,
+      average: averageOf(scoreTotal, person.matchesPlayed),
+    })),
+    race: {
+      kickoffs: scored.map((match) => match.startsAt),
+      managers: table
+        .filter(({ memberId }, place) => place < RACE_LEADERS || memberId === caller.memberId)
+        .map(({ memberId }) => ({ memberId, totals: runningTotals(memberId, scored) })),
+    },
+    finished,
+    awards: seasonAwards({
+      ...periodOf(scored),
+      champion: leader ? { memberIds: [leader.memberId], value: leader.total } : null,
+      votesWon: votesWon(matches, caller.now),
+      trainings: people
+        .filter((person) => person.isPlayer)
+        .map((player) => ({ memberId: player.id, value: player.trainingsAttended })),
+    }),
+    months: monthsOf(scored, finished, caller),
+  };
+}
