@@ -2,11 +2,12 @@ import { knapsackSteps } from "./knapsack";
 import { MODIFIERS, slotGroups, totalCost, type Lineup, type Modifier } from "./lineup";
 import type { RatedPlayer } from "./lineup-score";
 import { modifierEffect } from "./modifiers";
-import { fromTenths, toTenths } from "./points";
+import { fromTenths, sumPoints, toTenths } from "./points";
 import type { GameSettings } from "./settings";
 
 export interface BestLineup extends Omit<Lineup, "reserves"> {
   totalCost: number;
+  modifierEffect: number;
   points: number;
 }
 
@@ -81,11 +82,13 @@ export function bestLineup(
     (a, b) => b.tenths - a.tenths || totalCost(a.picks) - totalCost(b.picks),
   );
   if (!best) return null;
+  const points = fromTenths(best.tenths);
   return {
     picks: best.picks.map((player) => player.id),
     modifier: best.modifier,
     modifierTarget: best.modifierTarget,
     totalCost: totalCost(best.picks),
-    points: fromTenths(best.tenths),
+    modifierEffect: sumPoints([points, ...best.picks.map((player) => -player.fantaScore)]),
+    points,
   };
 }

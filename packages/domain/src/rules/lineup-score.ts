@@ -19,6 +19,14 @@ export interface LineupScore {
   points: number;
 }
 
+/** The picks once the reserves have come on. */
+export function fieldedPicks(
+  picks: readonly string[],
+  substitutions: readonly Substitution[],
+): string[] {
+  return picks.map((id) => substitutions.find(({ out }) => out === id)?.in ?? id);
+}
+
 function bringOnReserves(
   picks: RatedPlayer[],
   reserves: readonly RatedPlayer[],

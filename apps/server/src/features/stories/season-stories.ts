@@ -8,7 +8,7 @@ import {
 } from "@fantamates/domain/rules/awards";
 import { votePhase } from "@fantamates/domain/rules/match-vote";
 import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
-import { rankManagers } from "@fantamates/domain/rules/ranking";
+import { rankManagers, type Tally } from "@fantamates/domain/rules/ranking";
 import { dateIn } from "@fantamates/domain/rules/zoned-time";
 
 import type { MemberCaller } from "../../http/handler";
@@ -30,12 +30,23 @@ function periodOf(matches: readonly Match[]): Period {
   };
 }
 
-function runningTotals(memberId: string, matches: readonly Match[]): number[] {
-  let total = 0;
-  return matches.map(({ lineups }) => {
-    total = sumPoints([total, lineups.find((lineup) => lineup.memberId === memberId)?.value ?? 0]);
-    return total;
-  });
+function raceOf(
+  table: readonly Tally[],
+  scored: readonly Match[],
+  ownId: string,
+): SeasonStories["race"] {
+  const managers = table
+    .filter(({ memberId }, place) => place < RACE_LEADERS || memberId === ownId)
+    .map(({ memberId }) => ({ memberId, gaps: new Array<number>() }));
+  const totals = new Map<string, number>();
+  for (const { lineups } of scored) {
+    for (const { memberId, value } of lineups)
+      totals.set(memberId, sumPoints([totals.get(memberId) ?? 0, value]));
+    const top = Math.max(0, ...totals.values());
+    for (const { memberId, gaps } of managers)
+      gaps.push(sumPoints([totals.get(memberId) ?? 0, -top]));
+  }
+  return { kickoffs: scored.map((match) => match.startsAt), managers };
 }
 
 function votesWon(matches: readonly Match[], now: Date): Feat[] {
@@ -76,12 +87,7 @@ export function tellSeason(history: SeasonHistory, caller: MemberCaller): Season
       ...person,
       average: averageOf(scoreTotal, person.matchesPlayed),
     })),
-    race: {
-      kickoffs: scored.map((match) => match.startsAt),
-      managers: table
-        .filter(({ memberId }, place) => place < RACE_LEADERS || memberId === caller.memberId)
-        .map(({ memberId }) => ({ memberId, totals: runningTotals(memberId, scored) })),
-    },
+    race: raceOf(table, scored, caller.memberId),
     finished,
     awards: seasonAwards({
       ...periodOf(scored),

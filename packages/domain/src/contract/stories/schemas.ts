@@ -26,8 +26,10 @@ const seasonStories = z.object({
   race: z.object({
     kickoffs: z.array(z.string()),
     managers: z
-      .array(z.object({ memberId: id, totals: z.array(z.number()) }))
-      .describe("The leaders and the caller, with their total after each scored match."),
+      .array(z.object({ memberId: id, gaps: z.array(z.number()) }))
+      .describe(
+        "The leaders and the caller, with their gap to first place after each scored match.",
+      ),
   }),
   finished: z.boolean().describe("Until a season or month is over, its awards may change hands."),
   awards: z.array(award),
@@ -43,7 +45,7 @@ export const storiesSchemas = {
       mostPicked: leaders.nullable(),
       bestLineup: lineup
         .omit({ reserves: true })
-        .extend({ totalCost: z.number(), points: z.number() })
+        .extend({ totalCost: z.number(), modifierEffect: z.number(), points: z.number() })
         .nullable()
         .describe("At the prices of kickoff."),
     }),

@@ -1,0 +1,42 @@
+import type { Member } from "@fantamates/domain/contract/roster/member";
+import { Badge, Button, space, Text, Wrap, XStack, YStack } from "@fantamates/ui";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "../../../data/membership";
+import { MemberAvatar } from "../../lineups/MemberAvatar";
+import { RoleBadge } from "../../lineups/RoleBadge";
+
+export function ProfileHeading({ member }: { member: Member }): ReactNode {
+  const { t } = useTranslation();
+  const viewer = useMembership().member;
+  const isOwn = viewer.id === member.id;
+
+  return (
+    <XStack alignItems="center" gap={space.lg}>
+      <MemberAvatar member={member} size={72} />
+      <YStack flex={1} gap={space.sm}>
+        <Text variant="heading" role="heading" aria-level={2}>
+          {member.name}
+        </Text>
+        <Wrap>
+          {member.isStaff ? <Badge label={t("roster.staff")} /> : <RoleBadge role={member.role} />}
+          {member.active && !member.isStaff && (
+            <Badge label={t("profile.cost", { count: member.cost })} />
+          )}
+          {member.isAdmin && <Badge label={t("roster.admin")} />}
+          {!member.active && <Badge label={t("profile.formerMember")} />}
+        </Wrap>
+      </YStack>
+      {(isOwn || (viewer.isAdmin && member.active)) && (
+        <Button
+          variant="quiet"
+          compact
+          label={t("common.edit")}
+          onPress={() => router.push(isOwn ? "/account/profile" : `/manage/roster/${member.id}`)}
+        />
+      )}
+    </XStack>
+  );
+}

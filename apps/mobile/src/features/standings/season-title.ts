@@ -1,0 +1,9 @@
+import { useMembership } from "../../data/membership";
+import { useViewedSeason } from "../../state/team-choice";
+import { dotted } from "../matches/match-words";
+
+/** The team and the season on screen: ASD Aurora · 2026/27 */
+export function useSeasonTitle(): string {
+  const { team } = useMembership();
+  return dotted(team.name, useViewedSeason().season?.label ?? team.season);
+}
