@@ -1,4 +1,4 @@
-import { fromCents, type Money, sumByCurrency, toCents } from "./money";
+import { fromCents, type Money, toCents } from "./money";
 
 export const FEE_STATUSES = ["unpaid", "partial", "paid", "not_set"] as const;
 export type FeeStatus = (typeof FEE_STATUSES)[number];
@@ -26,10 +26,7 @@ export function feeBalance(amountDue: string | null, amountPaid: string): FeeBal
   };
 }
 
-/** A season's own debt and the arrears before it, which may be in an earlier currency. */
-export function totalOwed(
-  { outstanding, arrears }: { outstanding: string; arrears: readonly Money[] },
-  currency: string,
-): Money[] {
-  return sumByCurrency([{ amount: outstanding, currency }, ...arrears]);
+/** For this season, or for an earlier one. */
+export function owesAnything(fee: { outstanding: string; arrears: readonly Money[] }): boolean {
+  return toCents(fee.outstanding) > 0 || fee.arrears.length > 0;
 }

@@ -67,7 +67,7 @@ function misfit(role: Role, line: Line): number {
  * Gives each place to a player of its role, then to the nearest role left. Among equals the
  * earlier in `squad` plays, and the rest sit on the bench.
  */
-export function fillShape(shape: Shape, squad: readonly Candidate[]): Formation {
+export function fillShape(shape: Shape, squad: readonly Candidate[]): Placing[] {
   const sizes = { GK: 1, ...shape };
   const placed: Placing[] = [];
   let waiting = squad;

@@ -1,7 +1,8 @@
 import { daysBetween } from "./calendar-dates";
 
 /** Most urgent first. */
-export const MEDICAL_STATUSES = ["expired", "expiring", "missing", "valid"] as const;
+export const MEDICAL_WARNINGS = ["expired", "expiring", "missing"] as const;
+export const MEDICAL_STATUSES = [...MEDICAL_WARNINGS, "valid"] as const;
 export type MedicalStatus = (typeof MEDICAL_STATUSES)[number];
 
 export const EXPIRING_DAYS = 30;

@@ -1,7 +1,7 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Person } from "@fantamates/domain/contract/desk/person";
 import type { FeeStanding, MemberFee, TeamFees } from "@fantamates/domain/contract/fees/schemas";
-import { feeBalance } from "@fantamates/domain/rules/fees";
+import { feeBalance, owesAnything } from "@fantamates/domain/rules/fees";
 import { sumAmounts, toCents } from "@fantamates/domain/rules/money";
 
 import type { Database } from "../../db/tables";
@@ -40,10 +40,6 @@ async function listStandings(
   }));
 }
 
-function paidOrOwes({ amountPaid, outstanding, arrears }: FeeStanding): boolean {
-  return toCents(amountPaid) > 0 || toCents(outstanding) > 0 || arrears.length > 0;
-}
-
 export async function listFees(
   db: Database,
   reader: Reader,
@@ -53,7 +49,7 @@ export async function listFees(
   const feeSeason = await findFeeSeason(db, teamId, seasonId);
   const members = (await listStandings(db, feeSeason, { teamId }))
     .map(({ member, ...standing }) => ({ ...member, ...standing }))
-    .filter((member) => member.active || paidOrOwes(member))
+    .filter((member) => member.active || toCents(member.amountPaid) > 0 || owesAnything(member))
     .sort(byName);
   return {
     ...feeSeason,

@@ -7,7 +7,6 @@ import type { SchemasFor } from "../route";
 import type { deskRoutes } from "./routes";
 
 const dueEvent = z.object({ id, startsAt: z.string(), opponent: z.string().nullable() });
-export type DueEvent = z.infer<typeof dueEvent>;
 
 const todos = z.object({
   matchesToRate: z.array(dueEvent),

@@ -1,0 +1,4 @@
+import { SeasonAttendanceScreen } from "../../src/features/attendance/SeasonAttendanceScreen";
+import { guarded } from "../../src/shell/guarded";
+
+export default guarded("admin", SeasonAttendanceScreen);

@@ -1,0 +1,43 @@
+import { MainAction, Sheet } from "@fantamates/ui";
+import type { ReactNode } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+
+import type { ApiForm } from "../../forms/api-form";
+import { FormProblem } from "../../forms/fields";
+import { useAskToDiscard } from "./ask-to-discard";
+
+interface RecordSheetProps<Values extends FieldValues> {
+  title: string;
+  form: ApiForm<Values>;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form over its screen. A stray tap beside it does not lose what was typed. */
+export function RecordSheet<Values extends FieldValues>({
+  title,
+  form,
+  onClose,
+  children,
+}: RecordSheetProps<Values>): ReactNode {
+  const { t } = useTranslation();
+  const askToDiscard = useAskToDiscard();
+  const { isDirty, isSubmitting } = form.formState;
+
+  async function close(): Promise<void> {
+    if (!isDirty || (await askToDiscard())) onClose();
+  }
+
+  return (
+    <Sheet
+      open
+      title={title}
+      onClose={() => void close()}
+      footer={<MainAction label={t("common.save")} busy={isSubmitting} onPress={form.submit} />}
+    >
+      <FormProblem form={form} />
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,10 @@
+import { dateIn } from "@fantamates/domain/rules/zoned-time";
+
+import { useMembership } from "../../data/membership";
+import { useServerClock } from "../../data/server-time";
+
+/** By the server's clock, in the team's zone. */
+export function useToday(): string {
+  const serverNow = useServerClock();
+  return dateIn(serverNow(), useMembership().team.timeZone);
+}

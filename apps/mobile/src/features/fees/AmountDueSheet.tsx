@@ -1,0 +1,51 @@
+import type { MemberFee } from "@fantamates/domain/contract/fees/schemas";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useTeamAction, useTeamMutation } from "../../data/team-queries";
+import { useApiForm } from "../../forms/api-form";
+import { useFormat } from "../../i18n/format";
+import { DeleteButton } from "../desk/DeleteButton";
+import { RecordSheet } from "../desk/RecordSheet";
+import { AmountField } from "./AmountField";
+import { editableAmount } from "./fee-text";
+
+export function AmountDueSheet({
+  fee,
+  onClose,
+}: {
+  fee: MemberFee;
+  onClose: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const target = { memberId: fee.member.id, query: { seasonId: fee.season.id } };
+  const save = useTeamMutation("setFee");
+  const clear = useTeamAction("setFee");
+  const form = useApiForm("setFee", {
+    defaultValues: { amountDue: editableAmount(fee.amountDue ?? "", useFormat()) },
+    toBody: (values) => values,
+    onSubmit: (body) => save.mutateAsync({ ...target, body }),
+    onDone: onClose,
+  });
+
+  return (
+    <RecordSheet title={t("fees.setAmount")} form={form} onClose={onClose}>
+      <AmountField
+        form={form}
+        name="amountDue"
+        label={t("fees.amountDue")}
+        currency={fee.currency}
+      />
+      {fee.amountDue !== null && (
+        <DeleteButton
+          label={t("fees.clearAmount")}
+          question={t("fees.confirmClear")}
+          effect={t("fees.clearEffect")}
+          busy={clear.isPending}
+          onDelete={() => clear.run({ ...target, body: { amountDue: null } })}
+          onDeleted={onClose}
+        />
+      )}
+    </RecordSheet>
+  );
+}

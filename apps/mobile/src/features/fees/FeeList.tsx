@@ -1,0 +1,110 @@
+import type { TeamFees } from "@fantamates/domain/contract/fees/schemas";
+import { owesAnything } from "@fantamates/domain/rules/fees";
+import { sumByCurrency, toCents } from "@fantamates/domain/rules/money";
+import { EmptyState, GroupedList, Row, Segmented, Text } from "@fantamates/ui";
+import { router } from "expo-router";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Wallet from "lucide-react-native/icons/wallet";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useRefresh } from "../../data/refresh";
+import { useFormat } from "../../i18n/format";
+import { PersonTag } from "../desk/PersonTag";
+import { MemberAvatar } from "../lineups/MemberAvatar";
+import { BalanceCard } from "./BalanceCard";
+import { sumsText } from "./fee-text";
+import { FeeBadge, FeeDetail } from "./FeeStatus";
+
+interface FeeListProps {
+  fees: TeamFees;
+  onlyOwing: boolean;
+  onFilter: (onlyOwing: boolean) => void;
+}
+
+function Totals({ fees, onlyOwing, onFilter }: FeeListProps): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const arrears = sumByCurrency(fees.members.flatMap((member) => member.arrears));
+  return (
+    <>
+      <BalanceCard
+        currency={fees.currency}
+        figures={[
+          { label: t("fees.collected"), amount: fees.collected },
+          { label: t("fees.outstanding"), amount: fees.outstanding },
+        ]}
+      >
+        {arrears.length > 0 && (
+          <Text color="$onNavy">
+            {t("fees.plusArrears", { amount: sumsText(arrears, format) })}
+          </Text>
+        )}
+      </BalanceCard>
+      <Segmented
+        label={t("fees.filter.label")}
+        options={[
+          { value: "all", label: t("fees.filter.all") },
+          {
+            value: "owing",
+            label: t("fees.filter.owing", { debtors: fees.members.filter(owesAnything).length }),
+          },
+        ]}
+        value={onlyOwing ? "owing" : "all"}
+        onChange={(shown) => onFilter(shown === "owing")}
+      />
+    </>
+  );
+}
+
+export function FeeList(props: FeeListProps): ReactNode {
+  const { t } = useTranslation();
+  const { members, currency, season, collected } = props.fees;
+  const hasFees =
+    toCents(collected) > 0 || members.some((fee) => fee.amountDue !== null || owesAnything(fee));
+
+  return (
+    <GroupedList
+      sections={[
+        {
+          key: "members",
+          data: hasFees && props.onlyOwing ? members.filter(owesAnything) : members,
+        },
+      ]}
+      keyOf={({ id }) => id}
+      onRefresh={useRefresh()}
+      above={
+        hasFees ? (
+          <Totals {...props} />
+        ) : (
+          <EmptyState
+            icon={Wallet}
+            title={t("fees.empty.title")}
+            message={t("fees.empty.message")}
+          />
+        )
+      }
+      empty={
+        <EmptyState
+          icon={CircleCheck}
+          title={t("fees.settled.title")}
+          message={t("fees.settled.message")}
+        />
+      }
+      renderItem={(member) => (
+        <Row
+          leading={<MemberAvatar member={member} />}
+          title={member.name}
+          subtitle={
+            <>
+              <PersonTag person={member} />
+              <FeeDetail fee={member} currency={currency} />
+            </>
+          }
+          trailing={<FeeBadge status={member.status} />}
+          onPress={() => router.push(`/manage/fees/${member.id}?seasonId=${season.id}`)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import type { FormationBoard } from "@fantamates/domain/contract/formations/schemas";
+import { type Formation, withSquad } from "@fantamates/domain/rules/formation";
+import { fillShape, SHAPES } from "@fantamates/domain/rules/formation-shapes";
+import { useToast } from "@fantamates/ui";
+import { useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useMembership } from "../../data/membership";
+import { useTeamMutation } from "../../data/team-queries";
+import { type ApiForm, useApiForm } from "../../forms/api-form";
+import { useLeaveGuard } from "../../forms/leave-guard";
+
+interface FormationDraft {
+  form: ApiForm<{ name: string }>;
+  /** As saved, or as suggested for a new one. */
+  name: string;
+  formation: Formation;
+  isNew: boolean;
+  hasChanges: boolean;
+  change: (formation: Formation) => void;
+}
+
+const LETTERS = "ABCDEFGHIJKLMNOPQRSTUVWXYZ".split("");
+
+export function useFormationDraft(
+  { match, players, formations }: FormationBoard,
+  formationId: string,
+): FormationDraft {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const [usualShape] = SHAPES[useMembership().team.format];
+  const save = useTeamMutation("saveFormation");
+  const [edited, setEdited] = useState<Formation>();
+
+  const saved = formations.find(({ id }) => id === formationId);
+  const unusedName = LETTERS.map((letter) => t("formations.defaultName", { letter })).find(
+    (candidate) => !formations.some((other) => other.name === candidate),
+  );
+  const name = saved?.name ?? unusedName ?? "";
+  const formation = withSquad(
+    edited ?? saved?.items ?? fillShape(usualShape, players),
+    players.map(({ id }) => id),
+  );
+
+  const form = useApiForm("saveFormation", {
+    values: { name },
+    toBody: (values) => ({ ...values, items: formation }),
+    onSubmit: (body) => save.mutateAsync({ matchId: match.id, formationId, body }),
+    onDone() {
+      // A move made while that was on its way is still to be saved.
+      setEdited((current) => (current === edited ? undefined : current));
+      toast(t("formations.saved"));
+    },
+    askBeforeLeaving: false,
+  });
+  const hasChanges = form.formState.isDirty || edited !== undefined;
+  useLeaveGuard(hasChanges);
+
+  return { form, name, formation, isNew: !saved, hasChanges, change: setEdited };
+}
