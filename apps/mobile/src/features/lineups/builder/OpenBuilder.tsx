@@ -13,6 +13,7 @@ import { BuilderFooter } from "./BuilderFooter";
 import { BuilderFrame } from "./BuilderFrame";
 import { BuilderPitch } from "./BuilderPitch";
 import { withSuggestion } from "./lineup-edits";
+import { MovedPricesNote } from "./MovedPricesNote";
 import { ObstacleNote } from "./ObstacleNote";
 import { Reserves } from "./Reserves";
 import { RosterRow } from "./RosterRow";
@@ -53,6 +54,7 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
           <>
             <LineupNotes match={match} saved={builder.myLineup} />
             <ObstacleNote obstacles={obstacles} />
+            <MovedPricesNote builder={builder} />
             <BuilderPitch builder={builder} onFill={(role) => setFilter(role ?? "all")} />
             {settings.houseRules.reserves && <Reserves builder={builder} />}
             <Segmented
