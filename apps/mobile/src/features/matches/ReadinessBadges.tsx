@@ -1,17 +1,16 @@
 import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
-import { Badge, Wrap } from "@fantamates/ui";
-import Check from "lucide-react-native/icons/check";
+import { Wrap } from "@fantamates/ui";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useMembership } from "../../data/membership";
+import { CallupBadge } from "../events/CallupBadge";
 import { LineupBadge } from "../lineups/LineupBadge";
 
 export function ReadinessBadges({ match }: { match: MatchSummary }): ReactNode {
-  const { t } = useTranslation();
+  const { isStaff } = useMembership().member;
   return (
     <Wrap>
-      {match.calledUp === true && <Badge tone="good" icon={Check} label={t("matches.calledUp")} />}
-      {match.calledUp === false && <Badge label={t("matches.notCalledUp")} />}
+      {!isStaff && <CallupBadge calledUp={match.calledUp} />}
       <LineupBadge match={match} />
     </Wrap>
   );

@@ -1,5 +1,5 @@
 import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
-import { Text } from "@fantamates/ui";
+import { Text, YStack } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -14,12 +14,18 @@ export function WhenAndWhere({ match }: { match: MatchSummary }): ReactNode {
   const format = useFormat();
   const now = useServerNow(MINUTE_MS);
   return (
-    <Text color="$onNavy">
-      {dotted(
-        `${format.nearDay(match.startsAt, now)} ${format.time(match.startsAt)}`,
-        match.meetAt && t("matches.meet", { time: format.time(match.meetAt) }),
-        match.place,
-      )}
-    </Text>
+    <YStack>
+      <Text color="$onNavy">
+        {dotted(
+          `${format.nearDay(match.startsAt, now)} ${format.time(match.startsAt)}`,
+          match.meetAt && t("matches.meet", { time: format.time(match.meetAt) }),
+        )}
+      </Text>
+      {match.place ? (
+        <Text color="$onNavy" numberOfLines={2}>
+          {match.place}
+        </Text>
+      ) : null}
+    </YStack>
   );
 }

@@ -8,7 +8,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Scale from "lucide-react-native/icons/scale";
 import Shirt from "lucide-react-native/icons/shirt";
 import Star from "lucide-react-native/icons/star";
-import UserCheck from "lucide-react-native/icons/user-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -17,7 +16,6 @@ import { useFormat } from "../../../i18n/format";
 import { peopleNamed, shortName } from "../../lineups/people";
 
 const LINKS = {
-  answers: { icon: UserCheck, href: (id: string) => `/event/${id}/answers` },
   callups: { icon: Megaphone, href: (id: string) => `/match/${id}/callups` },
   formations: { icon: ClipboardList, href: (id: string) => `/match/${id}/formations` },
   sides: { icon: Scale, href: (id: string) => `/event/${id}/sides` },
@@ -26,7 +24,7 @@ const LINKS = {
 };
 
 const OFFERED: Record<EventStatus, (keyof typeof LINKS)[]> = {
-  scheduled: ["answers", "callups", "formations", "sides", "edit"],
+  scheduled: ["callups", "formations", "sides", "edit"],
   locked: ["callups", "formations", "sides", "edit"],
   scored: ["correct", "edit"],
   cancelled: ["edit"],

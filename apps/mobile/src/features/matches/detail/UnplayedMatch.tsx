@@ -19,6 +19,7 @@ import { useOpenBuilder } from "../../lineups/lineup-state";
 import { lineupOf, useLineupWrite } from "../../lineups/lineup-write";
 import { LineupNotes } from "../../lineups/LineupNotes";
 import { LineupSummary } from "../../lineups/LineupSummary";
+import { AvailabilityRow } from "../AvailabilityRow";
 import { Countdown } from "../Countdown";
 import { Eyebrow } from "../Eyebrow";
 import { matchTitle } from "../match-words";
@@ -93,6 +94,7 @@ export function UnplayedMatch({ match }: { match: MatchDetail }): ReactNode {
                 message={t("matches.cancelled.message")}
               />
             )}
+            {isOn && <AvailabilityRow match={match} />}
             <OwnLineup match={match} />
             <MatchLinks match={match} />
           </>

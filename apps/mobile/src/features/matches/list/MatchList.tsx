@@ -6,6 +6,9 @@ import { useTranslation } from "react-i18next";
 
 import { useRefresh } from "../../../data/refresh";
 import { useHasPassed, useServerClock } from "../../../data/server-time";
+import { useViewedSeason } from "../../../state/team-choice";
+import { GetReadyCard } from "../../teams/get-ready/GetReadyCard";
+import { AvailabilityRow } from "../AvailabilityRow";
 import { groupMatches } from "./group-matches";
 import { MatchRow } from "./MatchRow";
 import { NextMatchCard } from "./NextMatchCard";
@@ -21,6 +24,7 @@ const UPCOMING_AT_FIRST = 3;
 export function MatchList({ matches, addMatch }: MatchListProps): ReactNode {
   const { t } = useTranslation();
   const refresh = useRefresh();
+  const isCurrentSeason = useViewedSeason().season === null;
   const now = useServerClock()();
   const [showsAll, setShowsAll] = useState(false);
   const { next, waiting, upcoming, played } = groupMatches(matches, now);
@@ -36,7 +40,9 @@ export function MatchList({ matches, addMatch }: MatchListProps): ReactNode {
       onRefresh={refresh}
       above={
         <>
+          {isCurrentSeason && <GetReadyCard />}
           {next && <NextMatchCard match={next} />}
+          {next && <AvailabilityRow match={next} />}
           {matches.length === 0 && (
             <EmptyState
               icon={Shirt}
