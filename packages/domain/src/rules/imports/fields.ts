@@ -1,0 +1,29 @@
+export const ROSTER_FIELDS = [
+  "name",
+  "givenName",
+  "familyName",
+  "secondFamilyName",
+  "role",
+  "cost",
+  "staff",
+] as const;
+
+export const FIXTURE_FIELDS = [
+  "date",
+  "time",
+  "opponent",
+  "home",
+  "away",
+  "title",
+  "place",
+  "type",
+  "status",
+] as const;
+
+export const DATE_ORDERS = ["dayFirst", "monthFirst"] as const;
+export const ENTRY_KINDS = ["match", "training", "cancelled", "other"] as const;
+
+export type RosterField = (typeof ROSTER_FIELDS)[number];
+export type FixtureField = (typeof FIXTURE_FIELDS)[number];
+export type DateOrder = (typeof DATE_ORDERS)[number];
+export type EntryKind = (typeof ENTRY_KINDS)[number];
