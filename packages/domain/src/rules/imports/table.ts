@@ -4,6 +4,8 @@ export interface SheetRow {
   row: number;
   /** Tidied, and with no empty cell at the end. */
   cells: string[];
+  /** How many cells were written, the empty ones at the end too. */
+  width: number;
 }
 
 export interface Sheet {
@@ -15,6 +17,7 @@ export interface Table<Field> {
   sheet: string;
   /** Empty when no row names the columns. */
   header: string[];
+  headerWidth: number;
   /** What each column holds. */
   fields: (Field | null)[];
   rows: SheetRow[];
@@ -67,16 +70,17 @@ export function findTable<Field>(
   let best: Table<Field> = {
     sheet: first?.name ?? "",
     header: [],
+    headerWidth: Infinity,
     fields: [],
     rows: first?.rows ?? [],
   };
   for (const { name, rows } of sheets) {
-    rows.slice(0, ROWS_ABOVE_TABLE).forEach(({ cells }, index) => {
+    rows.slice(0, ROWS_ABOVE_TABLE).forEach(({ cells, width }, index) => {
       const fields = fieldsNamed(cells, words);
       // "Player" or "Home" beside a value is itself a value.
       const holdsValues = (): boolean => cells.some((cell, column) => !fields[column] && isValue(cell));
       if (countOf(fields) > countOf(best.fields) && (countOf(fields) > 2 || !holdsValues())) {
-        best = { sheet: name, header: cells, fields, rows: rows.slice(index + 1) };
+        best = { sheet: name, header: cells, headerWidth: width, fields, rows: rows.slice(index + 1) };
       }
     });
   }
@@ -90,8 +94,7 @@ export function cellOf<Field>(table: Table<Field>, { cells }: SheetRow, field: F
 
 /** A separator inside an unquoted value pushes the cells after it into the wrong columns. */
 export function overflowsHeader(table: Table<unknown>, { cells }: SheetRow): boolean {
-  const isTextFile = table.sheet === "";
-  return isTextFile && table.header.length > 0 && cells.length > table.fields.length;
+  return cells.length > table.headerWidth;
 }
 
 /** The first filled cells of each column. */
