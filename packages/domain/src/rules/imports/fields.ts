@@ -1,3 +1,5 @@
+import type { EventType } from "../event-status";
+
 export const ROSTER_FIELDS = [
   "name",
   "givenName",
@@ -27,3 +29,8 @@ export type RosterField = (typeof ROSTER_FIELDS)[number];
 export type FixtureField = (typeof FIXTURE_FIELDS)[number];
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+/** Whatever else a person ticks comes in as a match. */
+export function eventTypeOf(kind: EntryKind): EventType {
+  return kind === "training" ? kind : "match";
+}

@@ -1,0 +1,52 @@
+import type { PlayerDraft } from "@fantamates/domain/rules/imports/roster";
+import { DEFAULT_COST, ROLES } from "@fantamates/domain/rules/roles";
+import { Button, RowGroup, Sheet } from "@fantamates/ui";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { useApiForm } from "../../../forms/api-form";
+import { FormProblem, FormSegmentedField, FormSwitchRow, FormTextField } from "../../../forms/fields";
+import { typedNumber } from "../../../forms/typed-number";
+import type { LineEditorProps } from "../ImportReview";
+
+type Typed = Omit<PlayerDraft, "cost"> & { cost: string };
+
+function playerOf({ name, cost, ...chosen }: Typed): PlayerDraft {
+  return { ...chosen, name: name.trim(), cost: cost.trim() === "" ? null : typedNumber(cost) };
+}
+
+export function PlayerEditor({ title, values, onDone, onClose }: LineEditorProps<PlayerDraft>): ReactNode {
+  const { t } = useTranslation();
+  const form = useApiForm("importRoster", {
+    defaultValues: { ...values, cost: String(values.cost ?? "") },
+    toBody: (typed) => ({ rows: [playerOf(typed)] }),
+    onSubmit: async (_body, typed) => playerOf(typed),
+    onDone,
+    fieldFor: { "rows.0.name": "name", "rows.0.cost": "cost" },
+    askBeforeLeaving: false,
+  });
+  const { control } = form;
+
+  return (
+    <Sheet open title={title} onClose={onClose} footer={<Button label={t("common.done")} onPress={form.submit} />}>
+      <FormProblem form={form} />
+      <FormTextField control={control} name="name" label={t("imports.fields.name")} autoCapitalize="words" />
+      <FormSegmentedField
+        control={control}
+        name="role"
+        label={t("imports.fields.role")}
+        options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+      />
+      <FormTextField
+        control={control}
+        name="cost"
+        label={t("imports.fields.cost")}
+        hint={t("imports.roster.costHint", { cost: DEFAULT_COST })}
+        inputMode="numeric"
+      />
+      <RowGroup>
+        <FormSwitchRow control={control} name="isStaff" title={t("imports.fields.staff")} subtitle={t("imports.roster.staffHint")} />
+      </RowGroup>
+    </Sheet>
+  );
+}
