@@ -11,3 +11,8 @@ export function guardText(text: string): string {
 export function unguardText(text: string): string {
   return text.startsWith("'") && needsGuard(text.slice(1)) ? text.slice(1) : text;
 }
+
+/** Without the mark, Excel reads a CSV in a local code page and garbles its accents. */
+export function withByteOrderMark(csv: string): string {
+  return csv.replace(/^\uFEFF?/, "\uFEFF");
+}

@@ -6,6 +6,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       user_id uuid not null references users on delete cascade,
       team_id uuid not null references teams on delete cascade,
       token_hash bytea not null unique,
+      language text not null,
       primary key (team_id, user_id)
     );
     create index on calendar_feeds (user_id);

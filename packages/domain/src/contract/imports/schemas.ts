@@ -71,6 +71,7 @@ const fixturesPreview = z.object({
   rows: z.array(
     fixture.extend({
       row: z.number(),
+      type: z.enum(EVENT_TYPES),
       startsAt: instant,
       isPast: z.boolean(),
       standing: z.enum(FIXTURE_STANDINGS),

@@ -1,4 +1,4 @@
-import { instantAt } from "../zoned-time";
+import { toInstant } from "../zoned-time";
 import type { DateOrder } from "./fields";
 import type { Cause } from "./problems";
 import { readDate, type WrittenDate } from "./written-date";
@@ -76,7 +76,7 @@ function instantOf(date: string, text: string, timeZone: string): Pick<Kickoff, 
   const [, clock, behind, ahead] = WITH_OFFSET.exec(text) ?? [];
   const time = readTime(clock ?? text) ?? "";
   if (date === "" || time === "") return { time, startsAt: null };
-  if (!clock) return { time, startsAt: instantAt({ date, time }, timeZone) };
+  if (!clock) return { time, startsAt: toInstant({ date, time }, timeZone) };
 
   const offset = (behind ?? ahead ?? "+00").replace(":", "").padEnd(5, "0");
   const startsAt = new Date(`${date}T${time}${offset.slice(0, 3)}:${offset.slice(3)}`);

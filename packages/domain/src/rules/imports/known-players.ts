@@ -1,8 +1,13 @@
 import type { Role } from "../roles";
-import type { PlayerDraft } from "./roster";
 import { wordsOf } from "./text";
 
 export const PLAYER_STANDINGS = ["new", "known", "changed", "former", "repeated"] as const;
+
+interface Listed {
+  name: string;
+  role?: Role | null;
+  cost?: number | null;
+}
 
 interface KnownMember {
   id: string;
@@ -23,7 +28,7 @@ function personKey(name: string): string {
   return wordsOf(name).sort().join(" ") || name;
 }
 
-export function recognisePlayers<Player extends Omit<PlayerDraft, "isStaff">>(
+export function recognisePlayers<Player extends Listed>(
   players: readonly Player[],
   members: readonly KnownMember[],
 ): (Player & Recognised)[] {

@@ -4,7 +4,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { FixtureField } from "@fantamates/domain/rules/imports/fields";
 import type { SheetRow } from "@fantamates/domain/rules/imports/table";
 import { LIMITS } from "@fantamates/domain/rules/limits";
-import { instantAt } from "@fantamates/domain/rules/zoned-time";
+import { toInstant } from "@fantamates/domain/rules/zoned-time";
 
 import { calendarEntries, type CalendarEntry } from "./calendar-entries";
 import { collectRow } from "./sheet-rows";
@@ -27,7 +27,7 @@ function entriesInTime(text: string): CalendarEntry[] {
 
 function startText({ start, zone }: CalendarEntry): string {
   if (!zone) return start;
-  return instantAt({ date: start.slice(0, 10), time: start.slice(11, 16) }, zone)?.toISOString() ?? start;
+  return toInstant({ date: start.slice(0, 10), time: start.slice(11, 16) }, zone)?.toISOString() ?? start;
 }
 
 /** A calendar as a table, so that one set of rules reads both. Its entries are numbered from 1. */
