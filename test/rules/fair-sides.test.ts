@@ -1,4 +1,4 @@
-import { makeFairSides, type SidePlayer, strengthAmong } from "@fantamates/domain/rules/fair-sides";
+import { averageStrength, makeFairSides, type SidePlayer } from "@fantamates/domain/rules/fair-sides";
 import { ROLES } from "@fantamates/domain/rules/roles";
 import fc from "fast-check";
 import { expect, it } from "vitest";
@@ -18,15 +18,17 @@ const group = (maxLength: number) =>
     .map((players) => players.map((player, index) => ({ ...player, id: String(index) })));
 
 function isEven(players: SidePlayer[], side: string[]) {
-  const groups = [players, ...ROLES.map((role) => players.filter((player) => player.role === role))];
-  return groups.every((alike) => Math.abs(alike.length - 2 * alike.filter(({ id }) => side.includes(id)).length) <= 1);
+  const groups = [
+    players,
+    ...ROLES.map((role) => players.filter((player) => player.role === role)),
+  ];
+  return groups.every(
+    (alike) => Math.abs(alike.length - 2 * alike.filter(({ id }) => side.includes(id)).length) <= 1,
+  );
 }
 
 function gapOf(players: SidePlayer[], side: string[]) {
-  const average = (onSide: boolean) => {
-    const strengths = players.filter(({ id }) => side.includes(id) === onSide).map(strengthAmong(players));
-    return strengths.reduce((sum, strength) => sum + strength, 0) / strengths.length;
-  };
+  const average = (onSide: boolean) => averageStrength(players.filter(({ id }) => side.includes(id) === onSide), players)!;
   return Math.abs(average(true) - average(false));
 }
 
@@ -47,7 +49,9 @@ it("comes within a tenth of the closest split there is", () => {
       const splits = Array.from({ length: 2 ** players.length }, (_, bits) =>
         players.filter((_player, index) => (bits >> index) & 1).map(({ id }) => id),
       );
-      const gaps = splits.filter((side) => isEven(players, side)).map((side) => gapOf(players, side));
+      const gaps = splits
+        .filter((side) => isEven(players, side))
+        .map((side) => gapOf(players, side));
       const [side] = makeFairSides(players, seeded(seed));
       expect(gapOf(players, side)).toBeLessThan(Math.min(...gaps) + 0.1);
     }),
@@ -56,7 +60,12 @@ it("comes within a tenth of the closest split there is", () => {
 });
 
 it("goes by price before anyone has been rated", () => {
-  const players = [30, 29, 5, 4].map((cost) => ({ id: String(cost), role: "MID" as const, cost, form: null }));
+  const players = [30, 29, 5, 4].map((cost) => ({
+    id: String(cost),
+    role: "MID" as const,
+    cost,
+    form: null,
+  }));
   const sides = makeFairSides(players, seeded(1)).map((side) => side.sort().join());
   expect(sides.sort()).toEqual(["29,5", "30,4"]);
 });

@@ -11,30 +11,43 @@ const AURORA = { teamName: "ASD Aurora", timeZone: "Europe/Rome", now: new Date(
 const SHEET = "xl/worksheets/sheet1.xml";
 
 const refusalOf = (file: Uint8Array, filename?: string) =>
-  readFixturesFile(file, { ...AURORA, filename }).then(() => "read", (error: ApiError) => error.code);
+  readFixturesFile(file, { ...AURORA, filename }).then(
+    () => "read",
+    (error: ApiError) => error.code,
+  );
 
 async function editedWorkbook(edit: (xml: string) => string) {
   const parts = unzipSync(await workbookFile({ Rosa: [["name"], ["Gigi Ferri"]] }));
   return zipSync({ ...parts, [SHEET]: strToU8(edit(strFromU8(parts[SHEET]!))) }, { level: 1 });
 }
 
-const repeating = (rule: string) => calendarFile([["DTSTART:20270323T203000Z", `RRULE:${rule}`, "SUMMARY:Training"]]);
+const repeating = (rule: string) =>
+  calendarFile([["DTSTART:20270323T203000Z", `RRULE:${rule}`, "SUMMARY:Training"]]);
 
 describe("a file over a limit", () => {
   it("is read at 5,000 rows and refused at 5,001", async () => {
-    const players = (count: number) => Array.from({ length: count }, (_, index) => `Player ${index}`);
+    const players = (count: number) =>
+      Array.from({ length: count }, (_, index) => `Player ${index}`);
     expect((await readRosterFile(textFile("name", ...players(5000)), {})).rows).toHaveLength(5000);
-    await expect(readRosterFile(textFile("name", ...players(5001)), {})).rejects.toMatchObject({ code: "import_too_many_rows" });
+    await expect(readRosterFile(textFile("name", ...players(5001)), {})).rejects.toMatchObject({
+      code: "import_too_many_rows",
+    });
   });
 
   it("is refused when it is small only until unpacked", async () => {
-    expect(await refusalOf(await editedWorkbook((xml) => xml + " ".repeat(22e6)))).toBe("import_unpacks_too_large");
+    expect(await refusalOf(await editedWorkbook((xml) => xml + " ".repeat(22e6)))).toBe(
+      "import_unpacks_too_large",
+    );
   });
 
   it("is refused for one value in a sheet's far corner, but not for formatting there", async () => {
     const withCorner = (cell: string) =>
-      editedWorkbook((xml) => xml.replace("</sheetData>", `<row r="1048576">${cell}</row></sheetData>`));
-    expect(await refusalOf(await withCorner('<c r="XFD1048576"><v>1</v></c>'))).toBe("import_too_many_cells");
+      editedWorkbook((xml) =>
+        xml.replace("</sheetData>", `<row r="1048576">${cell}</row></sheetData>`),
+      );
+    expect(await refusalOf(await withCorner('<c r="XFD1048576"><v>1</v></c>'))).toBe(
+      "import_too_many_cells",
+    );
     expect(await refusalOf(await withCorner('<c r="XFD1048576"/>'))).toBe("read");
   });
 
@@ -61,12 +74,23 @@ describe("a file that cannot be read", () => {
 
 describe("whatever a file holds", () => {
   const fragment = fc.constantFrom(
-    ..."21 03 2027 15 00 99 0 / . : - – , ; \" ' ( ) [ @ + T Z pm h de mar marzo vs at Aurora GK Cup ⚽ \0 \n é".split(" "),
+    ..."21 03 2027 15 00 99 0 / . : - – , ; \" ' ( ) [ @ + T Z pm h de mar marzo vs at Aurora GK Cup ⚽ \0 \n é".split(
+      " ",
+    ),
     " ",
     " - ",
   );
-  const cell = fc.oneof(fc.string({ unit: fragment, maxLength: 12 }), fc.string({ unit: "binary" }), fc.constantFrom("21/03/2027", "15:00"));
-  const header = fc.constantFrom("", "date\ttime\ttitle\tplace", "date\ttime\thome\taway", "name\trole\tcost");
+  const cell = fc.oneof(
+    fc.string({ unit: fragment, maxLength: 12 }),
+    fc.string({ unit: "binary" }),
+    fc.constantFrom("21/03/2027", "15:00"),
+  );
+  const header = fc.constantFrom(
+    "",
+    "date\ttime\ttitle\tplace",
+    "date\ttime\thome\taway",
+    "name\trole\tcost",
+  );
 
   async function expectImportable(file: Uint8Array) {
     try {
@@ -82,13 +106,18 @@ describe("whatever a file holds", () => {
   it("gives rows that can be imported, or a refusal", async () => {
     const table = fc.array(fc.array(cell, { maxLength: 4 }), { maxLength: 6 });
     await fc.assert(
-      fc.asyncProperty(header, table, (first, rows) => expectImportable(textFile(first, ...rows.map((cells) => cells.join("\t"))))),
+      fc.asyncProperty(header, table, (first, rows) =>
+        expectImportable(textFile(first, ...rows.map((cells) => cells.join("\t")))),
+      ),
       { seed: 7, numRuns: 800 },
     );
   });
 
   it("does so too for a damaged calendar or workbook", async () => {
-    const files = [sampleFile("fixtures.ics"), await workbookFile({ Rosa: [["name"], ["Gigi Ferri"]] })];
+    const files = [
+      sampleFile("fixtures.ics"),
+      await workbookFile({ Rosa: [["name"], ["Gigi Ferri"]] }),
+    ];
     await fc.assert(
       fc.asyncProperty(fc.constantFrom(...files), fc.nat(), fc.nat(127), (file, place, byte) =>
         expectImportable(Uint8Array.from(file).with(place % file.length, byte)),
@@ -98,10 +127,13 @@ describe("whatever a file holds", () => {
   });
 
   // A pattern that backtracks would take hours over these, and so fail on the test's timeout.
-  it.each([" ", "1", "(", "-", "a ", ", ", '"', "\r", "a:", "vs ", "BEGIN:VCALENDAR\n"])("gets through a long run of %j", async (unit) => {
-    const run = unit.repeat(150_000 / unit.length);
-    for (const first of ["", "date\ttime\ttitle", "name\trole\tcost"]) {
-      await expectImportable(textFile(first, `x${run}x\t${run}\t${run}`));
-    }
-  });
+  it.each([" ", "1", "(", "-", "a ", ", ", '"', "\r", "a:", "vs ", "BEGIN:VCALENDAR\n"])(
+    "gets through a long run of %j",
+    async (unit) => {
+      const run = unit.repeat(150_000 / unit.length);
+      for (const first of ["", "date\ttime\ttitle", "name\trole\tcost"]) {
+        await expectImportable(textFile(first, `x${run}x\t${run}\t${run}`));
+      }
+    },
+  );
 });

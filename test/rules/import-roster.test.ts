@@ -1,5 +1,5 @@
-import { guardText } from "@fantamates/domain/rules/spreadsheet-text";
 import { recognisePlayers } from "@fantamates/domain/rules/imports/known-players";
+import { guardText } from "@fantamates/domain/rules/spreadsheet-text";
 import { readRosterFile } from "@fantamates/server/features/imports/readings";
 import fc from "fast-check";
 import { describe, expect, it } from "vitest";
@@ -19,42 +19,61 @@ const namesAndRoles = async (...lines: string[]) =>
   (await read(...lines)).rows.map(({ name, role }) => (role ? `${name}: ${role}` : name));
 
 describe("a roster file", () => {
-  it.each(["clean", "italian-excel", "team-app", "german", "spanish"])("reads roster-%s.csv", async (kind) => {
-    const reading = await readRosterFile(sampleFile(`roster-${kind}.csv`), {});
-    expect(reading).toMatchObject({ rows: CLEAN, problems: [] });
-  });
+  it.each(["clean", "italian-excel", "team-app", "german", "spanish"])(
+    "reads roster-%s.csv",
+    async (kind) => {
+      const reading = await readRosterFile(sampleFile(`roster-${kind}.csv`), {});
+      expect(reading).toMatchObject({ rows: CLEAN, problems: [] });
+    },
+  );
 
   it("reads the same however it was saved", async () => {
     const saving = fc.record({
       separator: fc.constantFrom(",", ";", "\t", "|", ", "),
       newline: fc.constantFrom("\n", "\r\n", "\r", "\n\n"),
       quote: fc.constantFrom("", '"'),
-      above: fc.constantFrom([], ["Rosa 2026/27"], ["Players", ""], ["Exported: 8 Jan, 10:15; by Carla"]),
+      above: fc.constantFrom(
+        [],
+        ["Rosa 2026/27"],
+        ["Players", ""],
+        ["Exported: 8 Jan, 10:15; by Carla"],
+      ),
       order: fc.shuffledSubarray([0, 1, 2, 3], { minLength: 4 }),
       shout: fc.boolean(),
       form: fc.constantFrom("NFC", "NFD"),
       mark: fc.constantFrom("", "\uFEFF"),
     });
     await fc.assert(
-      fc.asyncProperty(saving, async ({ separator, newline, quote, above, order, shout, form, mark }) => {
-        const lines = TABLE.map((cells) =>
-          order.map((column) => `${quote}${cells[column] ?? "note"}${quote}`).join(separator),
-        ).map((line, index) => (shout && index === 0 ? line.toUpperCase() : line));
-        const text = mark + [...above, ...lines].join(newline).normalize(form);
-        expect(await read(text)).toMatchObject({ rows: CLEAN, problems: [] });
-      }),
+      fc.asyncProperty(
+        saving,
+        async ({ separator, newline, quote, above, order, shout, form, mark }) => {
+          const lines = TABLE.map((cells) =>
+            order.map((column) => `${quote}${cells[column] ?? "note"}${quote}`).join(separator),
+          ).map((line, index) => (shout && index === 0 ? line.toUpperCase() : line));
+          const text = mark + [...above, ...lines].join(newline).normalize(form);
+          expect(await read(text)).toMatchObject({ rows: CLEAN, problems: [] });
+        },
+      ),
       { seed: 5, numRuns: 200 },
     );
   });
 
   it("finds the roster's sheet in a workbook, or reads the one chosen", async () => {
-    const file = await workbookFile({ Notes: [["Kit order"]], Rosa: TABLE, Guests: [["Name"], ["Ugo Re"]] });
+    const file = await workbookFile({
+      Notes: [["Kit order"]],
+      Rosa: TABLE,
+      Guests: [["Name"], ["Ugo Re"]],
+    });
     expect(await readRosterFile(file, {})).toMatchObject({ rows: CLEAN, sheet: "Rosa" });
-    expect((await readRosterFile(file, { sheet: "Guests" })).rows).toMatchObject([{ name: "Ugo Re" }]);
+    expect((await readRosterFile(file, { sheet: "Guests" })).rows).toMatchObject([
+      { name: "Ugo Re" },
+    ]);
   });
 
   it("tells columns by their contents when there is no header, and takes no shirt for a cost", async () => {
-    expect((await read(...TABLE.slice(1).map((cells) => `7;${cells.join(";")}`))).rows).toMatchObject(CLEAN);
+    expect(
+      (await read(...TABLE.slice(1).map((cells) => `7;${cells.join(";")}`))).rows,
+    ).toMatchObject(CLEAN);
     expect((await read("Gigi,Ferri,1", "Samir,Haddad,4")).rows).toMatchObject([
       { name: "Gigi Ferri", cost: null },
       { name: "Samir Haddad", cost: null },
@@ -63,7 +82,9 @@ describe("a roster file", () => {
 
   it("takes a person's word on the columns", async () => {
     const file = textFile("Who,Role,Cost", "Gigi Ferri,GK,12");
-    expect((await readRosterFile(file, {})).problems).toEqual([{ row: null, code: "noNameColumn" }]);
+    expect((await readRosterFile(file, {})).problems).toEqual([
+      { row: null, code: "noNameColumn" },
+    ]);
     const { rows } = await readRosterFile(file, { columns: ["name", "role", null] });
     expect(rows).toMatchObject([{ name: "Gigi Ferri", role: "GK", cost: null }]);
   });
@@ -110,21 +131,51 @@ describe("a pasted list", () => {
 
   it.each([
     [["Gigi, Samir, Tom Keller"], ["Gigi", "Samir", "Tom Keller"]],
-    [["Gigi Ferri, Samir Haddad", "Tom Keller, Ugo Re"], ["Gigi Ferri", "Samir Haddad", "Tom Keller", "Ugo Re"]],
-    [["Convocati:", "1️⃣ Gigi 🧤", "✅ 2. *Samir*", "3.", "4-Tom"], ["Gigi", "Samir", "Tom"]],
-    [["Players", "1 Gigi (GK)", "2 Samir ✅"], ["Gigi: GK", "Samir"]],
-    [["[08/01/27, 10:15] Carla: 1. Gigi", "2. Samir"], ["Gigi", "Samir"]],
-    [["Gigi (P)", "Samir - difensore", "Tom MID", "Luca D", "Ugo Del Piero"], ["Gigi: GK", "Samir: DEF", "Tom: MID", "Luca D", "Ugo Del Piero"]],
-    [["Portieri: Gigi, Ugo", "*Difensori*", "- Samir"], ["Gigi: GK", "Ugo: GK", "Samir: DEF"]],
-    [["Ferri", "Porta", "Haddad"], ["Ferri", "Porta", "Haddad"]],
+    [
+      ["Gigi Ferri, Samir Haddad", "Tom Keller, Ugo Re"],
+      ["Gigi Ferri", "Samir Haddad", "Tom Keller", "Ugo Re"],
+    ],
+    [
+      ["Convocati:", "1️⃣ Gigi 🧤", "✅ 2. *Samir*", "3.", "4-Tom"],
+      ["Gigi", "Samir", "Tom"],
+    ],
+    [
+      ["Players", "1 Gigi (GK)", "2 Samir ✅"],
+      ["Gigi: GK", "Samir"],
+    ],
+    [
+      ["[08/01/27, 10:15] Carla: 1. Gigi", "2. Samir"],
+      ["Gigi", "Samir"],
+    ],
+    [
+      ["Gigi (P)", "Samir - difensore", "Tom MID", "Luca D", "Ugo Del Piero"],
+      ["Gigi: GK", "Samir: DEF", "Tom: MID", "Luca D", "Ugo Del Piero"],
+    ],
+    [
+      ["Portieri: Gigi, Ugo", "*Difensori*", "- Samir"],
+      ["Gigi: GK", "Ugo: GK", "Samir: DEF"],
+    ],
+    [
+      ["Ferri", "Porta", "Haddad"],
+      ["Ferri", "Porta", "Haddad"],
+    ],
   ])("reads %j", async (lines, expected) => {
     expect(await namesAndRoles(...lines)).toEqual(expected);
   });
 
   it("does not take the chat around the list for players", async () => {
-    const { rows, problems } = await read("Calcetto giovedì", "1. Gigi", "2. Samir", "3. Tom", "Chi manca?");
+    const { rows, problems } = await read(
+      "Calcetto giovedì",
+      "1. Gigi",
+      "2. Samir",
+      "3. Tom",
+      "Chi manca?",
+    );
     expect(rows).toHaveLength(3);
-    expect(problems).toMatchObject([{ row: 1, code: "notAName" }, { row: 5, code: "notAName" }]);
+    expect(problems).toMatchObject([
+      { row: 1, code: "notAName" },
+      { row: 5, code: "notAName" },
+    ]);
   });
 });
 
@@ -134,11 +185,13 @@ it("recognises players whatever the case, accents or order of their names", () =
     { id: "b", name: "Gigi Ferri", role: "MID" as const, cost: 10, active: true },
     { id: "c", name: "Tom Keller", role: "MID" as const, cost: 10, active: false },
   ];
-  const players = ["D’AMICO Niccolo", "Gigi Ferri", "Tom Keller", "Ugo Re", "ugo re"].map((name) => ({
-    name,
-    role: null,
-    cost: name === "Gigi Ferri" ? 12 : null,
-  }));
+  const players = ["D’AMICO Niccolo", "Gigi Ferri", "Tom Keller", "Ugo Re", "ugo re"].map(
+    (name) => ({
+      name,
+      role: null,
+      cost: name === "Gigi Ferri" ? 12 : null,
+    }),
+  );
   const standings = recognisePlayers(players, members).map(({ standing }) => standing);
   expect(standings).toEqual(["known", "changed", "former", "new", "repeated"]);
 });

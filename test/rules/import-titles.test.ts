@@ -6,7 +6,11 @@ import { calendarFile } from "../support/import-files";
 
 async function entryTitled(title: string) {
   const file = calendarFile([["DTSTART:20270321T140000Z", `SUMMARY:${title}`]]);
-  const { rows } = await readFixturesFile(file, { teamName: "ASD Aurora", timeZone: "UTC", now: new Date(0) });
+  const { rows } = await readFixturesFile(file, {
+    teamName: "ASD Aurora",
+    timeZone: "UTC",
+    now: new Date(0),
+  });
   return rows[0];
 }
 
@@ -28,7 +32,7 @@ describe("a calendar title", () => {
     "Match: Real Navigli",
     "Amichevole Real Navigli",
     "Home game vs Real Navigli",
-    "Big night out vs Real Navigli (H)",
+    "U15 vs Real Navigli (H)",
     "Partita contro Real Navigli ore 15.00",
     "Partido contra Real Navigli, jornada 5",
     "Heimspiel gegen Real Navigli",
@@ -42,14 +46,25 @@ describe("a calendar title", () => {
     expect(await entryTitled(title)).toMatchObject({ kind: "match", opponent: "Real Navigli" });
   });
 
-  it.each(["Rot-Weiss Essen", "Game Over FC", "Campo Ligure", "1. FC Köln II", "Schalke 04", "Dog & Duck", "Home Farm", "Social Club Isola", "Pizza Party FC"])(
-    "keeps the whole name of %s",
-    async (opponent) => {
-      for (const title of [`${opponent} - ASD Aurora`, `ASD Aurora - ${opponent}`, `${opponent} vs ASD Aurora`]) {
-        expect(await entryTitled(title), title).toMatchObject({ kind: "match", opponent });
-      }
-    },
-  );
+  it.each([
+    "Rot-Weiss Essen",
+    "Game Over FC",
+    "Campo Ligure",
+    "1. FC Köln II",
+    "Schalke 04",
+    "Dog & Duck",
+    "Home Farm",
+    "Social Club Isola",
+    "Pizza Party FC",
+  ])("keeps the whole name of %s", async (opponent) => {
+    for (const title of [
+      `${opponent} - ASD Aurora`,
+      `ASD Aurora - ${opponent}`,
+      `${opponent} vs ASD Aurora`,
+    ]) {
+      expect(await entryTitled(title), title).toMatchObject({ kind: "match", opponent });
+    }
+  });
 
   it.each([
     ["Allenamento", "training"],
@@ -75,17 +90,39 @@ describe("importing again", () => {
     isMovable,
     isCancelled: false,
   });
-  const events = [stored("played", 1, "Old Boys", false), stored("kept", 7, "FC Isola"), stored("moved", 14, "Bar & Sport")];
+  const events = [
+    stored("played", 1, "Old Boys", false),
+    stored("kept", 7, "FC Isola"),
+    stored("moved", 14, "Bar & Sport"),
+  ];
   const fixtures = recogniseFixtures(
-    [fixture(7, "ISOLA"), fixture(7, "Isola"), fixture(14, "Dinamo"), fixture(15, "Old Boys"), fixture(90, "Bar & Sport"), fixture(16, "Bar & Sport"), fixture(80, "FC Isola")],
+    [
+      fixture(7, "ISOLA"),
+      fixture(7, "Isola"),
+      fixture(14, "Dinamo"),
+      fixture(15, "Old Boys"),
+      fixture(90, "Bar & Sport"),
+      fixture(16, "Bar & Sport"),
+      fixture(80, "FC Isola"),
+    ],
     events,
   );
 
   it("knows what is in the calendar already", () => {
-    expect(fixtures.map(({ standing }) => standing)).toEqual(["known", "repeated", "clash", "new", "new", "new", "new"]);
+    expect(fixtures.map(({ standing }) => standing)).toEqual([
+      "known",
+      "repeated",
+      "clash",
+      "new",
+      "new",
+      "new",
+      "new",
+    ]);
   });
 
   it("offers a match that the file dropped to the nearest row against that opponent", () => {
-    expect([...offerMoves(fixtures, events)]).toMatchObject([[fixture(16, "Bar & Sport"), { eventId: "moved" }]]);
+    expect([...offerMoves(fixtures, events)]).toMatchObject([
+      [fixture(16, "Bar & Sport"), { eventId: "moved" }],
+    ]);
   });
 });

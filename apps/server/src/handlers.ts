@@ -18,6 +18,7 @@ import { notificationsHandlers } from "./features/notifications/routes";
 import { ratingsHandlers } from "./features/ratings/routes";
 import { rosterHandlers } from "./features/roster/routes";
 import { seasonsHandlers } from "./features/seasons/routes";
+import { sidesHandlers } from "./features/sides/routes";
 import { standingsHandlers } from "./features/standings/routes";
 import { storiesHandlers } from "./features/stories/routes";
 import { teamsHandlers } from "./features/teams/routes";
@@ -44,6 +45,7 @@ export const handlers = {
   ...ratingsHandlers,
   ...rosterHandlers,
   ...seasonsHandlers,
+  ...sidesHandlers,
   ...standingsHandlers,
   ...storiesHandlers,
   ...teamsHandlers,

@@ -18,6 +18,7 @@ import { notificationsRoutes } from "./notifications/routes";
 import { ratingsRoutes } from "./ratings/routes";
 import { rosterRoutes } from "./roster/routes";
 import { seasonsRoutes } from "./seasons/routes";
+import { sidesRoutes } from "./sides/routes";
 import { standingsRoutes } from "./standings/routes";
 import { storiesRoutes } from "./stories/routes";
 import { teamsRoutes } from "./teams/routes";
@@ -45,6 +46,7 @@ export const routes = {
   ...ratingsRoutes,
   ...rosterRoutes,
   ...seasonsRoutes,
+  ...sidesRoutes,
   ...standingsRoutes,
   ...storiesRoutes,
   ...teamsRoutes,

@@ -18,6 +18,7 @@ import { notificationsSchemas } from "./notifications/schemas";
 import { ratingsSchemas } from "./ratings/schemas";
 import { rosterSchemas } from "./roster/schemas";
 import { seasonsSchemas } from "./seasons/schemas";
+import { sidesSchemas } from "./sides/schemas";
 import { standingsSchemas } from "./standings/schemas";
 import { storiesSchemas } from "./stories/schemas";
 import { teamsSchemas } from "./teams/schemas";
@@ -44,6 +45,7 @@ export const schemas = {
   ...ratingsSchemas,
   ...rosterSchemas,
   ...seasonsSchemas,
+  ...sidesSchemas,
   ...standingsSchemas,
   ...storiesSchemas,
   ...teamsSchemas,

@@ -19,6 +19,8 @@ interface Placed {
 }
 
 const DEALS = 24;
+/** Splits whose averages are this near the best count as just as fair, so that a shuffle varies. */
+const UNNOTICED_GAP = 0.05;
 const TOO_SMALL_TO_MATTER = 1e-9;
 
 const meanOf = (values: number[]): number =>
@@ -31,9 +33,13 @@ export function averageForm(players: readonly SidePlayer[]): number | null {
 }
 
 /** Form, with newcomers taken as average. Before anyone has been rated, prices stand in for it. */
-export function strengthAmong(players: readonly SidePlayer[]): (player: SidePlayer) => number {
+function strengthAmong(players: readonly SidePlayer[]): (player: SidePlayer) => number {
   const average = averageForm(players);
   return ({ form, cost }) => (average === null ? cost : (form ?? average));
+}
+
+export function averageStrength(side: readonly SidePlayer[], everyone: readonly SidePlayer[]): number | null {
+  return side.length > 0 ? meanOf(side.map(strengthAmong(everyone))) : null;
 }
 
 function shuffled<Item>(items: readonly Item[], random: () => number): Item[] {
@@ -75,7 +81,10 @@ function evenedOut(placed: Placed[]): Placed[] {
 }
 
 /** Two sides, even in numbers and in each role, that no swap of two like players makes closer. */
-export function makeFairSides(players: readonly SidePlayer[], random: () => number = Math.random): Sides {
+export function makeFairSides(
+  players: readonly SidePlayer[],
+  random: () => number = Math.random,
+): Sides {
   const strengthOf = strengthAmong(players);
   const average = meanOf(players.map(strengthOf));
   const measured = players.map((player) => ({
@@ -85,7 +94,9 @@ export function makeFairSides(players: readonly SidePlayer[], random: () => numb
   }));
 
   const deals = Array.from({ length: DEALS }, () => evenedOut(deal(measured, random)));
-  const [closest = []] = deals.sort((a, b) => Math.abs(gapOf(a)) - Math.abs(gapOf(b)));
+  const gaps = deals.map((placed) => Math.abs(gapOf(placed)) / (players.length / 2));
+  const closeEnough = Math.min(...gaps) + UNNOTICED_GAP;
+  const closest = deals[gaps.findIndex((gap) => gap <= closeEnough)] ?? [];
   const idsOn = (wanted: number): string[] =>
     closest.filter(({ side }) => side === wanted).map(({ id }) => id);
   return [idsOn(1), idsOn(-1)];

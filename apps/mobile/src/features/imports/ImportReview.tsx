@@ -1,5 +1,13 @@
 import type { ImportOutcome } from "@fantamates/domain/contract/imports/schemas";
-import { Banner, GroupedList, IconButton, MainAction, Text, useConfirm, useToast } from "@fantamates/ui";
+import {
+  Banner,
+  GroupedList,
+  IconButton,
+  MainAction,
+  Text,
+  useConfirm,
+  useToast,
+} from "@fantamates/ui";
 import { useMutation } from "@tanstack/react-query";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ComponentType, type ReactNode, useRef, useState } from "react";
@@ -32,7 +40,12 @@ interface ImportReviewProps<Values> {
   children: ReactNode;
 }
 
-function ImportAction<Values>({ subject, source, lines, onImport }: ImportReviewProps<Values>): ReactNode {
+function ImportAction<Values>({
+  subject,
+  source,
+  lines,
+  onImport,
+}: ImportReviewProps<Values>): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const toast = useToast();
@@ -62,7 +75,11 @@ function ImportAction<Values>({ subject, source, lines, onImport }: ImportReview
         </Text>
       )}
       <MainAction
-        label={ticked.length > 0 ? t(`imports.${subject}.apply`, { count: ticked.length }) : t("imports.apply")}
+        label={
+          ticked.length > 0
+            ? t(`imports.${subject}.apply`, { count: ticked.length })
+            : t("imports.apply")
+        }
         blockedBy={ticked.length === 0 ? nothingToDo : null}
         busy={importing.isPending || source.isReading}
         onPress={() => importing.mutate()}
@@ -105,8 +122,16 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
       <GroupedList
         above={children}
         sections={[
-          { key: "toFix", title: t("imports.toFix", { rows: lines.toFix.length }), data: lines.toFix },
-          { key: "read", title: t("imports.toCheck", { rows: lines.readable.length }), data: lines.readable },
+          {
+            key: "toFix",
+            title: t("imports.toFix", { rows: lines.toFix.length }),
+            data: lines.toFix,
+          },
+          {
+            key: "read",
+            title: t("imports.toCheck", { rows: lines.readable.length }),
+            data: lines.readable,
+          },
         ]}
         keyOf={({ key }) => key}
         renderItem={renderLine}
@@ -117,7 +142,13 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
           values={editing.values}
           onClose={() => setEditing(null)}
           onDone={(values) => {
-            lines.change(editing, { values, ticked: true, isKnown: false, marks: [], problems: [] });
+            lines.change(editing, {
+              values,
+              ticked: true,
+              isKnown: false,
+              marks: [],
+              problems: [],
+            });
             setEditing(null);
           }}
         />

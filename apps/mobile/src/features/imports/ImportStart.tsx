@@ -16,7 +16,13 @@ interface ImportStartProps {
   children?: ReactNode;
 }
 
-export function ImportStart({ subject, icon, source, action, children }: ImportStartProps): ReactNode {
+export function ImportStart({
+  subject,
+  icon,
+  source,
+  action,
+  children,
+}: ImportStartProps): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const chooseFile = { label: t("imports.chooseFile"), icon: FileUp, onPress: source.pick };

@@ -13,7 +13,12 @@ interface LayoutChoicesProps {
   onChoose: (choices: { sheet?: string; columns?: string }) => void;
 }
 
-function ColumnsSheet({ fields, layout, onChoose, onClose }: LayoutChoicesProps & { onClose: () => void }): ReactNode {
+function ColumnsSheet({
+  fields,
+  layout,
+  onChoose,
+  onClose,
+}: LayoutChoicesProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const asRead = layout.columns.map(({ field }) => field ?? "");
   const [chosen, setChosen] = useState<string[]>(asRead);
@@ -32,7 +37,12 @@ function ColumnsSheet({ fields, layout, onChoose, onClose }: LayoutChoicesProps 
   }
 
   return (
-    <Sheet open title={t("imports.columns")} onClose={finish} footer={<Button label={t("common.done")} onPress={finish} />}>
+    <Sheet
+      open
+      title={t("imports.columns")}
+      onClose={finish}
+      footer={<Button label={t("common.done")} onPress={finish} />}
+    >
       {layout.columns.map(({ header, sample }, column) => (
         <ChoiceField
           key={column}

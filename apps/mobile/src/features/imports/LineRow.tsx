@@ -1,4 +1,14 @@
-import { Badge, Button, CheckRow, IconButton, Row, space, Text, XStack, YStack } from "@fantamates/ui";
+import {
+  Badge,
+  Button,
+  CheckRow,
+  IconButton,
+  Row,
+  space,
+  Text,
+  XStack,
+  YStack,
+} from "@fantamates/ui";
 import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -18,7 +28,14 @@ interface LineRowProps extends LineView {
   onEdit: () => void;
 }
 
-export function LineRow({ line, title, details, question, onTick, onEdit }: LineRowProps): ReactNode {
+export function LineRow({
+  line,
+  title,
+  details,
+  question,
+  onTick,
+  onEdit,
+}: LineRowProps): ReactNode {
   const { t } = useTranslation();
   const subtitle = (
     <>
@@ -39,7 +56,11 @@ export function LineRow({ line, title, details, question, onTick, onEdit }: Line
     <YStack>
       <XStack alignItems="center" paddingRight={space.xs}>
         <YStack flex={1}>
-          {line.isKnown ? <Row {...shown} /> : <CheckRow {...shown} value={line.ticked} onChange={onTick} />}
+          {line.isKnown ? (
+            <Row {...shown} />
+          ) : (
+            <CheckRow {...shown} value={line.ticked} onChange={onTick} />
+          )}
         </YStack>
         <IconButton icon={Pencil} label={t("imports.edit", { row: line.row })} onPress={onEdit} />
       </XStack>
@@ -52,7 +73,11 @@ export function LineRow({ line, title, details, question, onTick, onEdit }: Line
   );
 }
 
-export function ProblemRow({ line, title, onEdit }: Pick<LineRowProps, "line" | "title" | "onEdit">): ReactNode {
+export function ProblemRow({
+  line,
+  title,
+  onEdit,
+}: Pick<LineRowProps, "line" | "title" | "onEdit">): ReactNode {
   const { t } = useTranslation();
   const { row, problems } = line;
   return (

@@ -47,7 +47,9 @@ export function linesToFix<Draft, Values>(
 export function useImportLines<Values>(read: readonly ImportLine<Values>[]): ImportLines<Values> {
   const [changes, setChanges] = useState<Record<string, Partial<ImportLine<Values>>>>({});
   const lines = read.map((line) => (changes[line.key] ? { ...line, ...changes[line.key] } : line));
-  const readable = lines.filter(({ problems }) => problems.length === 0).sort((a, b) => a.row - b.row);
+  const readable = lines
+    .filter(({ problems }) => problems.length === 0)
+    .sort((a, b) => a.row - b.row);
 
   return {
     readable,

@@ -19,9 +19,13 @@ interface CalendarScope {
 
 const REFRESH_SECONDS = 3600;
 
-function entryOf(event: StoredEvent, team: { name: string; timeZone: string }, t: TFunction): ICalEventData {
+function entryOf(
+  event: StoredEvent,
+  team: { name: string; timeZone: string },
+  t: TFunction,
+): ICalEventData {
   const { id, type, startsAt, meetAt, opponent, place, note } = event;
-  const meeting = meetAt && t("exports.calendar.meet", toLocal(meetAt, team.timeZone));
+  const meeting = meetAt && t("exports.calendar.meet", { time: toLocal(meetAt, team.timeZone).time });
   return {
     id: `${id}@fantamates`,
     start: startsAt,
@@ -33,7 +37,10 @@ function entryOf(event: StoredEvent, team: { name: string; timeZone: string }, t
   };
 }
 
-export async function writeCalendar({ db, settings }: Services, { teamId, language, eventId }: CalendarScope): Promise<string> {
+export async function writeCalendar(
+  { db, settings }: Services,
+  { teamId, language, eventId }: CalendarScope,
+): Promise<string> {
   const team = await db
     .selectFrom("teams")
     .select(["name", "time_zone as timeZone", "season_id as seasonId"])
@@ -44,7 +51,11 @@ export async function writeCalendar({ db, settings }: Services, { teamId, langua
     .where((eb) =>
       eventId
         ? eb("id", "=", eventId)
-        : eb("season_id", "=", team.seasonId).or("starts_at", ">", sql<Date>`now() - interval '1 year'`),
+        : eb("season_id", "=", team.seasonId).or(
+            "starts_at",
+            ">",
+            sql<Date>`now() - interval '1 year'`,
+          ),
     )
     .orderBy("starts_at")
     .execute();

@@ -19,7 +19,11 @@ export async function hasFeed(db: Database, { teamId, userId }: FeedOwner): Prom
 }
 
 /** Returns the new token, which replaces the owner's last. */
-export async function issueFeed(db: Database, { teamId, userId }: FeedOwner, language: Language): Promise<string> {
+export async function issueFeed(
+  db: Database,
+  { teamId, userId }: FeedOwner,
+  language: Language,
+): Promise<string> {
   const token = newSecret();
   const feed = { token_hash: digestOf(token), language };
   await db
@@ -37,7 +41,10 @@ export async function revokeFeed(db: Database, { teamId, userId }: FeedOwner): P
     .execute();
 }
 
-export function requireFeed(db: Database, token: string): Promise<{ teamId: string; language: Language }> {
+export function requireFeed(
+  db: Database,
+  token: string,
+): Promise<{ teamId: string; language: Language }> {
   return db
     .selectFrom("calendar_feeds as feed")
     .innerJoin("memberships as m", (join) =>

@@ -16,7 +16,10 @@ export async function rosterSheet(source: SheetSource): Promise<Spreadsheet> {
 
 export async function eventsSheet(source: SheetSource): Promise<Spreadsheet> {
   const { db, teamId, seasonId, now, t } = source;
-  const events = await selectEvents(db, teamId).where("season_id", "=", seasonId).orderBy("starts_at").execute();
+  const events = await selectEvents(db, teamId)
+    .where("season_id", "=", seasonId)
+    .orderBy("starts_at")
+    .execute();
   return sheetOf(source, events, {
     ...startColumns(source),
     type: ({ type }) => t(`imports.fixtures.${type}`),

@@ -11,7 +11,12 @@ import { eventsSheet, leaderboardSheet, ratingsSheet, rosterSheet } from "./game
 import type { SheetSource } from "./sheet-source";
 
 function asCsv(build: (source: SheetSource) => Promise<Spreadsheet>) {
-  return async ({ services, caller, query, http }: Call<"exportRoster"> | Call<"exportEvents">): Promise<Response> => {
+  return async ({
+    services,
+    caller,
+    query,
+    http,
+  }: Call<"exportRoster"> | Call<"exportEvents">): Promise<Response> => {
     const language = requestLanguage(http);
     const seasonId = query?.seasonId ?? caller.seasonId;
     const sheet = await build({ ...caller, seasonId, db: services.db, t: translators[language].t });

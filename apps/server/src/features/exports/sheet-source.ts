@@ -15,7 +15,11 @@ export interface SheetSource extends MemberCaller {
 type ColumnName = keyof (typeof messages)["exports"]["columns"];
 type Columns<Row> = Partial<Record<ColumnName, (row: Row) => Cell>>;
 
-export function sheetOf<Row>({ t }: SheetSource, rows: readonly Row[], columns: Columns<Row>): Spreadsheet {
+export function sheetOf<Row>(
+  { t }: SheetSource,
+  rows: readonly Row[],
+  columns: Columns<Row>,
+): Spreadsheet {
   const cells = Object.values(columns);
   return {
     header: (Object.keys(columns) as ColumnName[]).map((name) => t(`exports.columns.${name}`)),

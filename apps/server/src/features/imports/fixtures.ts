@@ -3,7 +3,11 @@ import type { Body, Query } from "@fantamates/domain/contract/calls";
 import type { FixturesPreview, ImportOutcome } from "@fantamates/domain/contract/imports/schemas";
 import { eventTypeOf } from "@fantamates/domain/rules/imports/fields";
 import type { FixtureDraft } from "@fantamates/domain/rules/imports/fixtures";
-import { type KnownEvent, offerMoves, recogniseFixtures } from "@fantamates/domain/rules/imports/known-fixtures";
+import {
+  type KnownEvent,
+  offerMoves,
+  recogniseFixtures,
+} from "@fantamates/domain/rules/imports/known-fixtures";
 import type { ImportProblem } from "@fantamates/domain/rules/imports/problems";
 
 import type { Database } from "../../db/tables";
@@ -44,15 +48,25 @@ export async function previewFixtures(
 
   const events = await knownEvents(db, teamId, now);
   const fixtures = recogniseFixtures(
-    reading.rows.map((row) => ({ ...row, type: eventTypeOf(row.kind), isPast: new Date(row.startsAt) <= now })),
+    reading.rows.map((row) => ({
+      ...row,
+      type: eventTypeOf(row.kind),
+      isPast: new Date(row.startsAt) <= now,
+    })),
     events,
   );
-  const moves = offerMoves(fixtures.filter(({ isPast }) => !isPast), events);
+  const moves = offerMoves(
+    fixtures.filter(({ isPast }) => !isPast),
+    events,
+  );
   return { ...reading, rows: fixtures.map((row) => ({ ...row, move: moves.get(row) ?? null })) };
 }
 
 /** The calendar is compared again under the lock, so a repeated request adds nothing twice. */
-export async function importFixtures(write: TeamWrite, { rows }: Body<"importFixtures">): Promise<ImportOutcome> {
+export async function importFixtures(
+  write: TeamWrite,
+  { rows }: Body<"importFixtures">,
+): Promise<ImportOutcome> {
   const events = await knownEvents(write.db, write.team.id, write.now);
   const fixtures = recogniseFixtures(
     rows.map((row) => ({ ...row, opponent: (row.type === "match" && row.opponent) || null })),

@@ -14,7 +14,12 @@ import {
   readRosterTable,
 } from "@fantamates/domain/rules/imports/roster";
 import { findRosterTable, isNameList } from "@fantamates/domain/rules/imports/roster-table";
-import { type Column, columnsOf, type Sheet, type Table } from "@fantamates/domain/rules/imports/table";
+import {
+  type Column,
+  columnsOf,
+  type Sheet,
+  type Table,
+} from "@fantamates/domain/rules/imports/table";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 
 import { readFile } from "./files/read-file";

@@ -25,7 +25,10 @@ export async function previewRoster(
 }
 
 /** The roster is compared again under the lock, so a repeated request adds nobody twice. */
-export async function importRoster(write: TeamWrite, { rows }: Body<"importRoster">): Promise<ImportOutcome> {
+export async function importRoster(
+  write: TeamWrite,
+  { rows }: Body<"importRoster">,
+): Promise<ImportOutcome> {
   const { members } = await readRoster(write.db, write.team.id);
   const players = recognisePlayers(
     rows.map((row) => ({ ...row, role: row.role ?? undefined, cost: row.cost ?? undefined })),
@@ -38,5 +41,9 @@ export async function importRoster(write: TeamWrite, { rows }: Body<"importRoste
 
   if (changed.length > 0) await updatePlayers(write, changed);
   await addPlayers(write, added);
-  return { added: added.length, changed: changed.length, skipped: rows.length - added.length - changed.length };
+  return {
+    added: added.length,
+    changed: changed.length,
+    skipped: rows.length - added.length - changed.length,
+  };
 }

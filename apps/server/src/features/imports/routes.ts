@@ -13,13 +13,20 @@ import { importRoster, previewRoster } from "./roster";
 const PREVIEWS: RateLimit = { name: "import", tries: 200, minutes: 10 };
 const LONGEST_QUOTE = 60;
 
-function worded<Draft>(problems: ImportProblem<Draft>[], http: Http): (ImportProblem<Draft> & { message: string })[] {
+function worded<Draft>(
+  problems: ImportProblem<Draft>[],
+  http: Http,
+): (ImportProblem<Draft> & { message: string })[] {
   const { t } = translators[requestLanguage(http)];
   return problems.map((found) => {
     const { row, code } = found;
     const value = found.value?.slice(0, LONGEST_QUOTE);
     const problem = t(`imports.problems.${code}`, { value });
-    return { ...found, value, message: row === null ? problem : t("imports.atRow", { row, problem }) };
+    return {
+      ...found,
+      value,
+      message: row === null ? problem : t("imports.atRow", { row, problem }),
+    };
   });
 }
 

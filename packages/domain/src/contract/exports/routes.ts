@@ -12,11 +12,26 @@ export const exportsRoutes = {
   exportPayments: { ...spreadsheet, path: "/teams/:teamId/exports/payments.csv" },
   exportMedical: { ...spreadsheet, path: "/teams/:teamId/exports/medical.csv" },
 
-  exportEvent: { method: "GET", path: "/teams/:teamId/events/:eventId/calendar.ics", access: "member", returns: "text" },
+  exportEvent: {
+    method: "GET",
+    path: "/teams/:teamId/events/:eventId/calendar.ics",
+    access: "member",
+    returns: "text",
+  },
   getCalendarFeed: { method: "GET", path: "/teams/:teamId/calendar-feed", access: "member" },
-  createCalendarFeed: { method: "POST", path: "/teams/:teamId/calendar-feed", access: "member", status: 201 },
+  createCalendarFeed: {
+    method: "POST",
+    path: "/teams/:teamId/calendar-feed",
+    access: "member",
+    status: 201,
+  },
   revokeCalendarFeed: { method: "DELETE", path: "/teams/:teamId/calendar-feed", access: "member" },
-  readCalendarFeed: { method: "GET", path: "/feeds/:token/calendar.ics", access: "public", returns: "text" },
+  readCalendarFeed: {
+    method: "GET",
+    path: "/feeds/:token/calendar.ics",
+    access: "public",
+    returns: "text",
+  },
 } as const satisfies RouteTable;
 
 export const exportsErrors = { feed_not_found: 404 } as const satisfies ErrorTable;

@@ -1,7 +1,12 @@
 import { z } from "zod";
 
 import { EVENT_TYPES } from "../../rules/event-status";
-import { DATE_ORDERS, ENTRY_KINDS, FIXTURE_FIELDS, ROSTER_FIELDS } from "../../rules/imports/fields";
+import {
+  DATE_ORDERS,
+  ENTRY_KINDS,
+  FIXTURE_FIELDS,
+  ROSTER_FIELDS,
+} from "../../rules/imports/fields";
 import { FIXTURE_STANDINGS } from "../../rules/imports/known-fixtures";
 import { PLAYER_STANDINGS } from "../../rules/imports/known-players";
 import { IMPORT_PROBLEMS } from "../../rules/imports/problems";

@@ -9,6 +9,12 @@ export function bareClubKey(name: string): string {
   return words.filter((word) => !AFFIXES.has(word)).join("");
 }
 
+/** "Pizza Party FC" is a club, whatever its other words suggest. "Club dinner" is not. */
+export function isStyledAsClub(name: string): boolean {
+  const words = wordsOf(name);
+  return words.some((word, place) => AFFIXES.has(word) && (word !== "club" || place > 0));
+}
+
 /** "Aurora" and "A.S.D. Aurora" are "ASD Aurora". "US Aurora" and "ASD Aurora B" are not. */
 export function clubMatcher(club: string): (name: string) => boolean {
   const [key, bare] = [keyOf(club), bareClubKey(club)];
@@ -41,5 +47,7 @@ export function findOwnClub(pairings: readonly string[][], teamName: string): st
   });
   // A few rows of a league can have a stranger in common; a longer run is a club's own list.
   const isOwnList = pairings.length > 3;
-  return [exact, alike, isOwnList ? everywhere : []].find((found) => found.length === 1)?.[0] ?? null;
+  return (
+    [exact, alike, isOwnList ? everywhere : []].find((found) => found.length === 1)?.[0] ?? null
+  );
 }

@@ -6,7 +6,7 @@ const TRAINING = vocabulary(`training trainings practice allenamento allenamenti
 
 const SOCIAL = vocabulary(`event other dinner lunch drinks party bbq barbecue social meeting agm
   birthday photo photos holiday medical evento altro cena pranzo pizzata grigliata festa riunione
-  compleanno foto visita visite otro comida fiesta reunion asamblea cumpleanos essen feier
+  compleanno foto visita visite otro comida fiesta reunion asamblea cumpleanos feier
   weihnachtsfeier mannschaftsabend besprechung versammlung sitzung geburtstag sonstiges`);
 
 const BYE = vocabulary("bye riposo riposa descansa descanso libre spielfrei freilos");

@@ -68,7 +68,8 @@ function entriesOf(table: FixtureTable, ownClub: string): Entry[] {
       else if (hasBothSides) billing = { kind: "other", sides: pair.some(isOwn) ? [] : pair };
 
       const [typed, status] = [cell("type"), cell("status")].map(wordsOf).map(kindNamed);
-      const kind = status === "cancelled" && typed !== "training" ? status : (typed ?? billing.kind);
+      const kind =
+        status === "cancelled" && typed !== "training" ? status : (typed ?? billing.kind);
       return { line, kind, sides: billing.sides, date: cell("date"), time: cell("time") };
     });
 }
@@ -119,7 +120,8 @@ export function readFixtures(table: FixtureTable, options: FixtureOptions): Fixt
   const isOwn = club === null ? (): boolean => false : clubMatcher(club);
   const notes = new Set<Cause["code"]>();
   if (club === null && clubs.length > 0) notes.add("teamUnknown");
-  if (!has("opponent") && !has("title") && !(has("home") && has("away"))) notes.add("noOpponentColumn");
+  if (!has("opponent") && !has("title") && !(has("home") && has("away")))
+    notes.add("noOpponentColumn");
   if (isAssumed) notes.add(`${order}Assumed`);
 
   for (const entry of all) {

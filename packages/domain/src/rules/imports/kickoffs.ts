@@ -26,7 +26,8 @@ export interface Kickoff {
   cause?: Cause;
 }
 
-const WITH_OFFSET = /^(\d\d:\d\d)(?::\d\d(?:\.\d+)? ?(-\d\d(?::?\d\d)?)|(?::\d\d(?:\.\d+)?)? ?(?:z|utc|gmt|(?:utc|gmt)?(\+\d\d(?::?\d\d)?)))$/;
+const WITH_OFFSET =
+  /^(\d\d:\d\d)(?::\d\d(?:\.\d+)? ?(-\d\d(?::?\d\d)?)|(?::\d\d(?:\.\d+)?)? ?(?:z|utc|gmt|(?:utc|gmt)?(\+\d\d(?::?\d\d)?)))$/;
 const NO_TIME = /^(?:|[-–—?]+|tb[acd]|n\/?[ad]|da definire|por definir|offen)$/i;
 
 /** A 21 in either place settles the order for the whole file. */
@@ -53,7 +54,8 @@ export function settleDateOrder(
 function calendarDate(written: WrittenDate, order: DateOrder, near: Date): string {
   const swap = written.swappable && order === "monthFirst";
   const [day, month] = swap ? [written.month, written.day] : [written.day, written.month];
-  const years = written.year === null ? [1, 0, -1].map((step) => near.getUTCFullYear() + step) : [written.year];
+  const years =
+    written.year === null ? [1, 0, -1].map((step) => near.getUTCFullYear() + step) : [written.year];
   const distance = (date: Date): number => Math.abs(date.getTime() - near.getTime());
   const [nearest] = years
     .filter((year) => year >= 2000 && year < 2100)
@@ -72,7 +74,11 @@ function timeTextOf(cells: KickoffCells, written: WrittenDate | null): string {
   return NO_TIME.test(rest) || readTime(rest) === "00:00" ? "" : rest;
 }
 
-function instantOf(date: string, text: string, timeZone: string): Pick<Kickoff, "time" | "startsAt"> {
+function instantOf(
+  date: string,
+  text: string,
+  timeZone: string,
+): Pick<Kickoff, "time" | "startsAt"> {
   const [, clock, behind, ahead] = WITH_OFFSET.exec(text) ?? [];
   const time = readTime(clock ?? text) ?? "";
   if (date === "" || time === "") return { time, startsAt: null };
@@ -93,7 +99,11 @@ export function kickoffReader(
     const written = readDate(cells.date);
     const date = written ? calendarDate(written, order, previous) : "";
     const timeText = timeTextOf(cells, written) || defaultTime;
-    const kickoff = { date, ...instantOf(date, timeText, timeZone), yearAssumed: written?.year === null };
+    const kickoff = {
+      date,
+      ...instantOf(date, timeText, timeZone),
+      yearAssumed: written?.year === null,
+    };
     const failing = (code: Cause["code"], value: string): Kickoff => ({
       ...kickoff,
       cause: { code, value },

@@ -33,7 +33,10 @@ const MOST_MEETINGS = 60;
 const slotOf = ({ type, startsAt }: Listed): string =>
   `${type} ${Math.floor(Date.parse(startsAt) / 60_000)}`;
 
-function grouped<Item>(items: readonly Item[], groupOf: (item: Item) => string): Map<string, Item[]> {
+function grouped<Item>(
+  items: readonly Item[],
+  groupOf: (item: Item) => string,
+): Map<string, Item[]> {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
     const key = groupOf(item);
@@ -77,7 +80,10 @@ export function offerMoves<Fixture extends Listed & Recognised>(
   fixtures: readonly Fixture[],
   events: readonly KnownEvent[],
 ): Map<Fixture, Move> {
-  const listed = grouped(fixtures.filter(({ standing }) => standing === "known"), slotOf);
+  const listed = grouped(
+    fixtures.filter(({ standing }) => standing === "known"),
+    slotOf,
+  );
   const unlisted = events.filter(
     (event) => event.isMovable && !listed.get(slotOf(event))?.some(sameOpponentAs(event)),
   );
@@ -89,9 +95,11 @@ export function offerMoves<Fixture extends Listed & Recognised>(
   const nearest = unlisted.flatMap((event) => {
     const kickoff = Date.parse(event.startsAt);
     const candidates = event.opponent ? (arrivals.get(bareClubKey(event.opponent)) ?? []) : [];
-    return candidates
-      .slice(0, MOST_MEETINGS)
-      .map((fixture) => ({ event, fixture, gap: Math.abs(Date.parse(fixture.startsAt) - kickoff) }));
+    return candidates.slice(0, MOST_MEETINGS).map((fixture) => ({
+      event,
+      fixture,
+      gap: Math.abs(Date.parse(fixture.startsAt) - kickoff),
+    }));
   });
 
   const moves = new Map<Fixture, Move>();

@@ -1,5 +1,5 @@
 import { isRoleHeading, isRoleWord } from "./role-words";
-import type { SheetRow } from "./table";
+import { mostly, type SheetRow } from "./table";
 import { tidy, withoutBrackets, withoutEmoji } from "./text";
 
 export interface ListedName {
@@ -10,7 +10,8 @@ export interface ListedName {
 }
 
 const LONGEST_LINE = 10_000;
-const SENT_AT = /^(?:\[[\d\s.,/:apm-]{8,30}\]|[\d./]{6,10},? [\d:.]{4,8}(?: [ap]m)? -) [^:]{1,60}: /i;
+const SENT_AT =
+  /^(?:\[[\d\s.,/:apm-]{8,30}\]|[\d./]{6,10},? [\d:.]{4,8}(?: [ap]m)? -) [^:]{1,60}: /i;
 const NUMBER = /^(?:(?:\d\uFE0F?\u20E3){1,3}|[#(]?\d{1,3}(?:[°º]? ?[.):–—-](?!\d)|[°º]? |$)) ?/;
 const BULLET = /^[-–—•·*▪●◦‣>+@~_ ]{1,6}/;
 const CHATTER = /\d[:./]\d|\?|https?:/;
@@ -19,6 +20,10 @@ const withoutMarks = (text: string): string =>
   withoutEmoji(withoutEmoji(text.replace(NUMBER, "")).replace(BULLET, "").replace(NUMBER, ""))
     .replace(BULLET, "")
     .replace(/[*_~;]{1,3}$/, "");
+
+export function isItem(line: string): boolean {
+  return [line, withoutEmoji(line)].some((text) => NUMBER.test(text) || /^[-–—•·*] /.test(text));
+}
 
 /** "Gigi (GK)", "Gigi - portiere", "GK - Gigi" and "Gigi GK" all name a role. "Luca D" does not. */
 function nameAndRole(text: string): { name: string; role?: string } {
@@ -49,11 +54,10 @@ export function readNameList(rows: SheetRow[]): ListedName[] {
     row,
     text: cells.filter(Boolean).join(", ").slice(0, LONGEST_LINE).replace(SENT_AT, ""),
   }));
-  const isItem = (text: string): boolean => NUMBER.test(text) || /^[-–—•·*] /.test(text);
-  const isItemised = lines.filter(({ text }) => isItem(text)).length * 2 > lines.length;
+  const isItemised = mostly(lines, ({ text }) => isItem(text));
 
   let sectionRole = "";
-  return lines.flatMap(({ row, text }) => {
+  return lines.flatMap(({ row, text }): ListedName[] => {
     const bare = withoutMarks(text);
     const [label = "", ...afterLabel] = bare.split(/:[*_]?/);
     const namesRole = afterLabel.length > 0 ? isRoleWord(label) : isRoleHeading(label);

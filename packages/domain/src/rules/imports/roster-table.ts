@@ -1,4 +1,5 @@
 import { ROSTER_FIELDS, type RosterField } from "./fields";
+import { isItem } from "./name-list";
 import { isRoleWord } from "./role-words";
 import { findTable, headerWords, mostly, samplesOf, type Sheet, type Table } from "./table";
 
@@ -51,13 +52,16 @@ function fieldsByContent(table: Table<RosterField>): Fields {
 
 /** Lines of text as a chat has them, in which a comma does not start a column. */
 export function isNameList({ header, rows }: Table<RosterField>): boolean {
-  if (header.length > 0) return false;
+  if (header.length > 1) return false;
+  if (header.length === 1) return mostly(rows, ({ cells }) => isItem(cells[0] ?? ""));
   const inColumns = rows.filter(({ cells }) => cells.length > 1 && !cells[0]?.includes(":"));
   if (inColumns.length * 2 <= rows.length) return true;
   const holdsOnlyNames = inColumns.every(({ cells }) =>
     cells.every((cell) => /\p{L}/u.test(cell) && !isRoleWord(cell) && !cell.includes("@")),
   );
-  const holdsWholeNames = mostly(inColumns, ({ cells }) => cells.every((cell) => cell.includes(" ")));
+  const holdsWholeNames = mostly(inColumns, ({ cells }) =>
+    cells.every((cell) => cell.includes(" ")),
+  );
   const isTwoColumns = rows.length > 1 && mostly(inColumns, ({ cells }) => cells.length === 2);
   return holdsOnlyNames && (holdsWholeNames || !isTwoColumns);
 }

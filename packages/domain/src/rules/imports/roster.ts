@@ -31,7 +31,8 @@ const NAME_PARTS = ["name", "givenName", "familyName", "secondFamilyName"] as co
 const TOTALS = vocabulary("total totals sum totale totali somma suma summe gesamt");
 const YES = vocabulary("yes y true x 1 si ja");
 const NO_COST = /^(?:|[-–—]|n\/?a)$/;
-const COST = /^(?:[€$£] ?)?(\d{1,3}(?:[.,]0{1,2})?|\d(?:\.\d{1,15})?e\+?\d{1,2}) ?(?:[€$£]|cr[a-z]{0,6}\.?)?$/;
+const COST =
+  /^(?:[€$£] ?)?(\d{1,3}(?:[.,]0{1,2})?|\d(?:\.\d{1,15})?e\+?\d{1,2}) ?(?:[€$£]|cr[a-z]{0,6}\.?)?$/;
 
 /** Null for a blank, undefined for what is no cost. */
 function readCost(text: string): number | null | undefined {
@@ -45,7 +46,8 @@ function readCost(text: string): number | null | undefined {
 function nameFault(name: string): Cause["code"] | undefined {
   const { min, max } = LIMITS.personName;
   if (name === "") return "nameMissing";
-  return name.length < min || name.length > max ? "nameLength" : undefined;
+  const { length } = Array.from(name.slice(0, LIMITS.shortText));
+  return length < min || length > max ? "nameLength" : undefined;
 }
 
 function readPlayers(written: WrittenPlayer[]): Reading<PlayerRow, PlayerDraft> {

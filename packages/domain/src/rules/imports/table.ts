@@ -78,9 +78,16 @@ export function findTable<Field>(
     rows.slice(0, ROWS_ABOVE_TABLE).forEach(({ cells, width }, index) => {
       const fields = fieldsNamed(cells, words);
       // "Player" or "Home" beside a value is itself a value.
-      const holdsValues = (): boolean => cells.some((cell, column) => !fields[column] && isValue(cell));
+      const holdsValues = (): boolean =>
+        cells.some((cell, column) => !fields[column] && isValue(cell));
       if (countOf(fields) > countOf(best.fields) && (countOf(fields) > 2 || !holdsValues())) {
-        best = { sheet: name, header: cells, headerWidth: width, fields, rows: rows.slice(index + 1) };
+        best = {
+          sheet: name,
+          header: cells,
+          headerWidth: width,
+          fields,
+          rows: rows.slice(index + 1),
+        };
       }
     });
   }

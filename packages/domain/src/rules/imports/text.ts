@@ -13,11 +13,19 @@ export function tidy(text: string): string {
 
 /** Lower case without accents, for comparing. */
 export function fold(text: string): string {
-  return text.normalize("NFKD").replace(/[\u0300-\u036F]/g, "").toLowerCase().replaceAll("ß", "ss");
+  return text
+    .normalize("NFKD")
+    .replace(/[\u0300-\u036F]/g, "")
+    .toLowerCase()
+    .replaceAll("ß", "ss");
 }
 
 export function wordsOf(text: string): string[] {
-  return fold(text).replace(/['’‘`´]/g, "").match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [];
+  return (
+    fold(text)
+      .replace(/['’‘`´]/g, "")
+      .match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? []
+  );
 }
 
 /** Equal for any two spellings that differ in case, accents, spaces or punctuation. */

@@ -1,4 +1,4 @@
-import { clubMatcher } from "./club-names";
+import { clubMatcher, isStyledAsClub } from "./club-names";
 import { isLabel, isLikelyLabel, kindNamed, withoutLeadingLabel } from "./entry-words";
 import type { EntryKind } from "./fields";
 import { withoutBrackets, withoutEmoji, wordsOf } from "./text";
@@ -12,12 +12,15 @@ export interface Billing {
 type ClubTest = (name: string) => boolean;
 
 const LONGEST_TITLE = 500;
-const VERSUS = /(?:^| )(?:(?:[Vv][Ss]|v|gg)(?:\. ?| )|(?:[Vv]ersus|[Aa]gainst|[Cc]ontr[oa]|CONTR[OA]|[Gg]egen|GEGEN) )/;
+const VERSUS =
+  /(?:^| )(?:(?:[Vv][Ss]|v|gg)(?:\. ?| )|(?:[Vv]ersus|[Aa]gainst|[Cc]ontr[oa]|CONTR[OA]|[Gg]egen|GEGEN) )/;
 const DASH = / [-:xV] | ?[–—] ?| -|- /;
 const CLAUSE = /(?<! ): |[|•·;]|, | \/{1,2} |(?:^| )(?:@ ?|[Aa]t )/;
-const DATE_OR_TIME = /\b(?:(?:ore|h|um) )?\d{1,2}(?:[:.]\d\d|\/\d{1,2})(?:[./]\d{2,4})?(?: ?(?:[ap]m|uhr|h))?\b/gi;
+const DATE_OR_TIME =
+  /\b(?:(?:ore|h|um) )?\d{1,2}(?:[:.]\d\d|\/\d{1,2})(?:[./]\d{2,4})?(?: ?(?:[ap]m|uhr|h))?\b/gi;
 const SCORE = / \d{1,2}[-–:]\d{1,2}(?= |$)| \d [-–:] \d(?= |$)/;
-const MATCH_MARK = /⚽|^(?:@|at )|[([](?:[ha]|home|away|casa|trasferta|fuera|local|visitante|heim|auswärts)[)\]]/i;
+const MATCH_MARK =
+  /⚽|^(?:@|at )|[([](?:[ha]|home|away|casa|trasferta|fuera|local|visitante|heim|auswärts)[)\]]/i;
 
 function undecorated(title: string): string {
   return withoutBrackets(withoutEmoji(title.replaceAll("🆚", " vs ")))
@@ -91,9 +94,12 @@ export function titleReaderFor(ownClub: string): (title: string) => Billing {
       const kind = named === "cancelled" ? named : "match";
       return { kind, sides: sidesAroundVersus(before, after, isOwn) };
     }
-    if (named === "training" || named === "other") return { kind: named, sides: [] };
-
+    
     const sides = sidesWithoutVersus(text, isOwn);
+    if (named === "training" || named === "other") {
+      const areClubs = sides.length === 2 && sides.every((side) => isOwn(side) || isStyledAsClub(side));
+      return areClubs ? { kind: "match", sides } : { kind: named, sides: [] };
+    }
     const looksLikeMatch = sides.length === 2 || MATCH_MARK.test(title);
     return { kind: named ?? (looksLikeMatch ? "match" : "other"), sides };
   };

@@ -71,7 +71,8 @@ function readSerial(text: string): WrittenDate | null {
 /** Finds the date in a cell, in figures or in English, Italian, Spanish or German words. */
 export function readDate(cell: string): WrittenDate | null {
   if (cell.length > LONGEST_DATE) return null;
-  const text = fold(cell);
+  // Seconds tell the offset in "T09:00-05:00" from the end of a range such as "09:00-11:00".
+  const text = fold(cell).replace(/\dt\d\d:\d\d(?=-)/, "$&:00");
   for (const spelling of SPELLINGS) {
     for (const match of text.matchAll(spelling)) {
       const { year, month, either, name, day } = match.groups ?? {};

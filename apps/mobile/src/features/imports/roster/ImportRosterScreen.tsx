@@ -26,10 +26,18 @@ export function ImportRosterScreen(): ReactNode {
   const readList = {
     label: t("imports.roster.readList"),
     onPress: () =>
-      source.open({ name: t("imports.roster.pastedList"), bytes: new TextEncoder().encode(pasted) }),
+      source.open({
+        name: t("imports.roster.pastedList"),
+        bytes: new TextEncoder().encode(pasted),
+      }),
   };
   return (
-    <ImportStart subject="roster" icon={Users} source={source} action={pasted.trim() ? readList : undefined}>
+    <ImportStart
+      subject="roster"
+      icon={Users}
+      source={source}
+      action={pasted.trim() ? readList : undefined}
+    >
       <TextField
         multiline
         numberOfLines={6}

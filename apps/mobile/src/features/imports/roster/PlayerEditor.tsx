@@ -5,7 +5,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormSegmentedField, FormSwitchRow, FormTextField } from "../../../forms/fields";
+import {
+  FormProblem,
+  FormSegmentedField,
+  FormSwitchRow,
+  FormTextField,
+} from "../../../forms/fields";
 import { typedNumber } from "../../../forms/typed-number";
 import type { LineEditorProps } from "../ImportReview";
 
@@ -15,7 +20,12 @@ function playerOf({ name, cost, ...chosen }: Typed): PlayerDraft {
   return { ...chosen, name: name.trim(), cost: cost.trim() === "" ? null : typedNumber(cost) };
 }
 
-export function PlayerEditor({ title, values, onDone, onClose }: LineEditorProps<PlayerDraft>): ReactNode {
+export function PlayerEditor({
+  title,
+  values,
+  onDone,
+  onClose,
+}: LineEditorProps<PlayerDraft>): ReactNode {
   const { t } = useTranslation();
   const form = useApiForm("importRoster", {
     defaultValues: { ...values, cost: String(values.cost ?? "") },
@@ -28,9 +38,19 @@ export function PlayerEditor({ title, values, onDone, onClose }: LineEditorProps
   const { control } = form;
 
   return (
-    <Sheet open title={title} onClose={onClose} footer={<Button label={t("common.done")} onPress={form.submit} />}>
+    <Sheet
+      open
+      title={title}
+      onClose={onClose}
+      footer={<Button label={t("common.done")} onPress={form.submit} />}
+    >
       <FormProblem form={form} />
-      <FormTextField control={control} name="name" label={t("imports.fields.name")} autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="name"
+        label={t("imports.fields.name")}
+        autoCapitalize="words"
+      />
       <FormSegmentedField
         control={control}
         name="role"
@@ -45,7 +65,12 @@ export function PlayerEditor({ title, values, onDone, onClose }: LineEditorProps
         inputMode="numeric"
       />
       <RowGroup>
-        <FormSwitchRow control={control} name="isStaff" title={t("imports.fields.staff")} subtitle={t("imports.roster.staffHint")} />
+        <FormSwitchRow
+          control={control}
+          name="isStaff"
+          title={t("imports.fields.staff")}
+          subtitle={t("imports.roster.staffHint")}
+        />
       </RowGroup>
     </Sheet>
   );

@@ -20,7 +20,12 @@ interface RosterReviewProps {
   preview: RosterPreview;
 }
 
-const TONES = { known: "neutral", changed: "info", former: "warning", repeated: "warning" } as const;
+const TONES = {
+  known: "neutral",
+  changed: "info",
+  former: "warning",
+  repeated: "warning",
+} as const;
 
 function linesOf({ rows, problems }: RosterPreview, t: TFunction): ImportLine<PlayerDraft>[] {
   const readable = rows.map(({ row, standing, name, role, cost, isStaff }, index) => ({
@@ -31,7 +36,9 @@ function linesOf({ rows, problems }: RosterPreview, t: TFunction): ImportLine<Pl
     ticked: standing === "new",
     isKnown: standing === "known",
     marks:
-      standing === "new" ? [] : [{ label: t(`imports.roster.standing.${standing}`), tone: TONES[standing] }],
+      standing === "new"
+        ? []
+        : [{ label: t(`imports.roster.standing.${standing}`), tone: TONES[standing] }],
     problems: [],
   }));
   return [...readable, ...linesToFix(problems, (draft) => draft)];
@@ -43,7 +50,9 @@ function PlayerDetails({ role, cost, isStaff }: PlayerDraft): ReactNode {
   return (
     <>
       {role && <RoleBadge role={role} />}
-      {cost !== null && <Text variant="caption">{t("imports.roster.credits", { count: cost })}</Text>}
+      {cost !== null && (
+        <Text variant="caption">{t("imports.roster.credits", { count: cost })}</Text>
+      )}
     </>
   );
 }

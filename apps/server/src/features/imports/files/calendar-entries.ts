@@ -26,7 +26,9 @@ function textOf(event: ICAL.Component, property: string): string {
 
 /** Some calendars put a prefix before the zone, as in "/mozilla.org/20050126_1/Europe/Rome". */
 function ianaZone(tzid: string): string | undefined {
-  return [tzid, tzid.split("/").slice(-2).join("/")].find((name) => timeZone.safeParse(name).success);
+  return [tzid, tzid.split("/").slice(-2).join("/")].find(
+    (name) => timeZone.safeParse(name).success,
+  );
 }
 
 function startsOf(event: ICAL.Component): ICAL.Time[] {
@@ -49,7 +51,10 @@ function startsOf(event: ICAL.Component): ICAL.Time[] {
   return starts;
 }
 
-function startReader(): (event: ICAL.Component, start: ICAL.Time) => Pick<CalendarEntry, "start" | "zone"> {
+function startReader(): (
+  event: ICAL.Component,
+  start: ICAL.Time,
+) => Pick<CalendarEntry, "start" | "zone"> {
   const zones = new Map<string, string | undefined>();
   return (event, start) => {
     const tzid = event.getFirstProperty("dtstart")?.getFirstParameter("tzid");
@@ -89,7 +94,9 @@ export function calendarEntries(text: string): CalendarEntry[] {
   const entries: CalendarEntry[] = [];
   for (const event of events) {
     const isReplaced = (start: ICAL.Time): boolean =>
-      replaced.size > 0 && !event.hasProperty("recurrence-id") && replaced.has(occurrence(event, start));
+      replaced.size > 0 &&
+      !event.hasProperty("recurrence-id") &&
+      replaced.has(occurrence(event, start));
     const details = {
       title: textOf(event, "summary"),
       place: textOf(event, "location"),

@@ -15,7 +15,11 @@ const READING_MS = 2000;
 /** ical.js searches for ever for a day that never comes, such as each 30 February. */
 function entriesInTime(text: string): CalendarEntry[] {
   try {
-    return runInNewContext("read()", { read: () => calendarEntries(text) }, { timeout: READING_MS });
+    return runInNewContext(
+      "read()",
+      { read: () => calendarEntries(text) },
+      { timeout: READING_MS },
+    );
   } catch (error) {
     if (error instanceof ApiError) throw error;
     const timedOut = Object(error).code === "ERR_SCRIPT_EXECUTION_TIMEOUT";
@@ -27,7 +31,9 @@ function entriesInTime(text: string): CalendarEntry[] {
 
 function startText({ start, zone }: CalendarEntry): string {
   if (!zone) return start;
-  return toInstant({ date: start.slice(0, 10), time: start.slice(11, 16) }, zone)?.toISOString() ?? start;
+  return (
+    toInstant({ date: start.slice(0, 10), time: start.slice(11, 16) }, zone)?.toISOString() ?? start
+  );
 }
 
 /** A calendar as a table, so that one set of rules reads both. Its entries are numbered from 1. */

@@ -46,7 +46,9 @@ function cellsSpanned(xml: string): number {
     extent.rows = Math.max(extent.rows, Number(digits));
     if (tag === "row" || attributes.endsWith("/")) continue;
 
-    const column = letters.split("").reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+    const column = letters
+      .split("")
+      .reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
     extent.filledRows = extent.rows;
     extent.filledColumns = Math.max(extent.filledColumns, column, 1);
   }
