@@ -1,4 +1,8 @@
-import { averageStrength, makeFairSides, type SidePlayer } from "@fantamates/domain/rules/fair-sides";
+import {
+  averageStrength,
+  makeFairSides,
+  type SidePlayer,
+} from "@fantamates/domain/rules/fair-sides";
 import { ROLES } from "@fantamates/domain/rules/roles";
 import fc from "fast-check";
 import { expect, it } from "vitest";
@@ -28,7 +32,11 @@ function isEven(players: SidePlayer[], side: string[]) {
 }
 
 function gapOf(players: SidePlayer[], side: string[]) {
-  const average = (onSide: boolean) => averageStrength(players.filter(({ id }) => side.includes(id) === onSide), players)!;
+  const average = (onSide: boolean) =>
+    averageStrength(
+      players.filter(({ id }) => side.includes(id) === onSide),
+      players,
+    )!;
   return Math.abs(average(true) - average(false));
 }
 

@@ -38,7 +38,10 @@ function strengthAmong(players: readonly SidePlayer[]): (player: SidePlayer) => 
   return ({ form, cost }) => (average === null ? cost : (form ?? average));
 }
 
-export function averageStrength(side: readonly SidePlayer[], everyone: readonly SidePlayer[]): number | null {
+export function averageStrength(
+  side: readonly SidePlayer[],
+  everyone: readonly SidePlayer[],
+): number | null {
   return side.length > 0 ? meanOf(side.map(strengthAmong(everyone))) : null;
 }
 

@@ -16,7 +16,14 @@ import { StackScreen } from "../../shell/StackScreen";
 function FeedFrame(props: { footer?: ReactNode; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const { team } = useMembership();
-  return <StackScreen title={t("exports.feed.title")} subtitle={team.name} backTo="/calendar" {...props} />;
+  return (
+    <StackScreen
+      title={t("exports.feed.title")}
+      subtitle={team.name}
+      backTo="/calendar"
+      {...props}
+    />
+  );
 }
 
 function NewLink({ url }: { url: string }): ReactNode {
@@ -24,17 +31,28 @@ function NewLink({ url }: { url: string }): ReactNode {
   const { copy } = useSharing();
   const toast = useToast();
   const subscribe = (): Promise<unknown> =>
-    openURL(url.replace(/^https?:/, "webcal:")).catch(() => toast(t("exports.feed.noApp"), "warning"));
+    openURL(url.replace(/^https?:/, "webcal:")).catch(() =>
+      toast(t("exports.feed.noApp"), "warning"),
+    );
 
   const footer = (
     <>
-      <Button variant="secondary" icon={Copy} label={t("exports.feed.copy")} onPress={() => copy(url)} />
+      <Button
+        variant="secondary"
+        icon={Copy}
+        label={t("exports.feed.copy")}
+        onPress={() => copy(url)}
+      />
       <MainAction label={t("exports.feed.subscribe")} onPress={subscribe} />
     </>
   );
   return (
     <FeedFrame footer={footer}>
-      <EmptyState icon={CalendarCheck} title={t("exports.feed.readyTitle")} message={t("exports.feed.readyMessage")} />
+      <EmptyState
+        icon={CalendarCheck}
+        title={t("exports.feed.readyTitle")}
+        message={t("exports.feed.readyMessage")}
+      />
       <Card title={t("exports.feed.link")}>
         <Text variant="caption" userSelect="text">
           {url}
@@ -53,15 +71,34 @@ export function CalendarFeedScreen(): ReactNode {
   const actions = { renew: useAction(creation), revoke: useTeamAction("revokeCalendarFeed") };
   if (creation.data) return <NewLink url={creation.data.url} />;
 
-  function endingButton(name: keyof typeof actions, variant: "secondary" | "destructive"): ReactNode {
+  function endingButton(
+    name: keyof typeof actions,
+    variant: "secondary" | "destructive",
+  ): ReactNode {
     const label = t(`exports.feed.${name}`);
     const { run, isPending } = actions[name];
-    const question = { title: label, message: t("exports.feed.ends"), confirmLabel: t("common.continue"), destructive: true };
-    return <Button variant={variant} label={label} busy={isPending} onPress={async () => (await confirm(question)) && run()} />;
+    const question = {
+      title: label,
+      message: t("exports.feed.ends"),
+      confirmLabel: t("common.continue"),
+      destructive: true,
+    };
+    return (
+      <Button
+        variant={variant}
+        label={label}
+        busy={isPending}
+        onPress={async () => (await confirm(question)) && run()}
+      />
+    );
   }
 
   const footer = feed.data?.active === false && (
-    <MainAction label={t("exports.feed.create")} busy={creation.isPending} onPress={() => actions.renew.run()} />
+    <MainAction
+      label={t("exports.feed.create")}
+      busy={creation.isPending}
+      onPress={() => actions.renew.run()}
+    />
   );
   return (
     <FeedFrame footer={footer}>
@@ -69,12 +106,20 @@ export function CalendarFeedScreen(): ReactNode {
         {({ active }) =>
           active ? (
             <>
-              <EmptyState icon={CalendarCheck} title={t("exports.feed.onTitle")} message={t("exports.feed.onMessage")} />
+              <EmptyState
+                icon={CalendarCheck}
+                title={t("exports.feed.onTitle")}
+                message={t("exports.feed.onMessage")}
+              />
               {endingButton("renew", "secondary")}
               {endingButton("revoke", "destructive")}
             </>
           ) : (
-            <EmptyState icon={CalendarSync} title={t("exports.feed.offTitle")} message={t("exports.feed.offMessage")} />
+            <EmptyState
+              icon={CalendarSync}
+              title={t("exports.feed.offTitle")}
+              message={t("exports.feed.offMessage")}
+            />
           )
         }
       </QueryView>

@@ -77,7 +77,10 @@ export function ExportScreen(): ReactNode {
   const { team } = useMembership();
   const seasons = useTeamQuery("listSeasons").data?.seasons ?? [];
   const [seasonId, setSeasonId] = useState(useViewedSeason().season?.id);
-  const season = seasons.find(({ id }) => id === seasonId) ?? { id: team.seasonId, label: team.season };
+  const season = seasons.find(({ id }) => id === seasonId) ?? {
+    id: team.seasonId,
+    label: team.season,
+  };
 
   return (
     <StackScreen title={t("exports.title")} subtitle={team.name} backTo="/manage">

@@ -12,7 +12,12 @@ interface PlayersSheetProps {
   onClose: () => void;
 }
 
-export function PlayersSheet({ players, playing, onChoose, onClose }: PlayersSheetProps): ReactNode {
+export function PlayersSheet({
+  players,
+  playing,
+  onChoose,
+  onClose,
+}: PlayersSheetProps): ReactNode {
   const { t } = useTranslation();
   const [chosenIds, setChosenIds] = useState(playing.map(({ id }) => id));
 
@@ -36,7 +41,9 @@ export function PlayersSheet({ players, playing, onChoose, onClose }: PlayersShe
             title={name}
             subtitle={<RoleBadge role={role} />}
             value={chosenIds.includes(id)}
-            onChange={(plays) => setChosenIds((ids) => (plays ? [...ids, id] : ids.filter((other) => other !== id)))}
+            onChange={(plays) =>
+              setChosenIds((ids) => (plays ? [...ids, id] : ids.filter((other) => other !== id)))
+            }
           />
         )}
       />

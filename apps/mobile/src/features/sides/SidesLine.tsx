@@ -25,7 +25,11 @@ function PlayerCard({ player: { name, role, form }, side, onPress }: PlayerCardP
   const format = useFormat();
   const { to, icon } = ACROSS[side];
   return (
-    <Tappable label={t("sides.move", { name, side: t(`sides.${to}`) })} onPress={onPress} style={{ flexGrow: 1 }}>
+    <Tappable
+      label={t("sides.move", { name, side: t(`sides.${to}`) })}
+      onPress={onPress}
+      style={{ flexGrow: 1 }}
+    >
       <Card flexGrow={1} gap={space.xs} padding={space.md} justifyContent="space-between">
         <Text variant="strong" numberOfLines={2}>
           {name}
@@ -43,14 +47,20 @@ function PlayerCard({ player: { name, role, form }, side, onPress }: PlayerCardP
 }
 
 /** The players who stand at one place in each side's list. */
-export function SidesLine({ place, sides, moveAcross }: { place: number } & Pick<SidesState, "sides" | "moveAcross">): ReactNode {
+export function SidesLine({
+  place,
+  sides,
+  moveAcross,
+}: { place: number } & Pick<SidesState, "sides" | "moveAcross">): ReactNode {
   return (
     <XStack gap={space.md}>
       {SIDE_NAMES.map((side) => {
         const player = sides[side][place];
         return (
           <YStack key={side} flex={1} flexBasis={0}>
-            {player && <PlayerCard player={player} side={side} onPress={() => moveAcross(player.id)} />}
+            {player && (
+              <PlayerCard player={player} side={side} onPress={() => moveAcross(player.id)} />
+            )}
           </YStack>
         );
       })}

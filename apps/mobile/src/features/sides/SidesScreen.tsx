@@ -1,5 +1,14 @@
 import type { SidesPlayer } from "@fantamates/domain/contract/sides/schemas";
-import { Banner, Button, EmptyState, GroupedList, MainAction, space, Text, XStack } from "@fantamates/ui";
+import {
+  Banner,
+  Button,
+  EmptyState,
+  GroupedList,
+  MainAction,
+  space,
+  Text,
+  XStack,
+} from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import Scale from "lucide-react-native/icons/scale";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -29,7 +38,11 @@ function SidesList({ sides, moveAcross, isOutdated, followAnswers }: SidesState)
     <>
       <SidesBalance sides={sides} />
       {isOutdated && (
-        <Banner tone="info" message={t("sides.outdated")} action={{ label: t("sides.startAgain"), onPress: followAnswers }} />
+        <Banner
+          tone="info"
+          message={t("sides.outdated")}
+          action={{ label: t("sides.startAgain"), onPress: followAnswers }}
+        />
       )}
       <Text variant="caption" textAlign="center" color={surplus > 1 ? "$warning" : "$muted"}>
         {surplus > 1 ? t("sides.uneven", { surplus }) : t("sides.hint")}
@@ -64,7 +77,10 @@ export function SidesScreen(): ReactNode {
   function shareSides(): Promise<unknown> {
     state.keep();
     const lists = SIDE_NAMES.map((side) =>
-      [`${t(`sides.${side}`)}:`, ...state.sides[side].map(({ name }, index) => `${index + 1}. ${name}`)].join("\n"),
+      [
+        `${t(`sides.${side}`)}:`,
+        ...state.sides[side].map(({ name }, index) => `${index + 1}. ${name}`),
+      ].join("\n"),
     );
     return share([occasion, ...lists].join("\n\n"));
   }
@@ -72,24 +88,56 @@ export function SidesScreen(): ReactNode {
   const footer = playing.length > 1 && (
     <>
       <XStack gap={space.sm}>
-        <Button grow compact variant="secondary" icon={Users} label={t("sides.players")} onPress={choosePlayers.onPress} />
-        <Button grow compact variant="secondary" icon={Shuffle} label={t("sides.shuffle")} onPress={() => state.split(playing)} />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon={Users}
+          label={t("sides.players")}
+          onPress={choosePlayers.onPress}
+        />
+        <Button
+          grow
+          compact
+          variant="secondary"
+          icon={Shuffle}
+          label={t("sides.shuffle")}
+          onPress={() => state.split(playing)}
+        />
       </XStack>
       <MainAction icon={Share2} label={t("sides.share")} onPress={shareSides} />
     </>
   );
   return (
-    <StackScreen title={t("sides.title")} subtitle={occasion} backTo={`/event/${eventId}`} scroll={false} footer={footer}>
+    <StackScreen
+      title={t("sides.title")}
+      subtitle={occasion}
+      backTo={`/event/${eventId}`}
+      scroll={false}
+      footer={footer}
+    >
       <QueryView query={query}>
         {() =>
           playing.length > 1 ? (
             <SidesList {...state} />
           ) : (
-            <EmptyState icon={Scale} title={t("sides.empty.title")} message={t("sides.empty.message")} action={choosePlayers} />
+            <EmptyState
+              icon={Scale}
+              title={t("sides.empty.title")}
+              message={t("sides.empty.message")}
+              action={choosePlayers}
+            />
           )
         }
       </QueryView>
-      {isChoosing && <PlayersSheet players={players} playing={playing} onChoose={state.split} onClose={() => setChoosing(false)} />}
+      {isChoosing && (
+        <PlayersSheet
+          players={players}
+          playing={playing}
+          onChoose={state.split}
+          onClose={() => setChoosing(false)}
+        />
+      )}
     </StackScreen>
   );
 }

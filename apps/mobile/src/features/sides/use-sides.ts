@@ -34,7 +34,9 @@ export function useSides(eventId: string, players: SidesPlayer[]): SidesState {
 
   const store = (sides: Sides): void => setDraft({ sides, wereIn: draft?.wereIn ?? areIn });
   const inRoleOrder = (ids: string[]): SidesPlayer[] =>
-    ROLES.flatMap((wanted) => players.filter(({ id, role }) => role === wanted && ids.includes(id)));
+    ROLES.flatMap((wanted) =>
+      players.filter(({ id, role }) => role === wanted && ids.includes(id)),
+    );
 
   return {
     sides: { bibs: inRoleOrder(bibs), shirts: inRoleOrder(shirts) },

@@ -25,7 +25,8 @@ function entryOf(
   t: TFunction,
 ): ICalEventData {
   const { id, type, startsAt, meetAt, opponent, place, note } = event;
-  const meeting = meetAt && t("exports.calendar.meet", { time: toLocal(meetAt, team.timeZone).time });
+  const meeting =
+    meetAt && t("exports.calendar.meet", { time: toLocal(meetAt, team.timeZone).time });
   return {
     id: `${id}@fantamates`,
     start: startsAt,

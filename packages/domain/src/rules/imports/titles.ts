@@ -94,10 +94,11 @@ export function titleReaderFor(ownClub: string): (title: string) => Billing {
       const kind = named === "cancelled" ? named : "match";
       return { kind, sides: sidesAroundVersus(before, after, isOwn) };
     }
-    
+
     const sides = sidesWithoutVersus(text, isOwn);
     if (named === "training" || named === "other") {
-      const areClubs = sides.length === 2 && sides.every((side) => isOwn(side) || isStyledAsClub(side));
+      const areClubs =
+        sides.length === 2 && sides.every((side) => isOwn(side) || isStyledAsClub(side));
       return areClubs ? { kind: "match", sides } : { kind: named, sides: [] };
     }
     const looksLikeMatch = sides.length === 2 || MATCH_MARK.test(title);
