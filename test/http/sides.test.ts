@@ -10,13 +10,22 @@ it("offers for fair sides those who are in, with their form", async () => {
   const { teamId, coach, player } = club;
   const [gigi = "", samir = ""] = club.picks;
   const ratings = [{ memberId: gigi, played: true, vote: 7.5 }];
-  await coach.api.publishRatings({ teamId, matchId: await club.addMatch(inHours(-3)), body: { ratings } });
+  await coach.api.publishRatings({
+    teamId,
+    matchId: await club.addMatch(inHours(-3)),
+    body: { ratings },
+  });
   await coach.api.updateMember({ teamId, memberId: coach.memberId, body: { isStaff: true } });
 
   const eventId = await club.addMatch();
   await coach.api.setCallups({ teamId, matchId: eventId, body: { memberIds: [gigi, samir] } });
   await coach.api.setAvailability({ teamId, eventId, memberId: samir, body: { answer: "out" } });
-  await player.api.setAvailability({ teamId, eventId, memberId: player.memberId, body: { answer: "in" } });
+  await player.api.setAvailability({
+    teamId,
+    eventId,
+    memberId: player.memberId,
+    body: { answer: "in" },
+  });
 
   const { players } = await coach.api.getSidesPlayers({ teamId, eventId });
   expect(players).toHaveLength(6);
