@@ -1,7 +1,7 @@
 import type { User } from "@fantamates/domain/contract/accounts/schemas";
 
 import { type AccountWrite, asUser, updateAccount } from "./account";
-import { lockOwnTeams } from "./own-teams";
+import { lockOwnMemberships, ownMemberIds } from "./own-memberships";
 
 type ProfileChanges = Partial<Pick<User, "displayName" | "avatarUrl" | "language">>;
 
@@ -15,11 +15,11 @@ export async function changeProfile(write: AccountWrite, changes: ProfileChanges
   } = changes;
 
   if (displayName !== account.display_name || avatarUrl !== account.avatar_url) {
-    await lockOwnTeams(write);
+    await lockOwnMemberships(write);
     await db
       .updateTable("memberships")
       .set({ name: displayName, avatar_url: avatarUrl })
-      .where("user_id", "=", account.id)
+      .where("id", "in", ownMemberIds(db, account.id))
       .execute();
   }
   const changed = { display_name: displayName, avatar_url: avatarUrl, language };

@@ -9,9 +9,11 @@ import {
   correctEmail,
   resendConfirmation,
 } from "./confirmations";
+import { deleteAccount, teamsNeedingSuccessor } from "./deletion";
 import { requestMagicLink } from "./magic-links";
 import { verifyMagicLink } from "./magic-sign-in";
-import { login, setPassword } from "./passwords";
+import { gatherOwnData } from "./own-data";
+import { login, proveOwnership, setPassword } from "./passwords";
 import { changeProfile } from "./profile";
 import { register } from "./register";
 import { refreshSession, revokeAllSessions, revokeFamily } from "./sessions";
@@ -43,4 +45,15 @@ export const accountsHandlers: Handlers<typeof accountsRoutes> = {
   },
 
   updateProfile: (call) => writeAccount(call, (write) => changeProfile(write, call.body)),
+
+  downloadOwnData: async (call) => gatherOwnData(call.services.db, await ownAccount(call)),
+
+  getDeletionObstacles: async ({ services, caller }) => ({
+    lastAdminOf: await teamsNeedingSuccessor(services.db, caller.userId),
+  }),
+
+  async deleteAccount(call) {
+    await proveOwnership(call, call.body.password);
+    await writeAccount(call, deleteAccount);
+  },
 };

@@ -14,6 +14,9 @@ export const accountsRoutes = {
   correctEmail: { method: "PUT", path: "/me/email", access: "user" },
   resendConfirmation: { method: "POST", path: "/me/email/resend", access: "user", status: 202 },
   confirmEmail: { method: "POST", path: "/me/email/confirm", access: "user" },
+  downloadOwnData: { method: "GET", path: "/me/data", access: "user" },
+  getDeletionObstacles: { method: "GET", path: "/me/deletion", access: "user" },
+  deleteAccount: { method: "DELETE", path: "/me", access: "user" },
 } as const satisfies RouteTable;
 
 export const accountsErrors = {

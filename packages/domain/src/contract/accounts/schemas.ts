@@ -2,13 +2,16 @@ import { z } from "zod";
 
 import { LIMITS } from "../../rules/limits";
 import { MAGIC_LINK } from "../../rules/magic-link";
-import { email, id, language, personName, problem } from "../fields";
+import { email, id, instant, language, personName, problem } from "../fields";
 import type { SchemasFor } from "../route";
 import { membership } from "../teams/team";
 import type { accountsRoutes } from "./routes";
 
 const password = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
 const secret = z.string().min(1).max(LIMITS.password.max);
+const currentPassword = secret
+  .optional()
+  .describe("Not needed by an account without one, or in the hour after a magic-link sign-in.");
 
 const signInCode = z
   .string()
@@ -36,6 +39,8 @@ export type User = z.infer<typeof user>;
 
 const signedIn = z.object({ sessionToken: z.string(), refreshToken: z.string(), user });
 export type SignedIn = z.infer<typeof signedIn>;
+
+const records = z.array(z.record(z.string(), z.unknown()));
 
 export const accountsSchemas = {
   register: {
@@ -87,9 +92,7 @@ export const accountsSchemas = {
     summary: "Set a new password, and sign out every other device.",
     body: z.object({
       password,
-      currentPassword: secret
-        .optional()
-        .describe("Not needed without one, or in the hour after a magic-link sign-in."),
+      currentPassword,
     }),
   },
   correctEmail: {
@@ -102,5 +105,33 @@ export const accountsSchemas = {
     summary: "Confirm the caller's address with the mailed token.",
     body: z.object({ token: secret }),
     reply: user,
+  },
+  downloadOwnData: {
+    summary:
+      "Everything stored about the caller, in the teams they are in and those they have left.",
+    reply: z.object({
+      account: user.extend({ createdAt: instant }),
+      teams: records,
+      lineups: records,
+      ratings: records,
+      votes: records,
+      answers: records,
+      callups: records,
+      attendance: records,
+      fees: records,
+      payments: records,
+      medicalChecks: records,
+      exemptions: records,
+      notifications: records,
+      mutedMail: records,
+    }),
+  },
+  getDeletionObstacles: {
+    summary: "The teams that need another admin before the caller's account can be deleted.",
+    reply: z.object({ lastAdminOf: z.array(z.object({ id, name: z.string() })) }),
+  },
+  deleteAccount: {
+    summary: "Delete one's account. Ratings, points and amounts stay in each team, without a name.",
+    body: z.object({ password: currentPassword }),
   },
 } satisfies SchemasFor<typeof accountsRoutes>;

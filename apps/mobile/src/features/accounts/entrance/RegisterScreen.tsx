@@ -9,6 +9,7 @@ import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
 import { FormProblem, FormTextField } from "../../../forms/fields";
 import { useSession } from "../../../state/session";
+import { InvitationNote } from "../../teams/invites/InvitationNote";
 import { INPUT_KINDS } from "../input-kinds";
 import { openEmailLink } from "./carried-address";
 import { EntranceScreen } from "./EntranceScreen";
@@ -29,6 +30,7 @@ export function RegisterScreen(): ReactNode {
 
   return (
     <EntranceScreen compact title={t("accounts.register.title")}>
+      <InvitationNote />
       <FormTextField
         control={form.control}
         name="displayName"

@@ -7,6 +7,7 @@ import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
 import { FormProblem, FormTextField } from "../../../forms/fields";
 import { useSession } from "../../../state/session";
+import { InvitationNote } from "../../teams/invites/InvitationNote";
 import { INPUT_KINDS } from "../input-kinds";
 import { openEmailLink } from "./carried-address";
 import { EntranceScreen } from "./EntranceScreen";
@@ -28,6 +29,7 @@ export function SignInScreen(): ReactNode {
   return (
     <EntranceScreen title={t("accounts.signIn.title")}>
       {hasExpired && <Banner message={t("accounts.signIn.expired")} />}
+      <InvitationNote />
       <FormTextField
         control={form.control}
         name="email"

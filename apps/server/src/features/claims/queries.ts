@@ -1,0 +1,64 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
+import type { Reply } from "@fantamates/domain/contract/calls";
+import type { PendingClaim } from "@fantamates/domain/contract/claims/schemas";
+import { areNamesakes, namesakesFirst } from "@fantamates/domain/rules/namesakes";
+import type { Expression } from "kysely";
+import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
+
+import type { Database } from "../../db/tables";
+import type { MemberCaller } from "../../http/handler";
+import { byName, MEMBER_COLUMNS } from "../roster/queries";
+
+export async function readOwnClaim(
+  db: Database,
+  { teamId, memberId }: MemberCaller,
+): Promise<Reply<"getOwnClaim">> {
+  const unclaimed = db
+    .selectFrom("memberships as m")
+    .where("m.team_id", "=", teamId)
+    .where("m.active", "=", true)
+    .where("m.user_id", "is", null);
+  const firstAdded = unclaimed.select((eb) => eb.fn.min("m.joined_at").as("at"));
+
+  const { name, players, claimedId, hasAnswered, cameLater } = await db
+    .selectFrom("memberships as me")
+    .leftJoin("claims as c", "c.membership_id", "me.id")
+    .select((eb) => [
+      "me.name",
+      "c.claimed_id as claimedId",
+      eb("c.membership_id", "is not", null).as("hasAnswered"),
+      eb("me.joined_at", ">", firstAdded).as("cameLater"),
+      jsonArrayFrom(unclaimed.select(MEMBER_COLUMNS)).as("players"),
+    ])
+    .where("me.id", "=", memberId)
+    .executeTakeFirstOrThrow(() => new ApiError("team_not_found"));
+
+  const mayBeListed =
+    Boolean(cameLater) || players.some((player) => areNamesakes(name, player.name));
+  return {
+    players: namesakesFirst(name, players.sort(byName)),
+    claimedId: players.find(({ id }) => id === claimedId)?.id ?? null,
+    worthAsking: mayBeListed && !hasAnswered,
+  };
+}
+
+export function pendingClaims(db: Database, teamId: string): Promise<PendingClaim[]> {
+  const memberWith = (id: Expression<string>) =>
+    jsonObjectFrom(
+      db.selectFrom("memberships as m").select(MEMBER_COLUMNS).where("m.id", "=", id),
+    ).$notNull();
+
+  return db
+    .selectFrom("claims as c")
+    .innerJoin("memberships as j", "j.id", "c.membership_id")
+    .innerJoin("memberships as p", "p.id", "c.claimed_id")
+    .select((eb) => [
+      memberWith(eb.ref("j.id")).as("joiner"),
+      memberWith(eb.ref("p.id")).as("player"),
+    ])
+    .where("j.team_id", "=", teamId)
+    .where("j.active", "=", true)
+    .where("p.active", "=", true)
+    .orderBy("c.created_at")
+    .execute();
+}
