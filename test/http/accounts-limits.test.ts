@@ -59,28 +59,39 @@ test("signing in rightly uses up nothing", async () => {
 test("a stolen session gets no more guesses than the sign-in form", async () => {
   const { attempt } = await signUp(server);
   const body = { password: "the thief's own", currentPassword: "a guess" };
-  expect(await statusCounts(12, () => attempt("setPassword", { body }))).toEqual({ 403: 10, 429: 2 });
+  expect(await statusCounts(12, () => attempt("setPassword", { body }))).toEqual({
+    403: 10,
+    429: 2,
+  });
   expect((await attempt("deleteAccount", { body: { password: PASSWORD } })).status).toBe(429);
 });
 
 test("one network can have five links an hour sent to an address", async () => {
   const { attempt } = newNetwork();
   const body = { email: "pestered@example.com" };
-  expect(await statusCounts(20, () => attempt("requestMagicLink", { body }))).toEqual({ 202: 5, 429: 15 });
+  expect(await statusCounts(20, () => attempt("requestMagicLink", { body }))).toEqual({
+    202: 5,
+    429: 15,
+  });
   expect((await newNetwork().attempt("requestMagicLink", { body })).status).toBe(202);
 });
 
 test("many networks can neither flood an address nor keep its owner out", async () => {
   const email = "flooded@example.com";
   const { tries } = ACCOUNT_LIMITS.linksToAddress;
-  const flood = () => statusCounts(40, () => newNetwork().attempt("requestMagicLink", { body: { email } }));
+  const flood = () =>
+    statusCounts(40, () => newNetwork().attempt("requestMagicLink", { body: { email } }));
   const sent = db.selectFrom("magic_links").select("email").where("email", "=", email);
 
   await flood();
   expect(await sent.execute()).toHaveLength(tries);
   for (let mail = 0; mail < tries; mail += 1) await mailbox.nextTo(email);
 
-  await db.updateTable("magic_links").set("expires_at", new Date(0)).where("email", "=", email).execute();
+  await db
+    .updateTable("magic_links")
+    .set("expires_at", new Date(0))
+    .where("email", "=", email)
+    .execute();
   await flood();
   expect(await sent.execute()).toHaveLength(tries + 1);
   const { token } = await nextMagicLink(mailbox, email);

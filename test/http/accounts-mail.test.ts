@@ -53,7 +53,10 @@ describe("a magic link", () => {
   test("takes its code as people type it, even after a newer mail was sent", async () => {
     const email = newAddress();
     const [{ code }, newer] = [await linkFor(email), await linkFor(email)];
-    const typed = { email: ` ${email.toUpperCase()} `, code: ` ${code.slice(0, 3)} ${code.slice(3)}` };
+    const typed = {
+      email: ` ${email.toUpperCase()} `,
+      code: ` ${code.slice(0, 3)} ${code.slice(3)}`,
+    };
     expect((await verify(typed)).status).toBe(200);
     expect((await verify({ token: newer.token })).status).toBe(401);
   });
@@ -72,7 +75,9 @@ describe("a magic link", () => {
   ])("after %i wrong codes at once, the right one gets %i", async (guesses, status) => {
     const email = newAddress();
     const { code } = await linkFor(email);
-    await Promise.all(Array.from({ length: guesses }, () => verify({ email, code: otherThan(code) })));
+    await Promise.all(
+      Array.from({ length: guesses }, () => verify({ email, code: otherThan(code) })),
+    );
     expect((await verify({ email, code })).status).toBe(status);
   });
 
@@ -86,7 +91,9 @@ describe("a magic link", () => {
   test("signs in one of several who use it at once", async () => {
     const { email } = await confirmedPerson();
     const { token, code } = await linkFor(email);
-    const replies = await Promise.all([{ token }, { email, code }, { token }, { token }].map(verify));
+    const replies = await Promise.all(
+      [{ token }, { email, code }, { token }, { token }].map(verify),
+    );
     expect(replies.filter(({ status }) => status === 200)).toHaveLength(1);
     expect(replies.filter(({ status }) => status === 401)).toHaveLength(3);
   });
@@ -98,7 +105,11 @@ describe("a magic link", () => {
     const { expires_at } = await stored.executeTakeFirstOrThrow();
     expect(Math.ceil((expires_at.getTime() - Date.now()) / 60_000)).toBe(15);
 
-    await db.updateTable("magic_links").set("expires_at", new Date(0)).where("email", "=", email).execute();
+    await db
+      .updateTable("magic_links")
+      .set("expires_at", new Date(0))
+      .where("email", "=", email)
+      .execute();
     expect((await verify({ token })).code).toBe("sign_in_link_spent");
     expect((await verify({ email, code })).code).toBe("sign_in_code_wrong");
     await forgetExpiredTokens.run(server.services);
@@ -107,7 +118,9 @@ describe("a magic link", () => {
 
   test("is the way back in after a forgotten password, for its first hour", async () => {
     const person = await confirmedPerson();
-    const back = await stranger.api.verifyMagicLink({ body: { token: (await linkFor(person.email)).token } });
+    const back = await stranger.api.verifyMagicLink({
+      body: { token: (await linkFor(person.email)).token },
+    });
     expect(back).toMatchObject({ passwordRevoked: false, user: { hasPassword: true } });
     expect((await person.attempt("getMe")).status).toBe(200);
 
@@ -116,7 +129,9 @@ describe("a magic link", () => {
     expect((await login(person.email, body.password)).status).toBe(200);
 
     const later = await stranger.api.refreshSession({ body: back });
-    const refused = await httpClient(server.url, later.sessionToken).attempt("setPassword", { body });
+    const refused = await httpClient(server.url, later.sessionToken).attempt("setPassword", {
+      body,
+    });
     expect(refused.code).toBe("password_needed");
   });
 });
@@ -200,7 +215,9 @@ describe("someone registered with another person's address", () => {
     const [owner] = await Promise.all([
       verify({ token }),
       login(squatter.email),
-      squatter.attempt("setPassword", { body: { password: "still mine", currentPassword: PASSWORD } }),
+      squatter.attempt("setPassword", {
+        body: { password: "still mine", currentPassword: PASSWORD },
+      }),
       squatter.attempt("refreshSession", { body: { refreshToken: squatter.refreshToken } }),
     ]);
 

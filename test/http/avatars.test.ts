@@ -30,7 +30,10 @@ test("a photo is stored upright, square and without its location", async () => {
   const stored = sharp(await reply.arrayBuffer());
   const { width, height, exif } = await stored.metadata();
   expect([width, height, exif]).toEqual([320, 320, undefined]);
-  const [topRightRed] = await stored.extract({ left: 300, top: 10, width: 1, height: 1 }).raw().toBuffer();
+  const [topRightRed] = await stored
+    .extract({ left: 300, top: 10, width: 1, height: 1 })
+    .raw()
+    .toBuffer();
   expect(topRightRed).toBeGreaterThan(200);
 });
 
@@ -53,7 +56,11 @@ test("teammates see a new name and photo, and an old photo's address ends", asyn
 test.each([
   ["nothing", Buffer.alloc(0), "image_unreadable"],
   ["text", Buffer.from("not a picture"), "image_unreadable"],
-  ["an SVG", Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), "image_unreadable"],
+  [
+    "an SVG",
+    Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+    "image_unreadable",
+  ],
   ["half a JPEG", photo.subarray(0, Math.floor(photo.length / 2)), "image_unreadable"],
   ["a small file of many pixels", await picture(4100, 4000).png().toBuffer(), "image_too_large"],
   ["over 2 MB", Buffer.alloc(2 * 1024 * 1024 + 1), "file_too_large"],
@@ -66,6 +73,7 @@ test.each([
 
 test("uploads are limited", async () => {
   const { attempt } = await signUp(server);
-  for (let upload = 0; upload < 20; upload += 1) await attempt("setAvatar", { body: Buffer.from("x") });
+  for (let upload = 0; upload < 20; upload += 1)
+    await attempt("setAvatar", { body: Buffer.from("x") });
   expect((await attempt("setAvatar", { body: photo })).status).toBe(429);
 });

@@ -35,7 +35,11 @@ describe("until an admin confirms", () => {
   test("a joiner is asked once, with their namesake first; the creator is not", async () => {
     const { teamId, coach, tom } = await tomJoins();
     const asked = await tom.api.getOwnClaim({ teamId });
-    expect([asked.worthAsking, asked.players.length, asked.players[0]?.name]).toEqual([true, 5, "Tom Keller"]);
+    expect([asked.worthAsking, asked.players.length, asked.players[0]?.name]).toEqual([
+      true,
+      5,
+      "Tom Keller",
+    ]);
     expect((await coach.api.getOwnClaim({ teamId })).worthAsking).toBe(false);
 
     await tom.api.setOwnClaim({ teamId, body: { playerId: null } });
@@ -54,7 +58,11 @@ describe("until an admin confirms", () => {
     expect((await tom.api.getOwnClaim({ teamId })).claimedId).toBe(playerId);
     for (const route of ["getFee", "getMedical"] as const)
       expect((await tom.attempt(route, { teamId, memberId: playerId })).status).toBe(403);
-    const own = await tom.attempt("linkMember", { teamId, memberId: tom.memberId, body: { playerId } });
+    const own = await tom.attempt("linkMember", {
+      teamId,
+      memberId: tom.memberId,
+      body: { playerId },
+    });
     expect(own.status).toBe(403);
   });
 
@@ -99,7 +107,13 @@ describe("once confirmed", () => {
     await claim(player);
     const [linked, repeated] = await Promise.all([link(), link()]);
 
-    expect(linked).toMatchObject({ id: playerId, name: "Keller T.", role: "DEF", cost: 17, isAdmin: true });
+    expect(linked).toMatchObject({
+      id: playerId,
+      name: "Keller T.",
+      role: "DEF",
+      cost: 17,
+      isAdmin: true,
+    });
     expect(repeated).toEqual(linked);
     expect((await tom.api.getMe()).memberships).toMatchObject([{ member: linked }]);
     const roster = await coach.api.listMembers({ teamId });
@@ -113,57 +127,78 @@ describe("once confirmed", () => {
   test.each([
     ["the roster player's, if set", "80.00", "80.00"],
     ["else the joiner's", undefined, "50.00"],
-  ])("every payment and check remains, and one amount due: %s", async (_, playersDue, amountDue) => {
-    const club = await tomJoins();
-    const { teamId, coach, tom, playerId } = club;
-    await coach.api.setFee({ teamId, memberId: tom.memberId, body: { amountDue: "50.00" } });
-    if (playersDue) await coach.api.setFee({ teamId, memberId: playerId, body: { amountDue: playersDue } });
-    for (const memberId of [tom.memberId, playerId]) {
-      await pay(club, memberId, "20.10");
-      await coach.api.addMedicalCheck({ teamId, memberId, body: { checkDate: "2026-09-01", expiresOn: "2027-09-01" } });
-    }
-    await club.link();
+  ])(
+    "every payment and check remains, and one amount due: %s",
+    async (_, playersDue, amountDue) => {
+      const club = await tomJoins();
+      const { teamId, coach, tom, playerId } = club;
+      await coach.api.setFee({ teamId, memberId: tom.memberId, body: { amountDue: "50.00" } });
+      if (playersDue)
+        await coach.api.setFee({ teamId, memberId: playerId, body: { amountDue: playersDue } });
+      for (const memberId of [tom.memberId, playerId]) {
+        await pay(club, memberId, "20.10");
+        await coach.api.addMedicalCheck({
+          teamId,
+          memberId,
+          body: { checkDate: "2026-09-01", expiresOn: "2027-09-01" },
+        });
+      }
+      await club.link();
 
-    const own = { teamId, memberId: playerId };
-    expect(await tom.api.getFee(own)).toMatchObject({ amountDue, amountPaid: "40.20" });
-    expect((await tom.api.getMedical(own)).checks).toHaveLength(2);
-  });
+      const own = { teamId, memberId: playerId };
+      expect(await tom.api.getFee(own)).toMatchObject({ amountDue, amountPaid: "40.20" });
+      expect((await tom.api.getMedical(own)).checks).toHaveLength(2);
+    },
+  );
 
   test.each([
     ["both played: the roster player's", true, 6],
     ["only the joiner played: the joiner's", false, 8],
-  ])("a locked match keeps its picks, ratings and points; %s counts", async (_, played, averageRating) => {
-    const { teamId, coach, tom, picks, playerId, addMatch, kickOff, link } = await tomJoins();
-    const matchId = await addMatch();
-    const both = picks.with(3, tom.memberId);
-    await tom.api.saveLineup({ teamId, matchId, body: { picks: both, modifier: "captain", modifierTarget: tom.memberId } });
-    await kickOff(matchId);
-    const ratings = [
-      { memberId: playerId, played, vote: played ? 6 : undefined },
-      { memberId: tom.memberId, played: true, vote: 8 },
-    ];
-    const publish = () => coach.api.publishRatings({ teamId, matchId, body: { ratings } });
-    const points = played ? 22 : 16;
-    await publish();
+  ])(
+    "a locked match keeps its picks, ratings and points; %s counts",
+    async (_, played, averageRating) => {
+      const { teamId, coach, tom, picks, playerId, addMatch, kickOff, link } = await tomJoins();
+      const matchId = await addMatch();
+      const both = picks.with(3, tom.memberId);
+      await tom.api.saveLineup({
+        teamId,
+        matchId,
+        body: { picks: both, modifier: "captain", modifierTarget: tom.memberId },
+      });
+      await kickOff(matchId);
+      const ratings = [
+        { memberId: playerId, played, vote: played ? 6 : undefined },
+        { memberId: tom.memberId, played: true, vote: 8 },
+      ];
+      const publish = () => coach.api.publishRatings({ teamId, matchId, body: { ratings } });
+      const points = played ? 22 : 16;
+      await publish();
 
-    for (const step of [link, publish]) {
-      await step();
-      const match = await tom.api.getMatch({ teamId, matchId });
-      expect(match.myLineup).toMatchObject({ picks: both, points });
-      expect(match.ratings).toHaveLength(2);
-      const { rows } = await tom.api.getLeaderboard({ teamId });
-      expect(rows).toMatchObject([{ memberId: playerId, total: points, matches: 1 }, {}, {}]);
-      const stats = await tom.api.getMemberStats({ teamId, memberId: playerId });
-      expect(stats).toMatchObject({ matchesPlayed: 1, averageRating, fantasyTotal: points });
-    }
-  });
+      for (const step of [link, publish]) {
+        await step();
+        const match = await tom.api.getMatch({ teamId, matchId });
+        expect(match.myLineup).toMatchObject({ picks: both, points });
+        expect(match.ratings).toHaveLength(2);
+        const { rows } = await tom.api.getLeaderboard({ teamId });
+        expect(rows).toMatchObject([{ memberId: playerId, total: points, matches: 1 }, {}, {}]);
+        const stats = await tom.api.getMemberStats({ teamId, memberId: playerId });
+        expect(stats).toMatchObject({ matchesPlayed: 1, averageRating, fantasyTotal: points });
+      }
+    },
+  );
 
   test("a training counts once, as attended if either was present", async () => {
     const { teamId, coach, tom, playerId, link } = await tomJoins();
     for (const present of [tom.memberId, playerId, undefined]) {
-      const training = await coach.api.createEvent({ teamId, body: { type: "training", startsAt: inHours(-5) } });
-      const entries = [tom.memberId, playerId].map((memberId) => ({ memberId, present: memberId === present }));
-      await coach.api.recordAttendance({ teamId, eventId: training.id, body: { entries } });
+      const training = await coach.api.createEvent({
+        teamId,
+        body: { type: "training", startsAt: inHours(-5) },
+      });
+      const entries = [tom.memberId, playerId].map((memberId) => ({
+        memberId,
+        present: memberId === present,
+      }));
+      await coach.api.saveAttendance({ teamId, eventId: training.id, body: { entries } });
     }
     await link();
     const stats = await tom.api.getMemberStats({ teamId, memberId: playerId });
@@ -174,8 +209,16 @@ describe("once confirmed", () => {
     const { teamId, coach, player, tom, picks, playerId, addMatch, link } = await tomJoins();
     const matchId = await addMatch();
     const captain = { modifier: "captain", modifierTarget: tom.memberId } as const;
-    await coach.api.saveLineup({ teamId, matchId, body: { picks: picks.with(2, tom.memberId), ...captain } });
-    await player.api.saveLineup({ teamId, matchId, body: { picks: picks.with(3, tom.memberId), ...captain } });
+    await coach.api.saveLineup({
+      teamId,
+      matchId,
+      body: { picks: picks.with(2, tom.memberId), ...captain },
+    });
+    await player.api.saveLineup({
+      teamId,
+      matchId,
+      body: { picks: picks.with(3, tom.memberId), ...captain },
+    });
     await link();
 
     const followed = (await coach.api.getMatch({ teamId, matchId })).myLineup;
@@ -188,12 +231,24 @@ describe("once confirmed", () => {
   test("the joiner's answer and call-up for a coming match are the player's", async () => {
     const { teamId, coach, tom, playerId, addMatch, link } = await tomJoins();
     const eventId = await addMatch();
-    await coach.api.setAvailability({ teamId, eventId, memberId: playerId, body: { answer: "out" } });
-    await tom.api.setAvailability({ teamId, eventId, memberId: tom.memberId, body: { answer: "in" } });
+    await coach.api.setAvailability({
+      teamId,
+      eventId,
+      memberId: playerId,
+      body: { answer: "out" },
+    });
+    await tom.api.setAvailability({
+      teamId,
+      eventId,
+      memberId: tom.memberId,
+      body: { answer: "in" },
+    });
     await coach.api.setCallups({ teamId, matchId: eventId, body: { memberIds: [tom.memberId] } });
     await link();
 
     const { invitees } = await coach.api.getEvent({ teamId, eventId });
-    expect(invitees.filter(({ calledUp }) => calledUp)).toMatchObject([{ id: playerId, answer: "in" }]);
+    expect(invitees.filter(({ calledUp }) => calledUp)).toMatchObject([
+      { id: playerId, answer: "in" },
+    ]);
   });
 });

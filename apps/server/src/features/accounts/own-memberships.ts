@@ -12,7 +12,10 @@ interface LockedMembership {
 }
 
 /** Every membership that is this person, with those that a claim left behind. */
-export function ownMemberIds(db: Database, userId: string): SelectQueryBuilder<Tables, "memberships", { id: string }> {
+export function ownMemberIds(
+  db: Database,
+  userId: string,
+): SelectQueryBuilder<Tables, "memberships", { id: string }> {
   const own = db.selectFrom("memberships").select("id").where("user_id", "=", userId);
   return own.unionAll(
     db.selectFrom("member_merges").select("merged_id as id").where("kept_id", "in", own),
