@@ -134,6 +134,16 @@ describe("leaving and removal", () => {
     expect((await player.api.listMembers({ teamId })).former).toEqual([]);
   });
 
+  test("a calendar feed stays ended after a rejoin", async () => {
+    const { player, teamId, code } = await createClub(server);
+    const { url } = await player.api.createCalendarFeed({ teamId });
+    const read = async () => (await fetch(server.url + new URL(url).pathname)).status;
+    expect(await read()).toBe(200);
+    await player.api.removeMember({ teamId, memberId: player.memberId });
+    await player.api.joinTeam({ body: { code } });
+    expect(await read()).toBe(404);
+  });
+
   test("only coming call-ups are dropped", async () => {
     const { coach, player, teamId, addMatch, kickOff } = await createClub(server);
     const { memberId } = player;

@@ -1,4 +1,4 @@
-import { MainAction, Row, type RowProps, Sheet, Stepper, TextField } from "@fantamates/ui";
+import { MainAction, Row, type RowProps, Sheet, Stepper, TextField, YStack } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
@@ -21,6 +21,9 @@ export interface NumberRowProps extends Pick<RowProps, "title" | "subtitle" | "l
   show?: (value: number) => string;
   disabled?: boolean;
 }
+
+// Wide enough for −0.5, so that the steppers of a list line up.
+const STEPPER_WIDTH = 110;
 
 function isInRange(value: number, { min, max, step = 1 }: Range): boolean {
   const steps = value / step;
@@ -83,16 +86,18 @@ export function NumberRow(props: NumberRowProps): ReactNode {
         {...row}
         onPress={disabled ? undefined : () => setTyping(true)}
         control={
-          <Stepper
-            label={row.title}
-            value={value}
-            onChange={onChange}
-            min={range.min}
-            max={range.max}
-            step={stride ?? range.step}
-            format={show ?? format.number}
-            disabled={disabled}
-          />
+          <YStack minWidth={STEPPER_WIDTH}>
+            <Stepper
+              label={row.title}
+              value={value}
+              onChange={onChange}
+              min={range.min}
+              max={range.max}
+              step={stride ?? range.step}
+              format={show ?? format.number}
+              disabled={disabled}
+            />
+          </YStack>
         }
       />
       {isTyping && <TypingSheet {...props} onClose={() => setTyping(false)} />}

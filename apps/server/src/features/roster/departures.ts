@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Member } from "@fantamates/domain/contract/roster/member";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { revokeFeed } from "../exports/feed-tokens";
 import { reviewLineups } from "../lineups/review";
 import { requireRoomForTeam, requireRoomInTeam } from "./limits";
 import { requireMember } from "./queries";
@@ -28,11 +29,13 @@ export async function endMembership(
 ): Promise<void> {
   const { db, team, now } = write;
   await requireSuccessor(write, await requireMember(db, team.id, memberId));
-  await db
+  const { userId } = await db
     .updateTable("memberships")
     .set({ active: false, is_admin: false, removed: how === "removed" })
     .where("id", "=", memberId)
-    .execute();
+    .returning("user_id as userId")
+    .executeTakeFirstOrThrow();
+  if (userId) await revokeFeed(db, { teamId: team.id, userId });
   await db
     .deleteFrom("callups")
     .using("events")

@@ -21,7 +21,8 @@ export async function readRoster(db: Database, teamId: string): Promise<Reply<"l
   const roster: Reply<"listMembers"> = { members: [], former: [] };
   for (const { removed, costLocked, ...member } of rows.sort(byName)) {
     if (member.active) roster.members.push({ ...member, costLocked: Boolean(costLocked) });
-    else roster.former.push({ ...member, removed });
+    // An account that was deleted, or linked to another player, leaves nobody to come back.
+    else if (removed || member.hasAccount) roster.former.push({ ...member, removed });
   }
   return roster;
 }

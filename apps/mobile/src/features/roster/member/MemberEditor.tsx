@@ -16,6 +16,7 @@ import {
 import { typedNumber } from "../../../forms/typed-number";
 import { goBack, startAfresh } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
+import { LinkMemberRow } from "../../claims/LinkMemberRow";
 import { LeaveTeamButton } from "../../teams/LeaveTeamButton";
 import { LockNotice } from "../../teams/lock/LockNotice";
 import { useRoleOptions } from "../role-options";
@@ -92,6 +93,7 @@ export function MemberEditor({ member }: { member: RosterMember }): ReactNode {
           subtitle={t("roster.fields.staffHint")}
         />
       </RowGroup>
+      <LinkMemberRow member={member} />
       {isOwn ? <LeaveTeamButton /> : <RemoveMemberButton member={member} />}
     </StackScreen>
   );

@@ -1,4 +1,13 @@
-import { Button, FeatureCard, LargeHeader, Row, RowGroup, Screen, Text } from "@fantamates/ui";
+import {
+  Button,
+  FeatureCard,
+  LargeHeader,
+  Row,
+  RowGroup,
+  Screen,
+  Section,
+  Text,
+} from "@fantamates/ui";
 import { router } from "expo-router";
 import ShieldPlus from "lucide-react-native/icons/shield-plus";
 import UserCog from "lucide-react-native/icons/user-cog";
@@ -9,6 +18,7 @@ import { useMe } from "../../../data/me";
 import { useDocumentTitle } from "../../../shell/document-title";
 import { useSignOut } from "../../../shell/sign-out";
 import { StackScreen } from "../../../shell/StackScreen";
+import { HowToPlay } from "../HowToPlay";
 
 function Choices(): ReactNode {
   const { t } = useTranslation();
@@ -47,24 +57,21 @@ function FirstTeam(): ReactNode {
   const welcome = t("teams.choice.welcome", { name: user.displayName });
 
   return (
-    <Screen
-      header={<LargeHeader title={title} overline={welcome} />}
-      footer={
-        <>
-          <RowGroup>
-            <Row
-              icon={UserCog}
-              title={t("teams.choice.account")}
-              subtitle={user.email}
-              chevron
-              onPress={() => router.push("/account")}
-            />
-          </RowGroup>
-          <Button variant="quiet" label={t("teams.choice.signOut")} onPress={() => signOut()} />
-        </>
-      }
-    >
+    <Screen header={<LargeHeader title={title} overline={welcome} />}>
       <Choices />
+      <HowToPlay />
+      <Section title={t("teams.choice.account")}>
+        <RowGroup>
+          <Row
+            icon={UserCog}
+            title={user.displayName}
+            subtitle={user.email}
+            chevron
+            onPress={() => router.push("/account")}
+          />
+        </RowGroup>
+        <Button variant="quiet" label={t("teams.choice.signOut")} onPress={() => signOut()} />
+      </Section>
     </Screen>
   );
 }
