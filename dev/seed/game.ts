@@ -64,10 +64,11 @@ function rate({ id, role, cost }: Member, isSmallPitch: boolean, random: Random)
   };
 }
 
-async function vote({ managers }: DemoTeam, match: Match, random: Random): Promise<void> {
-  for (const { api } of managers.slice(2)) {
-    const { candidates } = (await api.getMatchStories(match)).vote;
-    const memberId = oneOf(candidates.slice(0, 4), random);
+async function vote({ coach, managers }: DemoTeam, match: Match, random: Random): Promise<void> {
+  const standouts = (await coach.api.getMatch(match)).ratings.slice(0, 3);
+  for (const { id, api } of managers.slice(2)) {
+    const others = standouts.filter(({ memberId }) => memberId !== id);
+    const memberId = oneOf(others, random)?.memberId;
     if (memberId) await api.castVote({ ...match, body: { memberId } });
   }
 }

@@ -12,7 +12,11 @@ import { openApp } from "./support/open-app";
 import { keychain, networkListeners } from "./support/phone";
 
 function Probe() {
-  const write = useQueuedWrite("saveLineup", { matchId: uuid(1) }, { title: "Lineup", screen: "/" });
+  const write = useQueuedWrite(
+    "saveLineup",
+    { matchId: uuid(1) },
+    { title: "Lineup", screen: "/" },
+  );
   const save = () => write.send({ picks: [], modifier: "none", baseVersion: 0 });
   return (
     <StackScreen title="Probe">

@@ -13,6 +13,7 @@ import { useTeamQuery } from "../../../data/team-queries";
 import { QueryView } from "../../../shell/QueryView";
 import { TabScreen } from "../../../shell/TabScreen";
 import { useViewedSeason } from "../../../state/team-choice";
+import { UnconfirmedAddressBanner } from "../../accounts/UnconfirmedAddressBanner";
 import { ProfileHeading } from "./ProfileHeading";
 import { SeasonStats } from "./SeasonStats";
 
@@ -33,6 +34,7 @@ export function OwnProfileScreen(): ReactNode {
   return (
     <TabScreen title={t("common.tabs.profile")}>
       <ProfileHeading member={member} />
+      <UnconfirmedAddressBanner />
       <QueryView query={stats}>{(season) => <SeasonStats stats={season} />}</QueryView>
       <Section title={t("profile.more")}>
         <RowGroup>

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
+import { MemberPaperwork } from "../../desk/MemberPaperwork";
 import { FormChart } from "./FormChart";
 
 export function SeasonStats({ stats }: { stats: MemberStats }): ReactNode {
@@ -44,6 +45,7 @@ export function SeasonStats({ stats }: { stats: MemberStats }): ReactNode {
           />
         </Section>
       )}
+      <MemberPaperwork memberId={member.id} />
     </>
   );
 }
