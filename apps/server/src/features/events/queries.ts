@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
 import { listInvitees } from "../availability/invitees";
+import { teamSeason } from "../standings/season";
 import { rowCount } from "./records";
 import { presentEvent, selectEvents } from "./stored-event";
 
@@ -40,6 +41,11 @@ export async function listCalendar(
     .orderBy("starts_at")
     .orderBy("id")
     .execute();
+  if (rows.length === 0) {
+    await teamSeason(db, { teamId, seasonId })
+      .select("id")
+      .executeTakeFirstOrThrow(() => new ApiError("not_found"));
+  }
 
   return rows.map(({ answer, calledUp, inCount, ...event }) => ({
     ...presentEvent(event, now),

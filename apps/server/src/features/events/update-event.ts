@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body } from "@fantamates/domain/contract/calls";
 import { startingAt } from "@fantamates/domain/rules/event-times";
 import { moveAlong } from "@fantamates/domain/rules/weekly-repeats";
+import { dateIn } from "@fantamates/domain/rules/zoned-time";
 
 import type { TeamWrite } from "../../team-lock/team-write";
 import { addEvents, startsUntil } from "./add-events";
@@ -36,9 +37,13 @@ async function refuseRetyping({ db }: TeamWrite, events: readonly StoredEvent[])
   if (Object.values(tiedToType).some((count) => count > 0)) throw new ApiError("event_type_fixed");
 }
 
-async function extendSeries(write: TeamWrite, lastId: string, until: string): Promise<void> {
+/** Counts on from the last week that the event already has, so that no week is added twice. */
+async function extendSeries(write: TeamWrite, eventId: string, until: string): Promise<void> {
   const { db, team } = write;
-  const { id, ...last } = await requireEvent(db, team.id, lastId);
+  const named = await requireEvent(db, team.id, eventId);
+  const { id, ...last } = (await followingEvents(db, team.id, named, "following")).at(-1) ?? named;
+  if (id !== named.id && until < dateIn(last.startsAt, team.timeZone))
+    throw new ApiError("repeat_already_longer");
   const starts = startsUntil(last.startsAt, until, team.timeZone);
   if (starts.length === 0) return;
 
@@ -72,7 +77,6 @@ export async function updateEvent(
     retyped.map(({ before }) => before),
   );
   await changeEvents(write, changes);
-  if (repeatWeeklyUntil)
-    await extendSeries(write, following.at(-1)?.id ?? eventId, repeatWeeklyUntil);
+  if (repeatWeeklyUntil) await extendSeries(write, eventId, repeatWeeklyUntil);
   return requireEvent(db, team.id, eventId);
 }

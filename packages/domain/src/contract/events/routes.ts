@@ -17,6 +17,7 @@ export const eventsErrors = {
   local_time_missing: 400,
   meeting_after_start: 400,
   repeat_ends_early: 400,
+  repeat_already_longer: 409,
   event_type_fixed: 409,
   past_season_in_future: 409,
   too_many_events: 422,

@@ -2,6 +2,7 @@ import type { EventDetail, Invitee } from "@fantamates/domain/contract/events/sc
 import { byAnswer } from "@fantamates/domain/rules/availability";
 import { Banner, Button, Card, Row, RowGroup, Text } from "@fantamates/ui";
 import { router } from "expo-router";
+import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Shirt from "lucide-react-native/icons/shirt";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
@@ -15,6 +16,7 @@ import { ReasonRow } from "../../availability/ReasonRow";
 import { useAnswer, useIsOpenToAnswers, useLatestAnswers } from "../../availability/use-answer";
 import { eventTitle } from "../event-title";
 import { WithEvent } from "../WithEvent";
+import { useAddToCalendar } from "./add-to-calendar";
 import { CoachLinks } from "./CoachLinks";
 import { EventCard } from "./EventCard";
 
@@ -27,6 +29,7 @@ function RefusedAnswer({ event, me }: { event: EventDetail; me: Invitee }): Reac
 function EventPage({ event }: { event: EventDetail }): ReactNode {
   const { t } = useTranslation();
   const { team, member } = useMembership();
+  const addToCalendar = useAddToCalendar(event);
   const isOpen = useIsOpenToAnswers(event);
   const invitees = useLatestAnswers(event.id, event.invitees);
   const me = invitees.find(({ id }) => id === member.id);
@@ -67,6 +70,13 @@ function EventPage({ event }: { event: EventDetail }): ReactNode {
             title={t("events.detail.match")}
             chevron
             onPress={() => router.push(`/match/${event.id}`)}
+          />
+        )}
+        {isOpen && (
+          <Row
+            icon={CalendarPlus}
+            title={t("events.detail.addToCalendar")}
+            onPress={addToCalendar}
           />
         )}
       </RowGroup>
