@@ -1,6 +1,8 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
+import { useGutter } from "../layout/use-gutter";
 import { radius, space } from "../theme/measures";
 import { type PitchSpot, PitchToken } from "./PitchToken";
 import { Turf } from "./Turf";
@@ -15,6 +17,7 @@ interface PitchProps {
 
 // More would leave each less than a thumb's width on the narrowest phone.
 const MOST_IN_LINE = 5;
+const NAME_AND_VALUE_WIDTH = 86;
 
 function intoLines(row: Line): Line[] {
   const count = Math.ceil(row.length / MOST_IN_LINE);
@@ -25,6 +28,8 @@ function intoLines(row: Line): Line[] {
 }
 
 export function Pitch({ label, rows }: PitchProps): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const room = (width - 2 * useGutter()) / fontScale;
   return (
     <YStack
       role="group"
@@ -43,7 +48,11 @@ export function Pitch({ label, rows }: PitchProps): ReactNode {
       {rows.flatMap(intoLines).map((line, index) => (
         <XStack key={index} justifyContent="center">
           {line.map((spot) => (
-            <PitchToken key={spot.key} spot={spot} />
+            <PitchToken
+              key={spot.key}
+              spot={spot}
+              narrow={room / line.length < NAME_AND_VALUE_WIDTH}
+            />
           ))}
         </XStack>
       ))}

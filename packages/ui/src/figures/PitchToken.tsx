@@ -31,7 +31,13 @@ const frame: ViewStyle = {
   paddingHorizontal: 1,
 };
 
-export function PitchToken({ spot }: { spot: PitchSpot }): ReactNode {
+interface PitchTokenProps {
+  spot: PitchSpot;
+  /** Puts the value under the name. */
+  narrow: boolean;
+}
+
+export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
   const { label, accessibilityLabel, player, value, mark, alert, dimmed, onPress } = spot;
   const face = (
     <>
@@ -60,9 +66,11 @@ export function PitchToken({ spot }: { spot: PitchSpot }): ReactNode {
         )}
       </View>
       <XStack
-        gap={3}
+        flexDirection={narrow ? "column" : "row"}
+        alignItems="center"
+        columnGap={3}
         maxWidth="100%"
-        paddingHorizontal={5}
+        paddingHorizontal={narrow ? 3 : 5}
         paddingVertical={2}
         borderRadius={radius.badge}
         backgroundColor="$nameplate"

@@ -29,9 +29,11 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
     (id: string) => setOpened((open) => ({ ...open, [id]: !open[id] })),
     [],
   );
+  // Said from the start, so that the first tap does not move the page under the thumb.
+  const isDraft = entry.hasChanges || status === "locked";
   const frame = {
     title: t("ratings.title"),
-    subtitle: dotted(matchTitle(t, match), entry.hasChanges && t("ratings.draftKept")),
+    subtitle: dotted(matchTitle(t, match), isDraft && t("ratings.draftKept")),
     backTo: `/match/${match.id}`,
   };
 

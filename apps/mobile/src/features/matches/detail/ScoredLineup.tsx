@@ -1,6 +1,7 @@
 import type { SavedLineup } from "@fantamates/domain/contract/lineups/lineup";
 import type { MatchPerson } from "@fantamates/domain/contract/matches/match";
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
+import { fieldedPicks } from "@fantamates/domain/rules/lineup-score";
 import { sumPoints } from "@fantamates/domain/rules/points";
 import { RowGroup } from "@fantamates/ui";
 import type { ReactNode } from "react";
@@ -28,7 +29,7 @@ export function ScoredLineup({
   const { picks, substitutions, modifier, modifierTarget } = lineup;
   const scoreOf = scoresIn(match);
   const effect = lineup.modifierEffect ?? 0;
-  const fielded = picks.map((id) => substitutions.find(({ out }) => out === id)?.in ?? id);
+  const fielded = fieldedPicks(picks, substitutions);
   const involved = peopleNamed(
     [...picks, ...substitutions.map((change) => change.in)],
     match.people,

@@ -11,6 +11,9 @@ import { StackScreen } from "../../../shell/StackScreen";
 import { LineupNotes } from "../../lineups/LineupNotes";
 import { RatingsNotes } from "../../ratings/RatingsNotes";
 import { ScoringLink } from "../../scoring/ScoringLink";
+import { MatchStories } from "../../stories/MatchStories";
+import { ShareResultButton } from "../../stories/share/ShareResultButton";
+import { MatchVote } from "../../votes/MatchVote";
 import { dotted, matchTitle, resultText } from "../match-words";
 import { type MatchTab, useMatchTab } from "./match-tabs";
 import { MatchLinks } from "./MatchLinks";
@@ -29,6 +32,7 @@ export function StartedMatch({ match }: { match: MatchDetail }): ReactNode {
     <StackScreen
       title={matchTitle(t, match)}
       subtitle={dotted(format.day(match.startsAt), resultText(t, match.result))}
+      action={<ShareResultButton match={match} />}
       footer={
         isAdmin &&
         !isScored && (
@@ -45,6 +49,7 @@ export function StartedMatch({ match }: { match: MatchDetail }): ReactNode {
         above={
           <>
             <PointsCard match={match} />
+            <MatchVote match={match} />
             <LineupNotes match={match} saved={match.myLineup} />
             <RatingsNotes match={match} />
             <Segmented
@@ -69,6 +74,7 @@ export function StartedMatch({ match }: { match: MatchDetail }): ReactNode {
         empty={otherwise}
         below={
           <>
+            <MatchStories match={match} />
             <MatchLinks match={match} />
             <ScoringLink />
           </>

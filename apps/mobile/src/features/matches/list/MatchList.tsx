@@ -7,6 +7,8 @@ import { useTranslation } from "react-i18next";
 import { useRefresh } from "../../../data/refresh";
 import { useHasPassed, useServerClock } from "../../../data/server-time";
 import { useViewedSeason } from "../../../state/team-choice";
+import { ClaimPrompt } from "../../claims/ClaimPrompt";
+import { PermissionBanner } from "../../notifications/PermissionBanner";
 import { GetReadyCard } from "../../teams/get-ready/GetReadyCard";
 import { AvailabilityRow } from "../AvailabilityRow";
 import { groupMatches } from "./group-matches";
@@ -19,7 +21,7 @@ interface MatchListProps {
 }
 
 // A whole season of fixtures would push the latest result off the screen.
-const UPCOMING_AT_FIRST = 3;
+const UPCOMING_AT_FIRST = 2;
 
 export function MatchList({ matches, addMatch }: MatchListProps): ReactNode {
   const { t } = useTranslation();
@@ -43,6 +45,8 @@ export function MatchList({ matches, addMatch }: MatchListProps): ReactNode {
           {isCurrentSeason && <GetReadyCard />}
           {next && <NextMatchCard match={next} />}
           {next && <AvailabilityRow match={next} />}
+          {isCurrentSeason && <ClaimPrompt />}
+          {next && <PermissionBanner />}
           {matches.length === 0 && (
             <EmptyState
               icon={Shirt}
