@@ -20,6 +20,7 @@ export { LargeHeader, Overline } from "./layout/LargeHeader";
 export { ListScreen, type ListScreenProps } from "./layout/ListScreen";
 export { Screen, type ScreenProps } from "./layout/Screen";
 export { Section } from "./layout/Section";
+export { useIsCramped } from "./layout/use-is-cramped";
 export { Wrap } from "./layout/Wrap";
 
 export { DateBlock } from "./rows/DateBlock";

@@ -34,7 +34,7 @@ export function Pitch({ label, rows }: PitchProps): ReactNode {
     <YStack
       role="group"
       aria-label={label}
-      position="relative"
+
       justifyContent="space-around"
       gap={6}
       minHeight={268}

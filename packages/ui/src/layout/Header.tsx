@@ -14,6 +14,9 @@ export interface HeaderProps {
   action?: ReactNode;
 }
 
+// A header never scrolls away, so it may not grow to fill the screen.
+const PINNED_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+
 export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactNode {
   const { labels } = useUi();
   return (
@@ -24,11 +27,11 @@ export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactN
         </YStack>
       )}
       <YStack flex={1} paddingRight={space.sm}>
-        <Text variant="heading" role="heading" aria-level={1} numberOfLines={2}>
+        <Text variant="heading" role="heading" aria-level={1} {...PINNED_TEXT}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={2}>
+          <Text variant="caption" {...PINNED_TEXT}>
             {subtitle}
           </Text>
         ) : null}

@@ -27,7 +27,6 @@ export function ConfirmDialog(question: OpenQuestion): ReactNode {
       <YStack flex={1} alignItems="center" justifyContent="center" padding={space.page}>
         <Scrim onPress={cancel} />
         <Surface
-          position="relative"
           width="100%"
           maxWidth={360}
           maxHeight="85%"

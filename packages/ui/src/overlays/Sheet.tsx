@@ -54,7 +54,6 @@ export function Sheet({
       >
         <Scrim onPress={onClose} />
         <YStack
-          position="relative"
           flexShrink={1}
           flexGrow={scroll ? 0 : 1}
           paddingBottom={insets.bottom}

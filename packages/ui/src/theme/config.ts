@@ -21,7 +21,12 @@ export const config = createTamagui({
     radius: { ...radius, true: radius.control },
     zIndex: { true: 0 },
   }),
-  settings: { defaultFont: "body", disableSSR: true, styleCompat: "react-native" },
+  settings: {
+    defaultFont: "body",
+    defaultPosition: "relative",
+    disableSSR: true,
+    styleCompat: "react-native",
+  },
 });
 
 type Config = typeof config;

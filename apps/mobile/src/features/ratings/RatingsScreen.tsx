@@ -1,4 +1,4 @@
-import { EmptyState, GroupedList } from "@fantamates/ui";
+import { EmptyState, GroupedList, useIsCramped } from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
 import { type ReactNode, useCallback, useState } from "react";
@@ -24,6 +24,7 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
   const { match, scoring } = sheet;
   const status = useMatchStatus(match);
   const entry = useRatingsEntry(sheet);
+  const isCramped = useIsCramped();
   const [opened, setOpened] = useState<Record<string, boolean>>({});
   const toggle = useCallback(
     (id: string) => setOpened((open) => ({ ...open, [id]: !open[id] })),
@@ -56,10 +57,12 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
       </StackScreen>
     );
   }
+
+  const progress = <RatingsProgress entry={entry} />;
   return (
     <StackScreen
       {...frame}
-      top={<RatingsProgress entry={entry} />}
+      top={!isCramped && progress}
       footer={<PublishAction entry={entry} />}
       scroll={false}
     >
@@ -68,6 +71,7 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
         above={
           <>
             <RatingsNotes match={match} />
+            {isCramped && progress}
             <ResultCard result={entry.draft.result} edit={entry.edit} />
           </>
         }

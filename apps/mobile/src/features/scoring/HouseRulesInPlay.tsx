@@ -29,8 +29,8 @@ export function HouseRulesInPlay(): ReactNode {
           <Row
             key={name}
             icon={icon}
-            title={t(`scoring.houseRules.${name}.name`)}
-            subtitle={t(`scoring.houseRules.${name}.rule`, {
+            title={t(`settings.fields.houseRules.${name}.title`)}
+            subtitle={t(`scoring.houseRules.${name}`, {
               reserves: LIMITS.reserves,
               move: LARGEST_PRICE_MOVE,
             })}

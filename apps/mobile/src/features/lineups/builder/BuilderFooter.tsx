@@ -1,16 +1,18 @@
 import { lineupProblems } from "@fantamates/domain/rules/lineup-validity";
 import { MainAction, Text } from "@fantamates/ui";
-import type { ReactNode } from "react";
+import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
 import { shortName } from "../people";
 import { doubtAbout, problemText } from "./builder-words";
-import { ModifierChoice } from "./ModifierChoice";
 import { SameAsLastTime } from "./SameAsLastTime";
 import type { Builder } from "./use-builder";
 
-export function BuilderFooter({ builder }: { builder: Builder }): ReactNode {
+export function BuilderFooter({
+  builder,
+  children,
+}: PropsWithChildren<{ builder: Builder }>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { lineup, picks, pickable, settings } = builder;
@@ -18,11 +20,7 @@ export function BuilderFooter({ builder }: { builder: Builder }): ReactNode {
 
   return (
     <>
-      {picks.length === 0 ? (
-        <SameAsLastTime builder={builder} />
-      ) : (
-        <ModifierChoice builder={builder} />
-      )}
+      {picks.length === 0 ? <SameAsLastTime builder={builder} /> : children}
       {doubtful.length > 0 && (
         <Text variant="label" color="$warning" textAlign="center" numberOfLines={2}>
           {t("lineups.doubtful", { count: doubtful.length, names: format.list(doubtful) })}

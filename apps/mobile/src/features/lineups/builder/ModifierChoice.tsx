@@ -33,6 +33,7 @@ export function ModifierChoice({
       <Segmented
         label={t("lineups.modifier")}
         value={lineup.modifier}
+        disabled={picks.length === 0}
         options={MODIFIERS.map((value) => ({ value, label: t(`scoring.modifiers.${value}`) }))}
         onChange={(modifier) => (modifier === "none" ? give(modifier, null) : setAiming(modifier))}
       />

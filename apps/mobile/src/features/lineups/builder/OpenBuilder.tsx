@@ -1,6 +1,6 @@
 import { lineupObstacles } from "@fantamates/domain/rules/playability";
 import { type Role, ROLES } from "@fantamates/domain/rules/roles";
-import { Button, EmptyState, GroupedList, Segmented } from "@fantamates/ui";
+import { Button, EmptyState, GroupedList, Segmented, useIsCramped } from "@fantamates/ui";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
@@ -13,6 +13,7 @@ import { BuilderFooter } from "./BuilderFooter";
 import { BuilderFrame } from "./BuilderFrame";
 import { BuilderPitch } from "./BuilderPitch";
 import { withSuggestion } from "./lineup-edits";
+import { ModifierChoice } from "./ModifierChoice";
 import { MovedPricesNote } from "./MovedPricesNote";
 import { ObstacleNote } from "./ObstacleNote";
 import { Reserves } from "./Reserves";
@@ -24,6 +25,8 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
   const { t } = useTranslation();
   const { match, lineup, pickable, settings, edit } = builder;
   const [filter, setFilter] = useState<Role | "all">("all");
+  const isCramped = useIsCramped();
+  const modifiers = <ModifierChoice builder={builder} />;
 
   const obstacles = lineupObstacles(pickable, settings);
   const listed = pickable
@@ -46,7 +49,7 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
         />
       }
       top={<BudgetMeter builder={builder} />}
-      footer={<BuilderFooter builder={builder} />}
+      footer={<BuilderFooter builder={builder}>{!isCramped && modifiers}</BuilderFooter>}
       scroll={false}
     >
       <GroupedList
@@ -56,6 +59,7 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
             <ObstacleNote obstacles={obstacles} />
             <MovedPricesNote builder={builder} />
             <BuilderPitch builder={builder} onFill={(role) => setFilter(role ?? "all")} />
+            {isCramped && modifiers}
             {settings.houseRules.reserves && <Reserves builder={builder} />}
             <Segmented
               label={t("lineups.filter")}

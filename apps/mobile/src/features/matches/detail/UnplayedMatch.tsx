@@ -19,10 +19,10 @@ import { useOpenBuilder } from "../../lineups/lineup-state";
 import { lineupOf, useLineupWrite } from "../../lineups/lineup-write";
 import { LineupNotes } from "../../lineups/LineupNotes";
 import { LineupSummary } from "../../lineups/LineupSummary";
-import { AvailabilityRow } from "../AvailabilityRow";
 import { Countdown } from "../Countdown";
 import { Eyebrow } from "../Eyebrow";
 import { matchTitle } from "../match-words";
+import { OwnAvailability } from "../OwnAvailability";
 import { ReadinessBadges } from "../ReadinessBadges";
 import { WhenAndWhere } from "../WhenAndWhere";
 import { CallupRow, calledUpPeople } from "./CallupRow";
@@ -94,7 +94,7 @@ export function UnplayedMatch({ match }: { match: MatchDetail }): ReactNode {
                 message={t("matches.cancelled.message")}
               />
             )}
-            {isOn && <AvailabilityRow match={match} />}
+            {isOn && <OwnAvailability match={match} />}
             <OwnLineup match={match} />
             <MatchLinks match={match} />
           </>

@@ -10,7 +10,7 @@ import { useViewedSeason } from "../../../state/team-choice";
 import { ClaimPrompt } from "../../claims/ClaimPrompt";
 import { PermissionBanner } from "../../notifications/PermissionBanner";
 import { GetReadyCard } from "../../teams/get-ready/GetReadyCard";
-import { AvailabilityRow } from "../AvailabilityRow";
+import { OwnAvailability } from "../OwnAvailability";
 import { groupMatches } from "./group-matches";
 import { MatchRow } from "./MatchRow";
 import { NextMatchCard } from "./NextMatchCard";
@@ -44,7 +44,7 @@ export function MatchList({ matches, addMatch }: MatchListProps): ReactNode {
         <>
           {isCurrentSeason && <GetReadyCard />}
           {next && <NextMatchCard match={next} />}
-          {next && <AvailabilityRow match={next} />}
+          {next && <OwnAvailability match={next} />}
           {isCurrentSeason && <ClaimPrompt />}
           {next && <PermissionBanner />}
           {matches.length === 0 && (
