@@ -15,11 +15,16 @@ export type WithRenewal = <Result>(attempt: () => Promise<Result>) => Promise<Re
 export function createRenewal({ store, refresh, onSessionEnded }: RenewalOptions): WithRenewal {
   let running: Promise<boolean> | undefined;
 
+  /** Whether another call, or another tab, has refreshed since these tokens were read. */
+  async function hasMovedOn(used: Tokens | null): Promise<boolean> {
+    const held = await store.read();
+    return held !== null && held.sessionToken !== used?.sessionToken;
+  }
+
   async function renew(refused: Tokens | null): Promise<boolean> {
+    if (await hasMovedOn(refused)) return true;
     const held = await store.read();
     if (!held) return false;
-    // Another call, or another tab, has refreshed since this one set out.
-    if (held.sessionToken !== refused?.sessionToken) return true;
     try {
       const { sessionToken, refreshToken } = await refresh(held.refreshToken);
       // Signing out while the refresh was under way must not be undone by it.
@@ -40,6 +45,7 @@ export function createRenewal({ store, refresh, onSessionEnded }: RenewalOptions
       return await attempt();
     } catch (error) {
       if (!(error instanceof ApiError && error.code === "unauthorized")) throw error;
+      if (await hasMovedOn(used)) return attempt();
       running ??= store.exclusively(() => renew(used)).finally(() => (running = undefined));
       if (await running) return attempt();
       onSessionEnded?.();

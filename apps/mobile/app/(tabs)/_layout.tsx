@@ -1,4 +1,5 @@
 import { guarded } from "../../src/shell/guarded";
 import { TabsLayout } from "../../src/shell/layouts/TabsLayout";
 
-export default guarded("member", TabsLayout);
+// Each tab guards itself, so that switching team restarts the screens and keeps the tab.
+export default guarded("user", TabsLayout);

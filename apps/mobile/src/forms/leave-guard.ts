@@ -1,9 +1,11 @@
 import { useConfirm } from "@fantamates/ui";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
+
+import { guardBrowserExits } from "./browser-exits";
 
 /** Resolves to true when the person agrees to lose their changes. */
 export function useAskToDiscard(): () => Promise<boolean> {
@@ -24,18 +26,25 @@ export function useAskToDiscard(): () => Promise<boolean> {
  * since a form that has just been saved leaves before it renders again.
  */
 export function useLeaveGuard(hasChanges: boolean, isSaved?: () => boolean): void {
-  const mayLeave = useAskToDiscard();
+  const askToDiscard = useAskToDiscard();
   const navigation = useNavigation();
+  const hasAgreed = useRef(false);
+  const ask = async (): Promise<boolean> => (hasAgreed.current = await askToDiscard());
 
   usePreventRemove(hasChanges, ({ data: { action } }) => {
     if (isSaved?.()) navigation.dispatch(action);
-    else void mayLeave().then((leave) => leave && navigation.dispatch(action));
+    else void ask().then((agrees) => agrees && navigation.dispatch(action));
   });
 
+  const askInBrowser = useEffectEvent(ask);
+  const isFree = useEffectEvent(
+    () => hasAgreed.current || !navigation.isFocused() || !!isSaved?.(),
+  );
   useEffect(() => {
     if (Platform.OS !== "web" || !hasChanges) return undefined;
-    const ask = (event: BeforeUnloadEvent): void => event.preventDefault();
-    addEventListener("beforeunload", ask);
-    return () => removeEventListener("beforeunload", ask);
+    return guardBrowserExits(
+      () => isFree(),
+      () => askInBrowser(),
+    );
   }, [hasChanges]);
 }

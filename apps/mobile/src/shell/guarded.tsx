@@ -50,8 +50,9 @@ function AdminsOnly(): ReactNode {
 
 function TeamGate({ level, children }: GateProps): ReactNode {
   const membership = useChosenMembership();
-  if (useLinkedTeam(membership?.team.id)) return null;
+  const isSwitching = useLinkedTeam(membership?.team.id);
   if (level === "user") return <MembershipContext value={membership}>{children}</MembershipContext>;
+  if (isSwitching) return null;
   if (!membership) return <Redirect href="/start" />;
   if (level === "admin" && !membership.member.isAdmin) return <AdminsOnly />;
   return (

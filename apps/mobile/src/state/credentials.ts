@@ -8,6 +8,8 @@ export interface Credentials extends Tokens {
 }
 
 const KEY = "credentials";
+// A tab that still read the spent refresh token would use it again, which revokes the session.
+const LINGER_MS = 1500;
 
 export async function readCredentials(): Promise<Credentials | null> {
   return JSON.parse((await secretStorage.getItem(KEY)) ?? "null");
@@ -30,6 +32,6 @@ export function tokensOf(accountId: string): TokenStore {
       if (!(await read())) return;
       await (tokens ? writeCredentials({ ...tokens, accountId }) : secretStorage.removeItem(KEY));
     },
-    exclusively: createStorageLock(KEY),
+    exclusively: createStorageLock(KEY, LINGER_MS),
   };
 }

@@ -9,7 +9,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewStyle } from "react-native";
 
-import { useMembership } from "../../data/membership";
+import { useChosenMembership } from "../../data/me";
 
 const TABS = [
   { name: "index", title: "matches", icon: Shirt },
@@ -32,7 +32,10 @@ const tabStyle: ViewStyle = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useMembership().member;
+  const membership = useChosenMembership();
+  if (!membership) return null;
+
+  const { isAdmin } = membership.member;
   const current = state.routes[state.index]?.name;
 
   return (
