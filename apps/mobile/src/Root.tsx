@@ -2,10 +2,11 @@ import "./i18n/plural-rules";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { useEffect, useState, type ComponentProps, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactNode } from "react";
 
 import { LanguageProvider } from "./i18n/LanguageProvider";
 import type { Services } from "./ports/services";
+import { loadFirstScreen } from "./shell/first-screen";
 import { RuntimeContext, type Runtime } from "./state/runtime";
 import { startRuntime } from "./state/start-runtime";
 
@@ -21,7 +22,11 @@ interface RootProps {
 
 export function Root({ routes, services, location }: RootProps): ReactNode {
   const [runtime, setRuntime] = useState<Runtime>();
-  useEffect(() => void startRuntime(services).then(setRuntime), [services]);
+  const show = useEffectEvent(async (started: Runtime) => {
+    await loadFirstScreen(started, routes);
+    setRuntime(started);
+  });
+  useEffect(() => void startRuntime(services).then((started) => show(started)), [services]);
 
   if (!runtime) return null;
   return (

@@ -1,7 +1,7 @@
 import { DAY_MS, daysBetween } from "@fantamates/domain/rules/calendar-dates";
+import { formatInZone } from "@fantamates/domain/rules/zoned-format";
 import { dateIn, toLocal } from "@fantamates/domain/rules/zoned-time";
 import type { Locale } from "date-fns";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import type { TFunction } from "i18next";
 
 type Instant = string | Date;
@@ -50,7 +50,7 @@ function partsOf(t: TFunction, milliseconds: number): string[] {
 
 export function dateFormats(t: TFunction, locale: Locale, timeZone: string): DateFormats {
   const pattern: DateFormats["pattern"] = (instant, shape) =>
-    formatInTimeZone(instant, timeZone, shape, { locale });
+    formatInZone(instant, timeZone, shape, { locale });
   const time: DateFormats["time"] = (instant) => toLocal(instant, timeZone).time;
 
   return {
@@ -64,7 +64,7 @@ export function dateFormats(t: TFunction, locale: Locale, timeZone: string): Dat
       return near ? t(`common.${near}`) : pattern(instant, DAY);
     },
     calendarDate: (date, shape = DATE) =>
-      formatInTimeZone(`${date}T12:00:00Z`, "UTC", shape, { locale }),
+      formatInZone(`${date}T12:00:00Z`, "UTC", shape, { locale }),
     duration(milliseconds) {
       if (milliseconds >= MINUTE_MS) return partsOf(t, milliseconds).join(" ");
       const count = Math.max(0, Math.floor(milliseconds / SECOND_MS));
