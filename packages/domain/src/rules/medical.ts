@@ -30,5 +30,5 @@ export function byUrgency(first: Standing, second: Standing): number {
 /** Most certificates last a year. */
 export function usualExpiry(checkDate: string): string {
   const monthAndDay = checkDate.slice(4).replace("-02-29", "-02-28");
-  return `${Number(checkDate.slice(0, 4)) + 1}${monthAndDay}`;
+  return String(Number(checkDate.slice(0, 4)) + 1).padStart(4, "0") + monthAndDay;
 }

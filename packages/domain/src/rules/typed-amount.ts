@@ -6,8 +6,8 @@ type Reading = { amount: string } | { problem: AmountProblem };
 
 const CURRENCY = String.raw`(?:[€$£¥₹]|[Ee]ur(?:os?)?|EUROS?|[A-Z]{3})`;
 const CURRENCY_AT_AN_END = new RegExp(String.raw`^${CURRENCY}\s*|\s*${CURRENCY}$`);
-const MINUS = /^\D*[-−–]/;
-const DASH_FOR_CENTS = /[.,][-–—]+$/;
+const MINUS = /^\D*[-−–].*\d/;
+const DASH_FOR_CENTS = /(\d[.,])[-–—]+$/;
 const LONGEST = 30;
 
 const PLAIN = /^(?=[.,]?\d)(\d*)(?:[.,](\d{0,2}))?$/;
@@ -25,12 +25,12 @@ function centsIn(figure: string): number | undefined {
 /** Reads an amount as people type or paste it: `86,40`, `€ 86.4`, `1.200,00`, `86,-`. */
 export function readAmount(typed: string): Reading {
   const text = typed.trim();
-  if (text.length > LONGEST) return { problem: "too_large" };
+  if (text.length > LONGEST) return { problem: /^\d+$/.test(text) ? "too_large" : "invalid" };
   if (MINUS.test(text)) return { problem: "negative" };
 
   const figure = text
     .replace(CURRENCY_AT_AN_END, "")
-    .replace(DASH_FOR_CENTS, (end) => `${end[0]}00`);
+    .replace(DASH_FOR_CENTS, "$1");
   if (AMBIGUOUS.test(figure)) return { problem: "ambiguous" };
   const cents = centsIn(figure);
   if (cents === undefined) return { problem: "invalid" };

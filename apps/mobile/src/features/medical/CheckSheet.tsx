@@ -1,6 +1,6 @@
 import type { MedicalCheck } from "@fantamates/domain/contract/medical/schemas";
 import { usualExpiry } from "@fantamates/domain/rules/medical";
-import { DateField, FieldRow } from "@fantamates/ui";
+import { DateField, FieldRow, Text } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -63,6 +63,7 @@ export function CheckSheet({ memberId, check, onClose }: CheckSheetProps): React
         />
         <FormDateField control={form.control} name="expiresOn" label={t("medical.expiresOn")} />
       </FieldRow>
+{expiryIsSuggested && <Text variant="caption">{t("medical.suggestedExpiry")}</Text>}
       <FormTextField
         control={form.control}
         name="note"

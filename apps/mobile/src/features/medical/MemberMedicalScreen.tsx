@@ -60,7 +60,7 @@ function Exemption({ medical: { member, exempt } }: { medical: MemberMedical }):
 /** Admins keep the record here; the member concerned only reads it. */
 export function MemberMedicalScreen(): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useMembership().member;
+  const { isAdmin, id: viewerId } = useMembership().member;
   const { memberId } = useLocalSearchParams<{ memberId: string }>();
   const query = useTeamQuery("getMedical", { memberId });
   const [isAdding, setIsAdding] = useState(false);
@@ -85,7 +85,7 @@ export function MemberMedicalScreen(): ReactNode {
             <Validity medical={medical} />
             {isAdmin && <Exemption medical={medical} />}
             <CheckHistory medical={medical} />
-            <Text variant="caption">{t("medical.privacy", { name: medical.member.name })}</Text>
+            <Text variant="caption">{memberId === viewerId ? t("medical.ownPrivacy") : t("medical.privacy", { name: medical.member.name })}</Text>
           </>
         )}
       </QueryView>
