@@ -3,7 +3,8 @@ import type { Page } from "@playwright/test";
 import { deskOf } from "../support/desk";
 import { expect, test } from "./support/fixtures";
 
-const tap = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true }).first().click();
+const tap = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true }).first().click();
 const tick = (page: Page, name: string) => page.getByRole("checkbox", { name, exact: true });
 
 async function save(page: Page, outcome = "Saved") {
@@ -11,7 +12,12 @@ async function save(page: Page, outcome = "Saved") {
   await expect(page.getByText(outcome, { exact: true })).toBeVisible();
 }
 
-test("after 3 trainings with 2 present, the profile shows 2/3", async ({ page, club, openAs, newDevice }) => {
+test("after 3 trainings with 2 present, the profile shows 2/3", async ({
+  page,
+  club,
+  openAs,
+  newDevice,
+}) => {
   await Promise.all([-72, -48, -24].map(deskOf(club).addTraining));
   await openAs(club.coach, "/manage");
   await tap(page, "Attendance");
@@ -42,9 +48,18 @@ test("full attendance takes two taps, and can be cleared again", async ({ page, 
   await expect(page.getByText("0 of 7 present")).toBeVisible();
 });
 
-test("ticks outlive a reload, and saves made offline all arrive", async ({ page, context, club, openAs }) => {
+test("ticks outlive a reload, and saves made offline all arrive", async ({
+  page,
+  context,
+  club,
+  openAs,
+}) => {
   const training = { teamId: club.teamId, eventId: await deskOf(club).addTraining(1) };
-  await club.player.api.setAvailability({ ...training, memberId: club.player.memberId, body: { answer: "in" } });
+  await club.player.api.setAvailability({
+    ...training,
+    memberId: club.player.memberId,
+    body: { answer: "in" },
+  });
   await openAs(club.coach, `/event/${training.eventId}/attendance`);
   await tap(page, "As they answered");
   await expect(page.getByText("1 of 7 present")).toBeVisible();
@@ -59,12 +74,20 @@ test("ticks outlive a reload, and saves made offline all arrive", async ({ page,
 
   await expect(page.getByText("Saved", { exact: true })).toBeVisible();
   const { members } = await club.coach.api.getAttendance(training);
-  expect(members.filter(({ present }) => present).map(({ name }) => name)).toEqual(["Luca Rossi", "Tom Keller"]);
+  expect(members.filter(({ present }) => present).map(({ name }) => name)).toEqual([
+    "Luca Rossi",
+    "Tom Keller",
+  ]);
 });
 
-test("in a list of 30, a tick stays on its own row through scrolling", async ({ page, club, openAs }) => {
+test("in a list of 30, a tick stays on its own row through scrolling", async ({
+  page,
+  club,
+  openAs,
+}) => {
   const { teamId, coach } = club;
-  for (let number = 10; number < 33; number += 1) await coach.api.addMember({ teamId, body: { name: `Youth ${number}` } });
+  for (let number = 10; number < 33; number += 1)
+    await coach.api.addMember({ teamId, body: { name: `Youth ${number}` } });
   await openAs(coach, `/event/${await deskOf(club).addTraining(-1)}/attendance`);
   const ticked = page.getByRole("checkbox", { checked: true });
 

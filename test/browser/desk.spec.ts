@@ -4,16 +4,23 @@ import { joinClub } from "../support/club";
 import { deskOf, inDays } from "../support/desk";
 import { expect, test } from "./support/fixtures";
 
-const button = (page: Page, name: string | RegExp) => page.getByRole("button", { name, exact: true });
-const shown = (page: Page, text: string | RegExp) => page.getByText(text, { exact: true }).filter({ visible: true });
+const button = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
+const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function saveSheet(page: Page, fields: Record<string, string>) {
   const sheet = page.getByRole("dialog");
-  for (const [label, text] of Object.entries(fields)) await sheet.getByLabel(label, { exact: true }).fill(text);
+  for (const [label, text] of Object.entries(fields))
+    await sheet.getByLabel(label, { exact: true }).fill(text);
   await sheet.getByRole("button", { name: "Save" }).click();
 }
 
-test("with 50.00 due, 20.00 shows partial and 30.00 more shows paid", async ({ page, club, openAs }) => {
+test("with 50.00 due, 20.00 shows partial and 30.00 more shows paid", async ({
+  page,
+  club,
+  openAs,
+}) => {
   await openAs(club.coach, "/manage");
   await button(page, "Fees").click();
   await button(page, "Set the team’s fee").click();
@@ -37,22 +44,43 @@ test("with 50.00 due, 20.00 shows partial and 30.00 more shows paid", async ({ p
   await expect(button(page, /Luca Rossi/)).toBeHidden();
 });
 
-test("a payment whose reply is lost is recorded once when saved again", async ({ page, club, openAs }) => {
-  const { teamId, coach, player: { memberId } } = club;
+test("a payment whose reply is lost is recorded once when saved again", async ({
+  page,
+  club,
+  openAs,
+}) => {
+  const {
+    teamId,
+    coach,
+    player: { memberId },
+  } = club;
   await deskOf(club).charge(memberId, "50.00");
   await openAs(coach, `/manage/fees/${memberId}`);
-  await page.route(/\/fee\/payments/, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await page.route(/\/fee\/payments/, (route) => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
 
   await button(page, "Add payment").click();
   await saveSheet(page, { Amount: "20.00" });
   await expect(shown(page, /needs a connection/)).toBeVisible();
   await saveSheet(page, {});
   await expect(page.getByRole("dialog")).toBeHidden();
-  expect((await coach.api.getFee({ teamId, memberId })).payments).toMatchObject([{ amount: "20.00" }]);
+  expect((await coach.api.getFee({ teamId, memberId })).payments).toMatchObject([
+    { amount: "20.00" },
+  ]);
 });
 
-test("last season's debt is reached from Manage and paid in its own season", async ({ page, club, openAs }) => {
-  const { team, teamId, coach, player: { memberId } } = club;
+test("last season's debt is reached from Manage and paid in its own season", async ({
+  page,
+  club,
+  openAs,
+}) => {
+  const {
+    team,
+    teamId,
+    coach,
+    player: { memberId },
+  } = club;
   await deskOf(club).charge(memberId, "86.40");
   await coach.api.startSeason({ teamId, body: { label: "2027/28" } });
   await openAs(coach, "/manage");
@@ -63,10 +91,18 @@ test("last season's debt is reached from Manage and paid in its own season", asy
   await button(page, "Add payment").click();
   await saveSheet(page, {});
   await expect(shown(page, "Paid")).toBeVisible();
-  expect((await coach.api.listFees({ teamId, query: { seasonId: team.seasonId } })).collected).toBe("86.40");
+  expect((await coach.api.listFees({ teamId, query: { seasonId: team.seasonId } })).collected).toBe(
+    "86.40",
+  );
 });
 
-test("a check expiring in 10 days is highlighted for admins, and hidden from other players", async ({ page, club, server, openAs, newDevice }) => {
+test("a check expiring in 10 days is highlighted for admins, and hidden from other players", async ({
+  page,
+  club,
+  server,
+  openAs,
+  newDevice,
+}) => {
   await openAs(club.coach, "/manage");
   await button(page, "Medical checks").click();
   await button(page, /Luca Rossi/).click();
@@ -79,7 +115,11 @@ test("a check expiring in 10 days is highlighted for admins, and hidden from oth
   await expect(button(page, /Expiring|Missing/).first()).toContainText(/Luca Rossi.*Expiring/);
 
   const other = await newDevice();
-  await openAs(await joinClub(server, club.code, "Enzo Riva"), `/player/${club.player.memberId}`, other);
+  await openAs(
+    await joinClub(server, club.code, "Enzo Riva"),
+    `/player/${club.player.memberId}`,
+    other,
+  );
   await expect(other.getByRole("group", { name: "Trainings: 0/0" })).toBeVisible();
   await expect(shown(other, /Medical|Expir/)).toBeHidden();
   await other.goto(`/manage/medical/${club.player.memberId}`);
@@ -90,14 +130,21 @@ test("a check expiring in 10 days is highlighted for admins, and hidden from oth
 test.describe("in Rome at half past midnight", () => {
   test.use({ timezoneId: "Europe/Rome" });
 
-  test("an expiry is the day that was picked, for the coach and the player", async ({ page, club, openAs, newDevice }) => {
+  test("an expiry is the day that was picked, for the coach and the player", async ({
+    page,
+    club,
+    openAs,
+    newDevice,
+  }) => {
     const { teamId, coach, player } = club;
     await page.clock.setSystemTime("2027-01-09T00:30:00+01:00");
     await openAs(coach, `/manage/medical/${player.memberId}`);
     await button(page, "Add check").click();
     await saveSheet(page, { "Date of the check": "2026-08-21", "Expires on": "2027-02-21" });
     await expect(shown(page, "Valid until 21 Feb 2027")).toBeVisible();
-    expect((await coach.api.getMedical({ teamId, memberId: player.memberId })).expiresOn).toBe("2027-02-21");
+    expect((await coach.api.getMedical({ teamId, memberId: player.memberId })).expiresOn).toBe(
+      "2027-02-21",
+    );
 
     const own = await newDevice();
     await openAs(player, "/profile", own);

@@ -10,8 +10,12 @@ async function callUpSix({ teamId, coach, player, picks, addMatch }: Club) {
   await coach.api.setCallups({ ...match, body: { memberIds: [...picks, player.memberId] } });
   async function stored() {
     const { players, formations } = await coach.api.listFormations(match);
-    const firstName = (memberId: string) => players.find(({ id }) => id === memberId)?.name.split(" ")[0];
-    return formations.map(({ name, items }) => `${name}: ${items.map((item) => `${firstName(item.memberId)} ${item.position}`).join(", ")}`);
+    const firstName = (memberId: string) =>
+      players.find(({ id }) => id === memberId)?.name.split(" ")[0];
+    return formations.map(
+      ({ name, items }) =>
+        `${name}: ${items.map((item) => `${firstName(item.memberId)} ${item.position}`).join(", ")}`,
+    );
   }
   return { address: `/match/${match.matchId}/formations`, stored };
 }
@@ -25,18 +29,27 @@ async function save(page: Page) {
 async function pathBetween(page: Page, ...names: [string, string]) {
   const list = page.getByRole("group", { name: "Players in order" });
   await list.evaluate((element) => element.scrollIntoView());
-  const [from, to] = await Promise.all(names.map((name) => page.getByLabel(`Drag ${name}`).boundingBox()));
+  const [from, to] = await Promise.all(
+    names.map((name) => page.getByLabel(`Drag ${name}`).boundingBox()),
+  );
   return Array.from({ length: 21 }, (_, step) => ({
     x: from!.x + from!.width / 2,
     y: from!.y + from!.height / 2 + ((to!.y - from!.y) * step) / 20,
   }));
 }
 
-test("players are dragged into order, by mouse and by finger", async ({ page, context, club, openAs }) => {
+test("players are dragged into order, by mouse and by finger", async ({
+  page,
+  context,
+  club,
+  openAs,
+}) => {
   const { address, stored } = await callUpSix(club);
   await openAs(club.coach, address);
 
-  for (const [step, { x, y }] of (await pathBetween(page, "Tom Keller", "Samir Haddad")).entries()) {
+  for (const [step, { x, y }] of (
+    await pathBetween(page, "Tom Keller", "Samir Haddad")
+  ).entries()) {
     await page.mouse.move(x, y);
     if (step === 0) await page.mouse.down();
   }
@@ -46,13 +59,18 @@ test("players are dragged into order, by mouse and by finger", async ({ page, co
 
   const finger = await context.newCDPSession(page);
   for (const [step, point] of (await pathBetween(page, "Luca Rossi", "Marco Bianchi")).entries()) {
-    await finger.send("Input.dispatchTouchEvent", { type: step === 0 ? "touchStart" : "touchMove", touchPoints: [point] });
+    await finger.send("Input.dispatchTouchEvent", {
+      type: step === 0 ? "touchStart" : "touchMove",
+      touchPoints: [point],
+    });
   }
   await finger.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   await expect(pitchOf(page).getByRole("button", { name: "Luca Rossi, Attack" })).toBeAttached();
 
   await save(page);
-  expect(await stored()).toEqual(["Plan A: Gigi GK, Tom DEF, Samir DEF, Pietro MID, Marco FWD, Luca FWD"]);
+  expect(await stored()).toEqual([
+    "Plan A: Gigi GK, Tom DEF, Samir DEF, Pietro MID, Marco FWD, Luca FWD",
+  ]);
 });
 
 test("several named formations are made without dragging", async ({ page, club, openAs }) => {

@@ -15,10 +15,21 @@ async function setUp() {
   }
   async function marksAt(eventId: string) {
     const { members } = await coach.api.getAttendance({ teamId, eventId });
-    return Object.fromEntries(members.filter(({ present }) => present !== null).map(({ name, present }) => [name, present]));
+    return Object.fromEntries(
+      members.filter(({ present }) => present !== null).map(({ name, present }) => [name, present]),
+    );
   }
-  const cancel = (eventId: string) => coach.api.updateEvent({ teamId, eventId, body: { status: "cancelled" } });
-  return { ...club, ...deskOf(club), api: coach.api, luca: player.memberId, trainingsOf, marksAt, cancel };
+  const cancel = (eventId: string) =>
+    coach.api.updateEvent({ teamId, eventId, body: { status: "cancelled" } });
+  return {
+    ...club,
+    ...deskOf(club),
+    api: coach.api,
+    luca: player.memberId,
+    trainingsOf,
+    marksAt,
+    cancel,
+  };
 }
 
 test("saving changes those named and nobody else", async () => {
@@ -32,7 +43,8 @@ test("saving changes those named and nobody else", async () => {
 
 describe("trainings held", () => {
   test("are those that have started or have attendance, and are not cancelled", async () => {
-    const { api, teamId, luca, picks, addTraining, addMatch, mark, cancel, trainingsOf } = await setUp();
+    const { api, teamId, luca, picks, addTraining, addMatch, mark, cancel, trainingsOf } =
+      await setUp();
     const [attended, cancelled, early] = await Promise.all([-72, -48, 2, -24, 48].map(addTraining));
     await addMatch();
     await mark(attended!, luca, true);
@@ -69,7 +81,9 @@ describe("trainings held", () => {
 
 test("the season view ranks who comes, and counts each training's turnout", async () => {
   const { api, teamId, luca, picks, addTraining, mark } = await setUp();
-  const [first, second, unrecorded, next] = await Promise.all([-72, -48, -24, 24, 48].map(addTraining));
+  const [first, second, unrecorded, next] = await Promise.all(
+    [-72, -48, -24, 24, 48].map(addTraining),
+  );
   for (const training of [first!, second!]) await mark(training, picks[2]!, true);
   await mark(first!, luca, true);
   await mark(second!, luca, false);

@@ -36,14 +36,23 @@ async function readerOf(reader: Person, eventIds: string[]) {
   const feed = await reader.api.createCalendarFeed({ teamId });
   const token = new URL(feed.url).pathname.split("/")[2];
   const inputs = [concerned, reader].flatMap(({ memberId }) =>
-    eventIds.map((eventId): Record<string, unknown> => ({ teamId, memberId, eventId, matchId: eventId, token, query: { code } })),
+    eventIds.map((eventId): Record<string, unknown> => ({
+      teamId,
+      memberId,
+      eventId,
+      matchId: eventId,
+      token,
+      query: { code },
+    })),
   );
   return async () => {
     const seen: Record<string, string> = {};
     for (const [name, { path }] of reads) {
       for (const input of inputs) {
         const address = path.replace(/:(\w+)/g, (_, param) => String(input[param]));
-        seen[address] ??= (await reader.attempt(name, input)).bytes.toString().replace(INSTANTS, "");
+        seen[address] ??= (await reader.attempt(name, input)).bytes
+          .toString()
+          .replace(INSTANTS, "");
       }
     }
     return seen;
@@ -60,7 +69,8 @@ test("a member's fees and medical data change no response that a teammate can ge
   await pay(concerned.memberId, "412.37", "Paid by his uncle");
   await examine(concerned.memberId, -40, "Heart murmur");
   const secrets = ["731.19", "412.37", "Paid by his uncle", inDays(-40), "Heart murmur"];
-  const secretsIn = (seen: object) => secrets.filter((secret) => JSON.stringify(seen).includes(secret));
+  const secretsIn = (seen: object) =>
+    secrets.filter((secret) => JSON.stringify(seen).includes(secret));
 
   const after = await readAsTeammate();
   expect(after).toEqual(before);
@@ -72,7 +82,10 @@ test("a member's fees and medical data change no response that a teammate can ge
 });
 
 test("nor does a teammate's live stream tell that they changed", async () => {
-  const [own, other] = await Promise.all([openStream(server.url, concerned), openStream(server.url, teammate)]);
+  const [own, other] = await Promise.all([
+    openStream(server.url, concerned),
+    openStream(server.url, teammate),
+  ]);
   await charge(concerned.memberId, "50.00");
   await pay(concerned.memberId, "20.00");
   await examine(concerned.memberId, 100);

@@ -39,8 +39,14 @@ describe("the to-dos", () => {
     await api.setCallups({ teamId, matchId, body: { memberIds: [luca] } });
     expect((await todos()).callupsToSend).toEqual([]);
     await kickOff(matchId);
-    expect((await todos()).matchesToRate).toMatchObject([{ id: matchId, opponent: "Real Navigli" }]);
-    await api.publishRatings({ teamId, matchId, body: { ratings: [{ memberId: luca, played: true, vote: 6 }] } });
+    expect((await todos()).matchesToRate).toMatchObject([
+      { id: matchId, opponent: "Real Navigli" },
+    ]);
+    await api.publishRatings({
+      teamId,
+      matchId,
+      body: { ratings: [{ memberId: luca, played: true, vote: 6 }] },
+    });
     expect((await todos()).matchesToRate).toEqual([]);
   });
 
@@ -75,34 +81,59 @@ describe("when a joiner and a roster player become one", () => {
     const club = await setUp();
     const { api, teamId, luca } = club;
     const tom = club.picks[2]!;
-    return { ...club, tom, link: () => api.linkMember({ teamId, memberId: luca, body: { playerId: tom } }) };
+    return {
+      ...club,
+      tom,
+      link: () => api.linkMember({ teamId, memberId: luca, body: { playerId: tom } }),
+    };
   }
 
   test("every payment and check is kept, with one amount due a season", async () => {
     const { api, teamId, luca, tom, charge, pay, examine, link } = await setUpClaim();
     await charge(luca, "10.00");
     await api.startSeason({ teamId, body: { label: "2027/28" } });
-    await Promise.all([charge(luca, "80.00"), charge(tom, "50.00"), pay(luca, "20.00"), pay(tom, "5.00")]);
+    await Promise.all([
+      charge(luca, "80.00"),
+      charge(tom, "50.00"),
+      pay(luca, "20.00"),
+      pay(tom, "5.00"),
+    ]);
     await Promise.all([examine(luca, 200), examine(tom, -5)]);
     await api.setExemptions({ teamId, memberId: luca, body: { fees: true } });
     await api.setExemptions({ teamId, memberId: tom, body: { medical: true } });
     await link();
 
     const { fee, medical } = await api.getPaperwork({ teamId, memberId: tom });
-    expect(fee).toMatchObject({ amountDue: "50.00", amountPaid: "25.00", exempt: true, arrears: [{ amount: "10.00" }] });
+    expect(fee).toMatchObject({
+      amountDue: "50.00",
+      amountPaid: "25.00",
+      exempt: true,
+      arrears: [{ amount: "10.00" }],
+    });
     expect(medical).toMatchObject({ status: "valid", exempt: true, checks: { length: 2 } });
-    expect(await api.listFees({ teamId })).toMatchObject({ collected: "25.00", outstanding: "25.00", members: { length: 6 } });
+    expect(await api.listFees({ teamId })).toMatchObject({
+      collected: "25.00",
+      outstanding: "25.00",
+      members: { length: 6 },
+    });
   });
 
   test("a training counts once, as attended if either was there", async () => {
     const { api, teamId, luca, tom, addTraining, mark, link } = await setUpClaim();
-    for (const [joiner, player] of [[true, false], [false, true], [true, true], [false, false]]) {
+    for (const [joiner, player] of [
+      [true, false],
+      [false, true],
+      [true, true],
+      [false, false],
+    ]) {
       const training = await addTraining(-24);
       await Promise.all([mark(training, luca, joiner!), mark(training, tom, player!)]);
     }
     await link();
     const { members, trainings } = await api.getSeasonAttendance({ teamId });
-    expect(members.filter(({ attended }) => attended > 0)).toMatchObject([{ id: tom, attended: 3, held: 4 }]);
+    expect(members.filter(({ attended }) => attended > 0)).toMatchObject([
+      { id: tom, attended: 3, held: 4 },
+    ]);
     expect(trainings.map(({ recorded }) => recorded)).toEqual([1, 1, 1, 1]);
   });
 
@@ -113,9 +144,17 @@ describe("when a joiner and a roster player become one", () => {
     await api.saveFormation({
       ...match,
       formationId: randomUUID(),
-      body: { name: "Plan A", items: [{ memberId: luca, position: "FWD" }, { memberId: tom, position: "SUB" }] },
+      body: {
+        name: "Plan A",
+        items: [
+          { memberId: luca, position: "FWD" },
+          { memberId: tom, position: "SUB" },
+        ],
+      },
     });
     await link();
-    expect((await api.listFormations(match)).formations[0]?.items).toEqual([{ memberId: tom, position: "FWD" }]);
+    expect((await api.listFormations(match)).formations[0]?.items).toEqual([
+      { memberId: tom, position: "FWD" },
+    ]);
   });
 });

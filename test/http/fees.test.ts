@@ -11,25 +11,44 @@ async function setUp() {
   const { teamId, coach, player } = club;
   const luca = { teamId, memberId: player.memberId };
   const amountsDue = async () =>
-    Object.fromEntries((await coach.api.listFees({ teamId })).members.map(({ name, amountDue }) => [name, amountDue]));
+    Object.fromEntries(
+      (await coach.api.listFees({ teamId })).members.map(({ name, amountDue }) => [
+        name,
+        amountDue,
+      ]),
+    );
   return { ...club, ...deskOf(club), api: coach.api, attempt: coach.attempt, luca, amountsDue };
 }
 
 describe("a member's fee", () => {
   test("goes from not set through unpaid and partial to paid", async () => {
     const { player, luca, charge, pay } = await setUp();
-    expect(await player.api.getFee(luca)).toMatchObject({ amountDue: null, amountPaid: "0.00", status: "not_set" });
+    expect(await player.api.getFee(luca)).toMatchObject({
+      amountDue: null,
+      amountPaid: "0.00",
+      status: "not_set",
+    });
     expect((await charge(luca.memberId, "50")).status).toBe("unpaid");
-    expect(await pay(luca.memberId, "20,00")).toMatchObject({ status: "partial", outstanding: "30.00" });
+    expect(await pay(luca.memberId, "20,00")).toMatchObject({
+      status: "partial",
+      outstanding: "30.00",
+    });
     await pay(luca.memberId, "30.00");
-    expect(await player.api.getFee(luca)).toMatchObject({ amountDue: "50.00", amountPaid: "50.00", status: "paid" });
+    expect(await player.api.getFee(luca)).toMatchObject({
+      amountDue: "50.00",
+      amountPaid: "50.00",
+      status: "paid",
+    });
   });
 
   test("keeps payments made before it was set, and after it is cleared", async () => {
     const { luca, charge, pay } = await setUp();
     await pay(luca.memberId, "20.00");
     expect((await charge(luca.memberId, "50.00")).status).toBe("partial");
-    expect(await charge(luca.memberId, null)).toMatchObject({ status: "not_set", amountPaid: "20.00" });
+    expect(await charge(luca.memberId, null)).toMatchObject({
+      status: "not_set",
+      amountPaid: "20.00",
+    });
   });
 
   test("takes payments that add up to more than the largest amount", async () => {
@@ -62,7 +81,10 @@ describe("a payment", () => {
   test("sent again, also at the same moment, is recorded once and succeeds each time", async () => {
     const { api, luca } = await setUp();
     const call = { ...luca, body: aPayment("20.00") };
-    const replies = [...(await Promise.all([api.addPayment(call), api.addPayment(call)])), await api.addPayment(call)];
+    const replies = [
+      ...(await Promise.all([api.addPayment(call), api.addPayment(call)])),
+      await api.addPayment(call),
+    ];
     expect(replies.map(({ amountPaid }) => amountPaid)).toEqual(["20.00", "20.00", "20.00"]);
   });
 
@@ -70,7 +92,9 @@ describe("a payment", () => {
     const { api, attempt, teamId, luca, picks } = await setUp();
     const body = aPayment("20.00");
     await api.addPayment({ ...luca, body });
-    expect((await attempt("addPayment", { ...luca, body: { ...body, amount: "25.00" } })).status).toBe(409);
+    expect(
+      (await attempt("addPayment", { ...luca, body: { ...body, amount: "25.00" } })).status,
+    ).toBe(409);
     expect((await attempt("addPayment", { teamId, memberId: picks[0], body })).status).toBe(409);
     expect((await api.listFees({ teamId })).collected).toBe("20.00");
   });
@@ -115,7 +139,10 @@ describe("the whole team's fee", () => {
     await charge(picks[0]!, "50.00");
     await pay(picks[0]!, "20.20");
     await api.removeMember({ teamId, memberId: picks[0]! });
-    expect(await api.listFees({ teamId })).toMatchObject({ collected: "90.30", outstanding: "29.80" });
+    expect(await api.listFees({ teamId })).toMatchObject({
+      collected: "90.30",
+      outstanding: "29.80",
+    });
   });
 });
 
@@ -127,13 +154,25 @@ describe("after a season ends", () => {
     await api.startSeason({ teamId, body: { label: "2027/28" } });
     const season = { id: team.seasonId, label: "2026/27" };
     const query = { seasonId: season.id };
-    expect(await api.getFee(luca)).toMatchObject({ status: "not_set", arrears: [{ season, amount: "30.00", currency: "EUR" }] });
+    expect(await api.getFee(luca)).toMatchObject({
+      status: "not_set",
+      arrears: [{ season, amount: "30.00", currency: "EUR" }],
+    });
 
     await charge(luca.memberId, "60.00");
-    expect(await api.addPayment({ ...luca, query, body: aPayment("30.00") })).toMatchObject({ status: "paid", arrears: [] });
+    expect(await api.addPayment({ ...luca, query, body: aPayment("30.00") })).toMatchObject({
+      status: "paid",
+      arrears: [],
+    });
     expect(await api.getFee(luca)).toMatchObject({ status: "unpaid", arrears: [] });
-    expect(await api.listFees({ teamId, query })).toMatchObject({ collected: "50.00", outstanding: "0.00" });
-    expect(await api.listFees({ teamId })).toMatchObject({ collected: "0.00", outstanding: "60.00" });
+    expect(await api.listFees({ teamId, query })).toMatchObject({
+      collected: "50.00",
+      outstanding: "0.00",
+    });
+    expect(await api.listFees({ teamId })).toMatchObject({
+      collected: "0.00",
+      outstanding: "60.00",
+    });
 
     await api.deletePayment({ ...luca, paymentId });
     expect((await api.getFee(luca)).arrears).toMatchObject([{ amount: "20.00" }]);
@@ -145,7 +184,12 @@ describe("after a season ends", () => {
     await api.startSeason({ teamId, body: { label: "2027/28" } });
     await charge(luca.memberId, "40.00");
     await api.updateTeam({ teamId, body: { currency: "GBP" } });
-    await api.setFee({ teamId, memberId: picks[0]!, query: { seasonId: team.seasonId }, body: { amountDue: "5.00" } });
+    await api.setFee({
+      teamId,
+      memberId: picks[0]!,
+      query: { seasonId: team.seasonId },
+      body: { amountDue: "5.00" },
+    });
 
     expect((await api.getTodos({ teamId })).fees).toEqual({
       debtors: 2,
@@ -160,7 +204,11 @@ describe("after a season ends", () => {
 test("another team's member, payment and season are not found, and stay as they were", async () => {
   const [ours, theirs] = await Promise.all([setUp(), setUp()]);
   const before = await theirs.pay(theirs.luca.memberId, "20.00");
-  const foreign = { teamId: ours.teamId, memberId: theirs.luca.memberId, paymentId: before.payments[0]!.id };
+  const foreign = {
+    teamId: ours.teamId,
+    memberId: theirs.luca.memberId,
+    paymentId: before.payments[0]!.id,
+  };
   const query = { seasonId: theirs.team.seasonId };
   const refusals = await Promise.all([
     ours.attempt("getFee", foreign),

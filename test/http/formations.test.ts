@@ -35,7 +35,10 @@ test("a match keeps several named formations, which can be changed and deleted",
   await save("Plan A", [], formationId);
   await save("Plan B");
   await save("Low block", items, formationId);
-  expect(await list()).toMatchObject([{ id: formationId, name: "Low block", items }, { name: "Plan B" }]);
+  expect(await list()).toMatchObject([
+    { id: formationId, name: "Low block", items },
+    { name: "Plan B" },
+  ]);
 
   await coach.api.deleteFormation({ ...match, formationId });
   expect(await list()).toMatchObject([{ name: "Plan B" }]);
@@ -59,13 +62,17 @@ test("a nameless formation, a player twice and one not called up are refused", a
   const keeper = { memberId: picks[0], position: "GK" };
   expect((await save(" ")).status).toBe(400);
   expect((await save("Twice", [keeper, keeper])).status).toBe(400);
-  expect((await save("Ringer", [{ memberId: picks[4], position: "FWD" }])).code).toBe("formation_not_called_up");
+  expect((await save("Ringer", [{ memberId: picks[4], position: "FWD" }])).code).toBe(
+    "formation_not_called_up",
+  );
   expect(await list()).toEqual([]);
 });
 
 test("the 21st is refused with the limit, and the 20 can still be changed", async () => {
   const { save, list } = await setUp();
-  const answers = await Promise.all(Array.from({ length: 21 }, (_, index) => save(`Plan ${index}`)));
+  const answers = await Promise.all(
+    Array.from({ length: 21 }, (_, index) => save(`Plan ${index}`)),
+  );
   const refusals = answers.filter(({ status }) => status !== 204);
   expect(refusals.map(({ body }) => body.error.message)).toEqual([expect.stringContaining("20")]);
   expect((await save("Renamed", [], (await list())[0]!.id)).status).toBe(204);

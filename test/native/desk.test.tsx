@@ -10,7 +10,11 @@ import { Platform, Share } from "react-native";
 import { inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
 
-const press = async (name: string | RegExp, role = "button") => fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name: string | RegExp, role = "button") {
+  // The last is the one on top, when a dialog repeats a button of the sheet beneath it.
+  const control = (await screen.findAllByRole(role, { name })).at(-1)!;
+  await act(async () => fireEvent.press(control));
+}
 
 const season = { id: TEAM.seasonId, label: TEAM.season };
 const FEE: MemberFee = {
@@ -50,7 +54,14 @@ describe("Manage", () => {
           matchesToRate: [{ id: uuid(20), startsAt: inHours(-3), opponent: "Old Boys" }],
           fees: { debtors: 1, owed: [{ amount: "30.00", currency: "EUR" }] },
         },
-        listFees: { season, seasons: [season], currency: "EUR", collected: "70.00", outstanding: "30.00", members: [settled, { ...PLAYER, ...FEE }] },
+        listFees: {
+          season,
+          seasons: [season],
+          currency: "EUR",
+          collected: "70.00",
+          outstanding: "30.00",
+          members: [settled, { ...PLAYER, ...FEE }],
+        },
       },
     });
     expect(await screen.findByRole("heading", { name: "Rate the match" })).toBeOnTheScreen();
@@ -91,16 +102,20 @@ describe("a member's fee", () => {
     await press("Delete payment");
     await screen.findByText("€20.00, paid on 1 Oct 2026, will no longer count.");
     expect(app.callsTo("deletePayment")).toEqual([]);
-    fireEvent.press(screen.getAllByRole("button", { name: "Delete payment" }).at(-1)!);
+    await press("Delete payment");
     await waitFor(() => expect(screen.queryByText("Correct payment")).toBeNull());
     expect(app.callsTo("deletePayment")).toMatchObject([{ paymentId: uuid(31) }]);
   });
 
   test("offers to drop what an exempted member still owes", async () => {
-    const app = await openApp(address, { script: { getFee: FEE, setExemptions: undefined, setFee: FEE } });
+    const app = await openApp(address, {
+      script: { getFee: FEE, setExemptions: undefined, setFee: FEE },
+    });
     await press("Exempt from the team’s fee", "switch");
     await press("Drop it");
-    await waitFor(() => expect(app.callsTo("setFee")).toMatchObject([{ body: { amountDue: "20.00" } }]));
+    await waitFor(() =>
+      expect(app.callsTo("setFee")).toMatchObject([{ body: { amountDue: "20.00" } }]),
+    );
   });
 
   test("shares a reminder that names them alone, with each season's debt", async () => {
@@ -131,18 +146,29 @@ describe("medical checks", () => {
         ? screen.UNSAFE_getByProps({ display: "inline" }).props
         : jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
     await act(async () => picker.onValueChange({}, new Date(`${date}T00:30:00Z`)));
-    if (Platform.OS === "ios") fireEvent.press(screen.getAllByRole("button", { name: "Close" }).at(-1)!);
+    if (Platform.OS === "ios") await press("Close");
   }
 
   test("are listed with their status", async () => {
-    const expired = { ...SQUAD[0], ...MEDICAL, status: "expired", expiresOn: "2026-12-30" } as const;
-    await openApp("/manage/medical", { script: { listMedical: { members: [expired, { ...PLAYER, ...MEDICAL }] } } });
-    expect(await screen.findByRole("button", { name: /Gigi Ferri/ })).toHaveTextContent(/Expired 30 Dec 2026/);
+    const expired = {
+      ...SQUAD[0],
+      ...MEDICAL,
+      status: "expired",
+      expiresOn: "2026-12-30",
+    } as const;
+    await openApp("/manage/medical", {
+      script: { listMedical: { members: [expired, { ...PLAYER, ...MEDICAL }] } },
+    });
+    expect(await screen.findByRole("button", { name: /Gigi Ferri/ })).toHaveTextContent(
+      /Expired 30 Dec 2026/,
+    );
     expect(screen.getByRole("button", { name: /Luca Rossi/ })).toHaveTextContent(/Missing/);
   });
 
   test("take their dates from the picker, the expiry following the check until it is chosen", async () => {
-    const app = await openApp(`/manage/medical/${PLAYER.id}`, { script: { getMedical: MEDICAL, addMedicalCheck: MEDICAL } });
+    const app = await openApp(`/manage/medical/${PLAYER.id}`, {
+      script: { getMedical: MEDICAL, addMedicalCheck: MEDICAL },
+    });
     await press("Add check");
     await pickDate(/^Date of the check/, "2019-03-05");
     expect(screen.getByRole("button", { name: /^Expires on.*2020/ })).toBeOnTheScreen();
@@ -150,7 +176,9 @@ describe("medical checks", () => {
     await pickDate(/^Date of the check/, "2026-08-21");
     await press("Save");
     await waitFor(() => expect(screen.queryByRole("button", { name: "Save" })).toBeNull());
-    expect(app.callsTo("addMedicalCheck")).toMatchObject([{ body: { checkDate: "2026-08-21", expiresOn: "2027-02-21" } }]);
+    expect(app.callsTo("addMedicalCheck")).toMatchObject([
+      { body: { checkDate: "2026-08-21", expiresOn: "2027-02-21" } },
+    ]);
   });
 });
 
@@ -195,7 +223,9 @@ describe("attendance", () => {
       next: null,
     };
     await openApp("/manage/attendance", { script: { getSeasonAttendance } });
-    expect(await screen.findByRole("button", { name: "Luca Rossi: 2 of 3" })).toHaveTextContent(/67%/);
+    expect(await screen.findByRole("button", { name: "Luca Rossi: 2 of 3" })).toHaveTextContent(
+      /67%/,
+    );
     await press("Trainings", "tab");
     expect(await screen.findByText("9 present")).toBeOnTheScreen();
   });

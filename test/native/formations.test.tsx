@@ -7,7 +7,11 @@ import { openApp } from "./support/open-app";
 
 const match = { id: uuid(20), startsAt: inHours(48), opponent: "Real Navigli" };
 const address = `/match/${match.id}/formations`;
-const press = async (name: string) => fireEvent.press((await screen.findAllByRole("button", { name }))[0]!);
+
+async function press(name: string) {
+  const [button] = await screen.findAllByRole("button", { name });
+  await act(async () => fireEvent.press(button!));
+}
 
 async function openBoard() {
   const listFormations = { match, players: [...SQUAD], formations: [] };
@@ -17,7 +21,9 @@ async function openBoard() {
     await press("Save formation");
     await screen.findByText("Formation saved");
     const { items } = app.callsTo("saveFormation")[0]!.body;
-    return items.map(({ memberId, position }) => `${SQUAD.findIndex(({ id }) => id === memberId)}${position}`).join(" ");
+    return items
+      .map(({ memberId, position }) => `${SQUAD.findIndex(({ id }) => id === memberId)}${position}`)
+      .join(" ");
   };
 }
 

@@ -26,12 +26,18 @@ describe("a fee", () => {
 
   test("is paid by any instalments that add up to it, and not by a cent less", () => {
     fc.assert(
-      fc.property(fc.array(fc.integer({ min: 1, max: 99_999 }), { minLength: 1 }), (instalments) => {
-        const total = instalments.reduce((sum, cents) => sum + cents);
-        const paid = sumAmounts(instalments.map(written));
-        expect(feeBalance(written(total), paid).status).toBe("paid");
-        expect(feeBalance(written(total + 1), paid)).toMatchObject({ status: "partial", outstanding: "0.01" });
-      }),
+      fc.property(
+        fc.array(fc.integer({ min: 1, max: 99_999 }), { minLength: 1 }),
+        (instalments) => {
+          const total = instalments.reduce((sum, cents) => sum + cents);
+          const paid = sumAmounts(instalments.map(written));
+          expect(feeBalance(written(total), paid).status).toBe("paid");
+          expect(feeBalance(written(total + 1), paid)).toMatchObject({
+            status: "partial",
+            outstanding: "0.01",
+          });
+        },
+      ),
       SEEDED,
     );
   });
@@ -58,10 +64,18 @@ describe("money", () => {
 });
 
 describe("a typed amount", () => {
-  test.each(["86,40", "86.40", "86,4", " 86.4 ", "086,40", "€86,40", "86,40 €", "EUR 86.40", "86,40 euro", "£ 86.40"])(
-    "%j is 86.40",
-    (typed) => expect(readAmount(typed)).toEqual({ amount: "86.40" }),
-  );
+  test.each([
+    "86,40",
+    "86.40",
+    "86,4",
+    " 86.4 ",
+    "086,40",
+    "€86,40",
+    "86,40 €",
+    "EUR 86.40",
+    "86,40 euro",
+    "£ 86.40",
+  ])("%j is 86.40", (typed) => expect(readAmount(typed)).toEqual({ amount: "86.40" }));
 
   test.each([
     ["86", "86.00"],
@@ -81,7 +95,27 @@ describe("a typed amount", () => {
     ["negative", ["-5", "−5,00", "€ -5"]],
     ["ambiguous", ["1.200", "1,200", "86,405 €"]],
     ["too_large", ["100000", "100.000,00", "1.000.000", "9".repeat(400)]],
-    ["invalid", ["", ",", "€", "-", ",-", "fifty", "5k", "1e3", "0x10", "0,125", "12.3456", "1,2,3", "1.200.50", "20 30", "20+30", "word ".repeat(20)]],
+    [
+      "invalid",
+      [
+        "",
+        ",",
+        "€",
+        "-",
+        ",-",
+        "fifty",
+        "5k",
+        "1e3",
+        "0x10",
+        "0,125",
+        "12.3456",
+        "1,2,3",
+        "1.200.50",
+        "20 30",
+        "20+30",
+        "word ".repeat(20),
+      ],
+    ],
   ])("is refused as %s", (problem, examples) => {
     for (const typed of examples) expect(readAmount(typed), typed).toEqual({ problem });
   });
@@ -94,15 +128,27 @@ describe("a typed amount", () => {
       { style: "currency", currency: "EUR" },
       { style: "currency", currency: "CHF" },
     ] as const;
-    const formats = ["en-GB", "en-US", "it-IT", "es-ES", "de-DE", "de-CH", "fr-FR", "pt-BR"].flatMap((locale) =>
-      styles.map((style) => new Intl.NumberFormat(locale, style)),
+    const formats = [
+      "en-GB",
+      "en-US",
+      "it-IT",
+      "es-ES",
+      "de-DE",
+      "de-CH",
+      "fr-FR",
+      "pt-BR",
+    ].flatMap((locale) => styles.map((style) => new Intl.NumberFormat(locale, style)));
+    const roundOrNot = fc.oneof(
+      anyCents,
+      anyCents.map((cents) => cents - (cents % 100)),
     );
-    const roundOrNot = fc.oneof(anyCents, anyCents.map((cents) => cents - (cents % 100)));
     fc.assert(
       fc.property(roundOrNot, fc.constantFrom(...formats), (cents, format) => {
         const typed = format.format(cents / 100);
         const isAmbiguous = /^\d+[.,]\d{3}$/.test(typed);
-        expect(readAmount(typed), typed).toEqual(isAmbiguous ? { problem: "ambiguous" } : { amount: written(cents) });
+        expect(readAmount(typed), typed).toEqual(
+          isAmbiguous ? { problem: "ambiguous" } : { amount: written(cents) },
+        );
       }),
       SEEDED,
     );
@@ -110,7 +156,10 @@ describe("a typed amount", () => {
 
   test("of random keys is refused, or read within the limit with its digits kept", () => {
     const significant = (text: string) => text.replace(/\D/g, "").replace(/^0+|0+$/g, "");
-    const anyKeys = fc.string({ unit: fc.constantFrom(..."0012345789.,.,- '€e".split("")), maxLength: 9 });
+    const anyKeys = fc.string({
+      unit: fc.constantFrom(..."0012345789.,.,- '€e".split("")),
+      maxLength: 9,
+    });
     fc.assert(
       fc.property(anyKeys, (typed) => {
         const reading = readAmount(typed);

@@ -1,5 +1,19 @@
-import { type Formation, inLineOrder, movePlayer, POSITIONS, setPosition, swapPlayers, withSquad } from "@fantamates/domain/rules/formation";
-import { fillShape, ROLE_OF_LINE, shapeName, shapeOf, SHAPES } from "@fantamates/domain/rules/formation-shapes";
+import {
+  type Formation,
+  inLineOrder,
+  movePlayer,
+  POSITIONS,
+  setPosition,
+  swapPlayers,
+  withSquad,
+} from "@fantamates/domain/rules/formation";
+import {
+  fillShape,
+  ROLE_OF_LINE,
+  shapeName,
+  shapeOf,
+  SHAPES,
+} from "@fantamates/domain/rules/formation-shapes";
 import { type Role, ROLES } from "@fantamates/domain/rules/roles";
 import { FORMATS } from "@fantamates/domain/rules/settings";
 import fc from "fast-check";
@@ -8,10 +22,15 @@ import { expect, test } from "vitest";
 import { SEEDED } from "./game-arbitraries";
 
 const squadOf = (roles: Role[]) => roles.map((role, index) => ({ id: `p${index}`, role }));
-const anySquad = fc.array(fc.constantFrom(...ROLES), { minLength: 1, maxLength: 20, size: "max" }).map(squadOf);
-const anyShape = fc.constantFrom(...FORMATS.flatMap((size) => SHAPES[size].map((shape) => ({ size, shape }))));
+const anySquad = fc
+  .array(fc.constantFrom(...ROLES), { minLength: 1, maxLength: 20, size: "max" })
+  .map(squadOf);
+const anyShape = fc.constantFrom(
+  ...FORMATS.flatMap((size) => SHAPES[size].map((shape) => ({ size, shape }))),
+);
 const idsIn = (formation: Formation) => formation.map(({ memberId }) => memberId).sort();
-const spelled = (formation: Formation) => formation.map(({ memberId, position }) => `${memberId}:${position}`).join(" ");
+const spelled = (formation: Formation) =>
+  formation.map(({ memberId, position }) => `${memberId}:${position}`).join(" ");
 
 const diamond = fillShape(SHAPES[5][0], squadOf(["GK", "DEF", "MID", "MID", "FWD", "FWD"]));
 
@@ -20,7 +39,9 @@ test("a shape seats everyone once, and fills the pitch as far as the squad goes"
     fc.property(anySquad, anyShape, (squad, { size, shape }) => {
       const formation = fillShape(shape, squad);
       expect(idsIn(formation)).toEqual(squad.map(({ id }) => id).sort());
-      expect(formation.filter(({ position }) => position !== "SUB")).toHaveLength(Math.min(size, squad.length));
+      expect(formation.filter(({ position }) => position !== "SUB")).toHaveLength(
+        Math.min(size, squad.length),
+      );
       if (squad.length >= size) expect(shapeName(shapeOf(formation))).toBe(shapeName(shape));
     }),
     SEEDED,
@@ -35,7 +56,9 @@ test("nobody plays out of role while a player of that role sits on the bench", (
         wanted: position === "SUB" ? null : ROLE_OF_LINE[position],
       }));
       const benched = placed.filter(({ wanted }) => !wanted).map(({ role }) => role);
-      expect(placed.filter(({ role, wanted }) => wanted && wanted !== role && benched.includes(wanted))).toEqual([]);
+      expect(
+        placed.filter(({ role, wanted }) => wanted && wanted !== role && benched.includes(wanted)),
+      ).toEqual([]);
     }),
     SEEDED,
   );
@@ -63,7 +86,9 @@ test("no run of edits loses a player, doubles one or breaks the order of the lin
       const edited = edits.reduce<Formation>((formation, [kind, first, second, position]) => {
         const [from, to] = [first % squad.length, second % squad.length];
         if (kind === 0) return movePlayer(formation, from, to);
-        return kind === 1 ? swapPlayers(formation, `p${from}`, `p${to}`) : setPosition(formation, `p${from}`, position);
+        return kind === 1
+          ? swapPlayers(formation, `p${from}`, `p${to}`)
+          : setPosition(formation, `p${from}`, position);
       }, start);
       expect(idsIn(edited)).toEqual(idsIn(start));
       expect(edited).toEqual(inLineOrder(edited));

@@ -20,7 +20,9 @@ test("with no check, the status is missing", () => {
 test("any check is expiring from 30 days before through its last day", () => {
   fc.assert(
     fc.property(anyDate, (expiresOn) => {
-      const statuses = [-31, -30, 0, 1].map((days) => medicalStatus(expiresOn, plusDays(expiresOn, days)));
+      const statuses = [-31, -30, 0, 1].map((days) =>
+        medicalStatus(expiresOn, plusDays(expiresOn, days)),
+      );
       expect(statuses).toEqual(["valid", "expiring", "expiring", "expired"]);
     }),
     SEEDED,

@@ -28,9 +28,7 @@ export function readAmount(typed: string): Reading {
   if (text.length > LONGEST) return { problem: /^\d+$/.test(text) ? "too_large" : "invalid" };
   if (MINUS.test(text)) return { problem: "negative" };
 
-  const figure = text
-    .replace(CURRENCY_AT_AN_END, "")
-    .replace(DASH_FOR_CENTS, "$1");
+  const figure = text.replace(CURRENCY_AT_AN_END, "").replace(DASH_FOR_CENTS, "$1");
   if (AMBIGUOUS.test(figure)) return { problem: "ambiguous" };
   const cents = centsIn(figure);
   if (cents === undefined) return { problem: "invalid" };

@@ -20,11 +20,11 @@ export function ManageScreen(): ReactNode {
       {MENU.map(({ group, links }) => (
         <Section key={group} title={t(`desk.groups.${group}`)}>
           <RowGroup>
-            {links.map(({ name, icon, href }) => (
+            {links.map(({ title, icon, href }) => (
               <Row
-                key={name}
+                key={href}
                 icon={icon}
-                title={t(`desk.links.${name}`)}
+                title={t(title)}
                 chevron
                 onPress={() => router.push(href)}
               />

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import type { ApiForm } from "../../forms/api-form";
 import { FormProblem } from "../../forms/fields";
-import { useAskToDiscard } from "./ask-to-discard";
+import { useAskToDiscard } from "../../forms/leave-guard";
 
 interface RecordSheetProps<Values extends FieldValues> {
   title: string;

@@ -17,40 +17,40 @@ export const MENU = [
   {
     group: "records",
     links: [
-      { name: "attendance", icon: ClipboardCheck, href: "/manage/attendance" },
-      { name: "fees", icon: Wallet, href: "/manage/fees" },
-      { name: "medical", icon: HeartPulse, href: "/manage/medical" },
+      { title: "attendance.title", icon: ClipboardCheck, href: "/manage/attendance" },
+      { title: "fees.title", icon: Wallet, href: "/manage/fees" },
+      { title: "medical.title", icon: HeartPulse, href: "/manage/medical" },
     ],
   },
   {
     group: "squad",
     links: [
-      { name: "roster", icon: Users, href: "/manage/roster" },
-      { name: "invite", icon: UserPlus, href: "/manage/invite" },
-      { name: "claims", icon: UserCheck, href: "/manage/claims" },
+      { title: "roster.title", icon: Users, href: "/manage/roster" },
+      { title: "invites.title", icon: UserPlus, href: "/manage/invite" },
+      { title: "claims.pending.title", icon: UserCheck, href: "/manage/claims" },
     ],
   },
   {
     group: "game",
     links: [
-      { name: "settings", icon: SlidersHorizontal, href: "/manage/settings" },
-      { name: "roles", icon: Shirt, href: "/manage/roles" },
-      { name: "prices", icon: Coins, href: "/manage/prices" },
+      { title: "settings.title", icon: SlidersHorizontal, href: "/manage/settings" },
+      { title: "roster.roles.title", icon: Shirt, href: "/manage/roles" },
+      { title: "roster.prices.title", icon: Coins, href: "/manage/prices" },
     ],
   },
   {
     group: "team",
     links: [
-      { name: "team", icon: Shield, href: "/manage/team" },
-      { name: "seasons", icon: CalendarRange, href: "/seasons" },
+      { title: "teams.details", icon: Shield, href: "/manage/team" },
+      { title: "seasons.title", icon: CalendarRange, href: "/seasons" },
     ],
   },
   {
     group: "files",
     links: [
-      { name: "importRoster", icon: FileUp, href: "/manage/import-roster" },
-      { name: "importFixtures", icon: CalendarPlus, href: "/manage/import-fixtures" },
-      { name: "export", icon: Download, href: "/manage/export" },
+      { title: "imports.roster.title", icon: FileUp, href: "/manage/import-roster" },
+      { title: "imports.fixtures.title", icon: CalendarPlus, href: "/manage/import-fixtures" },
+      { title: "exports.title", icon: Download, href: "/manage/export" },
     ],
   },
 ] as const;

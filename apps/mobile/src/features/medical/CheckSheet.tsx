@@ -63,7 +63,7 @@ export function CheckSheet({ memberId, check, onClose }: CheckSheetProps): React
         />
         <FormDateField control={form.control} name="expiresOn" label={t("medical.expiresOn")} />
       </FieldRow>
-{expiryIsSuggested && <Text variant="caption">{t("medical.suggestedExpiry")}</Text>}
+      {expiryIsSuggested && <Text variant="caption">{t("medical.suggestedExpiry")}</Text>}
       <FormTextField
         control={form.control}
         name="note"

@@ -85,7 +85,11 @@ export function MemberMedicalScreen(): ReactNode {
             <Validity medical={medical} />
             {isAdmin && <Exemption medical={medical} />}
             <CheckHistory medical={medical} />
-            <Text variant="caption">{memberId === viewerId ? t("medical.ownPrivacy") : t("medical.privacy", { name: medical.member.name })}</Text>
+            <Text variant="caption">
+              {memberId === viewerId
+                ? t("medical.ownPrivacy")
+                : t("medical.privacy", { name: medical.member.name })}
+            </Text>
           </>
         )}
       </QueryView>

@@ -4,22 +4,10 @@ import { sumByCurrency } from "@fantamates/domain/rules/money";
 
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
+import { pendingClaims } from "../claims/queries";
 import { listDebts } from "../fees/queries";
 import { medicalWarnings } from "../medical/standing";
 import { findDueEvents } from "./due-events";
-
-async function countPendingClaims(db: Database, teamId: string): Promise<number> {
-  const { count } = await db
-    .selectFrom("claims")
-    .innerJoin("memberships as joiner", "joiner.id", "claims.membership_id")
-    .innerJoin("memberships as claimed", "claimed.id", "claims.claimed_id")
-    .select((eb) => eb.fn.countAll().as("count"))
-    .where((eb) =>
-      eb.and({ "joiner.team_id": teamId, "joiner.active": true, "claimed.active": true }),
-    )
-    .executeTakeFirstOrThrow();
-  return Number(count);
-}
 
 export async function readTodos(db: Database, caller: MemberCaller): Promise<Todos> {
   const warnings = await medicalWarnings(db, caller);
@@ -34,6 +22,6 @@ export async function readTodos(db: Database, caller: MemberCaller): Promise<Tod
       debtors: new Set(debts.map(({ memberId }) => memberId)).size,
       owed: sumByCurrency(debts),
     },
-    pendingClaims: await countPendingClaims(db, caller.teamId),
+    pendingClaims: (await pendingClaims(db, caller.teamId)).length,
   };
 }
