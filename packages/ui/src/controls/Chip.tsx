@@ -6,7 +6,7 @@ import { Icon } from "../basics/Icon";
 import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import type { ColorName, Tone } from "../theme/colors";
-import { radius, space, TAP } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, radius, space, TAP } from "../theme/measures";
 import { useColors } from "../theme/ui-context";
 
 interface ChipProps extends Action {
@@ -59,7 +59,12 @@ export function Chip(props: ChipProps): ReactNode {
     >
       {icon && <Icon icon={icon} size={16} color={ink} />}
       {!iconOnly && (
-        <Text variant="control" color={`$${ink}`} textAlign="center">
+        <Text
+          variant="control"
+          color={`$${ink}`}
+          textAlign="center"
+          maxFontSizeMultiplier={grow ? CONFINED_TEXT_SCALE : undefined}
+        >
           {label}
         </Text>
       )}

@@ -8,7 +8,7 @@ import { Icon } from "../basics/Icon";
 import { Mark } from "../basics/Mark";
 import { Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
-import { radius } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, radius } from "../theme/measures";
 
 export interface PitchSpot {
   key: string;
@@ -75,7 +75,12 @@ export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
         borderRadius={radius.badge}
         backgroundColor="$nameplate"
       >
-        <Text variant="micro" color="$onNavy" numberOfLines={1}>
+        <Text
+          variant="micro"
+          color="$onNavy"
+          numberOfLines={1}
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+        >
           {label}
         </Text>
         {value ? (

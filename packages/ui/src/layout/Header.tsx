@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 
 import { Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
-import { space } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, space } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
 
 export interface HeaderProps {
@@ -15,7 +15,7 @@ export interface HeaderProps {
 }
 
 // A header never scrolls away, so it may not grow to fill the screen.
-const PINNED_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
+const PINNED_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: CONFINED_TEXT_SCALE };
 
 export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactNode {
   const { labels } = useUi();

@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
-import { useGutter } from "../layout/use-gutter";
-import { radius, space, TAP } from "../theme/measures";
+import { InColumnContext } from "../layout/use-gutter";
+import { COLUMN_WIDTH, radius, space, TAP } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
 import { OverlayHost } from "./OverlayHost";
 import { useOverlayActions } from "./OverlayProvider";
@@ -34,7 +34,6 @@ export function Sheet({
   const { labels } = useUi();
   const { raiseSheet } = useOverlayActions();
   const insets = useSafeAreaInsets();
-  const gutter = useGutter();
   const id = useId();
   useEffect(() => (open ? raiseSheet(id) : undefined), [open, id, raiseSheet]);
   if (!open) return null;
@@ -54,6 +53,9 @@ export function Sheet({
       >
         <Scrim onPress={onClose} />
         <YStack
+          width="100%"
+          maxWidth={COLUMN_WIDTH + 2 * space.page}
+          alignSelf="center"
           flexShrink={1}
           flexGrow={scroll ? 0 : 1}
           paddingBottom={insets.bottom}
@@ -66,8 +68,8 @@ export function Sheet({
           <XStack
             alignItems="center"
             paddingVertical={space.sm}
-            paddingLeft={gutter}
-            paddingRight={gutter - space.md}
+            paddingLeft={space.page}
+            paddingRight={space.page - space.md}
           >
             <Text flex={1} variant="heading" role="heading" aria-level={2}>
               {title}
@@ -76,20 +78,23 @@ export function Sheet({
           </XStack>
           {scroll ? (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={{
                 gap: space.md,
-                paddingHorizontal: gutter,
+                paddingHorizontal: space.page,
                 paddingBottom: space.page,
               }}
             >
               {children}
             </ScrollView>
           ) : (
-            <YStack flex={1}>{children}</YStack>
+            <YStack flex={1}>
+              <InColumnContext value>{children}</InColumnContext>
+            </YStack>
           )}
           {footer ? (
-            <YStack gap={space.sm} paddingHorizontal={gutter} paddingBottom={space.lg}>
+            <YStack gap={space.sm} paddingHorizontal={space.page} paddingBottom={space.lg}>
               {footer}
             </YStack>
           ) : null}

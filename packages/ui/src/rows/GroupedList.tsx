@@ -80,6 +80,7 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
 
   return (
     <FlashList
+      tabIndex={0}
       data={cells}
       extraData={props.extraData}
       keyExtractor={(cell) => cell.key}

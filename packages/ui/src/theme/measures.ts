@@ -5,4 +5,8 @@ export const radius = { badge: 5, control: 9, card: 12, feature: 16 } as const;
 export const TAP = 44;
 export const CONTROL_HEIGHT = 48;
 export const ROW_HEIGHT = 58;
+
+/** How far text follows the phone's text size in a place that cannot grow with it. */
+export const CONFINED_TEXT_SCALE = 1.4;
+
 export const COLUMN_WIDTH = 560;
