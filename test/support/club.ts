@@ -30,11 +30,24 @@ export async function createEmptyClub(server: Reachable, name = "ASD Aurora") {
   const { team, member } = await person.api.createTeam({
     body: { name, format: 5, season: "2026/27", timeZone: "Europe/Rome" },
   });
+  const teamId = team.id;
+  const coach = { ...person, memberId: member.id };
+
   return {
     team,
-    teamId: team.id,
+    teamId,
     code: team.inviteCode!,
-    coach: { ...person, memberId: member.id },
+    coach,
+    async addMatch(startsAt = inHours(72), opponent = "Real Navigli") {
+      const match = await coach.api.createEvent({
+        teamId,
+        body: { type: "match", startsAt, opponent },
+      });
+      return match.id;
+    },
+    async kickOff(eventId: string, hoursAgo = 0.01) {
+      await coach.api.updateEvent({ teamId, eventId, body: { startsAt: inHours(-hoursAgo) } });
+    },
   };
 }
 
@@ -54,21 +67,7 @@ export async function createClub(server: Reachable, name?: string) {
   const picks: string[] = [];
   for (const body of SQUAD) picks.push((await coach.api.addMember({ teamId, body })).id);
 
-  return {
-    ...club,
-    player,
-    picks,
-    async addMatch(startsAt = inHours(72), opponent = "Real Navigli") {
-      const match = await coach.api.createEvent({
-        teamId,
-        body: { type: "match", startsAt, opponent },
-      });
-      return match.id;
-    },
-    async kickOff(eventId: string, hoursAgo = 0.01) {
-      await coach.api.updateEvent({ teamId, eventId, body: { startsAt: inHours(-hoursAgo) } });
-    },
-  };
+  return { ...club, player, picks };
 }
 
 export type Club = Awaited<ReturnType<typeof createClub>>;

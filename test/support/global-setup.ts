@@ -1,3 +1,6 @@
+import { execFileSync } from "node:child_process";
+import { join } from "node:path";
+
 import { migrate } from "@fantamates/server/db/migrate";
 import { createPool } from "@fantamates/server/db/pool";
 import { createLog } from "@fantamates/server/log";
@@ -11,7 +14,12 @@ declare module "vitest" {
   }
 }
 
-export default async function migrateTemplate(project: TestProject) {
+export default async function prepare(project: TestProject) {
+  execFileSync("npm", ["run", "build:server"], {
+    cwd: join(import.meta.dirname, "../.."),
+    stdio: "pipe",
+  });
+
   const template = await createTestDatabase();
   const log = createLog("silent");
   const pool = createPool({ databaseUrl: template.url, databasePoolSize: 3 }, log);

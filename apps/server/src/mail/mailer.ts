@@ -10,7 +10,7 @@ export interface Mailer {
 }
 
 /** nodemailer reads its options from the URL's query, so whatever is set there stands. */
-function withSafeDefaults(smtpUrl: string): string {
+export function withSafeDefaults(smtpUrl: string): string {
   const url = new URL(smtpUrl);
   const defaults = {
     requireTLS: !LOOPBACK.test(url.hostname) && url.searchParams.get("ignoreTLS") !== "true",

@@ -1,7 +1,7 @@
 import type { Locale } from "date-fns";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 
 import type { Notice, NoticedEvent, NoticeKind } from "../../contract/notifications/notice";
+import { formatInZone } from "../zoned-format";
 
 type WordingKey =
   | `notifications.notices.${NoticeKind | "event_soon"}.${"title" | "body"}`
@@ -21,7 +21,7 @@ export interface Wording {
 
 /** "Match vs Real Navigli, Sun 21 Mar 15:00" */
 function nameEvent(event: NoticedEvent, { t, dateLocale, timeZone }: Reader): string {
-  const when = formatInTimeZone(event.startsAt, timeZone, "EEE d MMM HH:mm", {
+  const when = formatInZone(event.startsAt, timeZone, "EEE d MMM HH:mm", {
     locale: dateLocale,
   });
   return event.opponent
@@ -35,7 +35,7 @@ function directionsTo(event: NoticedEvent, reader: Reader): string {
   const name = nameEvent(event, reader);
   const placed = place ? reader.t("notifications.event.atPlace", { event: name, place }) : name;
   if (!meetAt) return placed;
-  const time = formatInTimeZone(meetAt, reader.timeZone, "HH:mm");
+  const time = formatInZone(meetAt, reader.timeZone, "HH:mm", { locale: reader.dateLocale });
   return reader.t("notifications.event.meet", { event: placed, time });
 }
 
@@ -47,7 +47,7 @@ function valuesOf(notice: Wordable, reader: Reader): Record<string, string> {
   if (notice.kind === "season_started") return { season: notice.season };
   if (notice.kind === "medical_expiring") {
     const noon = `${notice.expiresOn}T12:00Z`;
-    return { date: formatInTimeZone(noon, "UTC", "d MMM yyyy", { locale: reader.dateLocale }) };
+    return { date: formatInZone(noon, "UTC", "d MMM yyyy", { locale: reader.dateLocale }) };
   }
   if (!("event" in notice)) return {};
 

@@ -1,0 +1,45 @@
+import { nextConfirmation } from "../support/account-mail";
+import { expect, test } from "./support/fixtures";
+
+test("a call-up shows on the bell at once, and its entry opens the match", async ({
+  page,
+  club,
+  openAs,
+}) => {
+  const { teamId, coach, player } = club;
+  const matchId = await club.addMatch();
+  await openAs(player);
+  await expect(page.getByRole("button", { name: "Inbox", exact: true })).toBeVisible();
+
+  await coach.api.setCallups({ teamId, matchId, body: { memberIds: [player.memberId] } });
+  await page.getByRole("button", { name: "Inbox, 1 unread" }).tap();
+  await page.getByRole("button", { name: /You are called up/ }).tap();
+
+  await expect(page).toHaveURL(`/match/${matchId}`);
+  await expect.poll(async () => (await player.api.listNotifications()).unread).toBe(0);
+});
+
+test("a mail's link unsubscribes without signing in, and Reminders turns one kind back on", async ({
+  page,
+  club,
+  server,
+  openAs,
+}) => {
+  const { teamId, coach, player } = club;
+  const { token } = await nextConfirmation(server.mailbox, player.email);
+  await player.api.confirmEmail({ body: { token } });
+  await coach.api.setCallups({
+    teamId,
+    matchId: await club.addMatch(),
+    body: { memberIds: [player.memberId] },
+  });
+  const { text } = await server.mailbox.nextTo(player.email, /called up/);
+
+  await page.goto(/\S+unsubscribe\S+/.exec(text!)![0]);
+  await page.getByRole("button", { name: "Unsubscribe" }).tap();
+  await expect(page.getByText("You are unsubscribed")).toBeVisible();
+
+  await openAs(player, "/reminders");
+  await page.getByRole("switch", { name: "Changes of plan", checked: false }).tap();
+  await expect(page.getByRole("switch", { checked: true })).toHaveAccessibleName("Changes of plan");
+});

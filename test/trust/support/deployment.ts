@@ -1,0 +1,24 @@
+import { createDatabase, createPool } from "@fantamates/server/db/pool";
+import { createLog } from "@fantamates/server/log";
+import { onTestFinished } from "vitest";
+
+import { createTestDatabase } from "../../support/databases";
+import { openMailbox } from "../../support/mailbox";
+import { testEnvironment } from "../../support/server";
+import { spawnServer } from "../../support/server-process";
+
+/** An empty database and a mailbox, for a test to start server processes on. */
+export async function createDeployment() {
+  const [database, mailbox] = await Promise.all([createTestDatabase(), openMailbox()]);
+  const pool = createPool({ databaseUrl: database.url, databasePoolSize: 1 }, createLog("silent"));
+  onTestFinished(async () => {
+    await pool.end();
+    await Promise.all([mailbox.close(), database.drop()]);
+  });
+
+  async function start() {
+    const running = spawnServer(testEnvironment(database.url, mailbox.url));
+    return { ...running, url: await running.address() };
+  }
+  return { databaseUrl: database.url, db: createDatabase(pool), mailbox, start };
+}
