@@ -257,6 +257,12 @@ describe("a calendar", () => {
     await expect(read(unknown)).rejects.toMatchObject({ code: "import_zone_unknown" });
   });
 
+  it("reads folded lines, and lines that end in spaces", async () => {
+    const text = sampleFile("fixtures.ics").toString().replaceAll("\r\n", "  \n");
+    const folded = text.replace("Real Navigli", "Real \n Nav\n igli");
+    expect(await read(textFile(folded))).toMatchObject({ rows: CLEAN, problems: [] });
+  });
+
   it("asks for the time of an all-day entry", async () => {
     const { problems } = await read(
       calendarFile([["DTSTART;VALUE=DATE:20270321", "SUMMARY:vs Old Boys"]]),

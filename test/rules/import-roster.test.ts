@@ -111,6 +111,13 @@ describe("a roster file", () => {
     ]);
   });
 
+  it("skips a row of units, and straightens a word processor's apostrophe", async () => {
+    expect(await read("name,role,cost", ",,(credits)", "Niccolò D’Amico,MID,18 cr")).toMatchObject({
+      rows: [CLEAN[2]],
+      problems: [],
+    });
+  });
+
   it("marks coaches as staff, and takes roles from headings", async () => {
     const { rows } = await read("Nome;Ruolo", "Carla Conti;Allenatore", "Portieri;", "Gigi Ferri;");
     expect(rows).toMatchObject([{ isStaff: true }, { name: "Gigi Ferri", role: "GK" }]);

@@ -1,5 +1,5 @@
 import type { EntryKind } from "./fields";
-import { vocabulary, wordsOf } from "./text";
+import { keyOf, vocabulary, wordsOf } from "./text";
 
 const TRAINING = vocabulary(`training trainings practice allenamento allenamenti entrenamiento
   entreno abschlusstraining torwarttraining hallentraining trainingslager`);
@@ -41,8 +41,11 @@ export function kindNamed(words: readonly string[]): EntryKind | undefined {
 }
 
 export function isBye(text: string): boolean {
-  const [word = "", ...others] = wordsOf(text);
-  return others.length === 0 && BYE.has(word);
+  return BYE.has(keyOf(text));
+}
+
+export function isSideWord(text: string): boolean {
+  return SIDE.has(keyOf(text));
 }
 
 /** Nothing but words such as "Cup", "5ª giornata" or "Away". */

@@ -1,5 +1,5 @@
 import { clubMatcher } from "./club-names";
-import { isLabel } from "./entry-words";
+import { isLabel, isSideWord } from "./entry-words";
 import { FIXTURE_FIELDS, type FixtureField } from "./fields";
 import { findTable, headerWords, mostly, samplesOf, type Sheet, type Table } from "./table";
 import { titleReaderFor } from "./titles";
@@ -58,12 +58,13 @@ function fieldsByContent(table: Table<FixtureField>, teamName: string): Fields {
   return fields;
 }
 
-/** "Kickoff" may hold the date too, and "Match" may hold only the match's number. */
+/** "Kickoff" may hold the date too, "Match" only a number, and "Venue" only Home or Away. */
 function checkedAgainstContent(table: Table<FixtureField>): Fields {
   const samples = samplesOf(table);
   return table.fields.map((field, column) => {
     const values = samples[column] ?? [];
     if (field === "title" && !values.some((value) => /\p{L}/u.test(value))) return null;
+    if (field === "place" && values.length > 0 && values.every(isSideWord)) return null;
     const holdsDates = (): boolean =>
       mostly(values, (value) => readTime(value) === null && readDate(value) !== null);
     return field === "time" && !table.fields.includes("date") && holdsDates() ? "date" : field;

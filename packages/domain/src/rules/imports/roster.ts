@@ -58,7 +58,7 @@ function readPlayers(written: WrittenPlayer[]): Reading<PlayerRow, PlayerDraft> 
     const role = keyOf(text.role) === "" ? "any" : readRole(text.role);
     const cost = readCost(text.cost ?? "");
     const draft: PlayerDraft = {
-      name: name.slice(0, LIMITS.shortText),
+      name: name.slice(0, LIMITS.shortText).replace(/(\p{L})’(?=\p{L})/gu, "$1'"),
       role: isPosition(role) ? role : null,
       cost: cost ?? null,
       isStaff: role === "staff" || YES.has(keyOf(text.staff ?? "")),

@@ -71,7 +71,8 @@ function startReader(): (
 }
 
 function eventsIn(text: string): ICAL.Component[] {
-  const parsed: unknown[][] = ICAL.parse(text);
+  // A space before a line break belongs to the value only where the next line continues it.
+  const parsed: unknown[][] = ICAL.parse(text.replace(/[ \t]{1,40}\n(?![ \t])/g, "\n"));
   const calendars = Array.isArray(parsed[0]) ? parsed : [parsed];
   return calendars.flatMap((jCal) => new ICAL.Component(jCal).getAllSubcomponents("vevent"));
 }

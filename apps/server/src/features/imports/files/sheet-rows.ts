@@ -5,7 +5,8 @@ import { LIMITS } from "@fantamates/domain/rules/limits";
 import { unguardText } from "@fantamates/domain/rules/spreadsheet-text";
 
 const MOST_COLUMNS = 256;
-const RULE_OR_FENCE = /^(?:```\w*|:?[-=_]{3,}:?)?$/;
+/** Nothing, a chat's code fence, a ruled line, or a unit such as "(credits)" under a header. */
+const NO_DATA = /^(?:```\w*|:?[-=_]{3,}:?|[([][^()[\]]{1,12}[)\]])?$/;
 
 export function tooManyRows(): ApiError {
   return new ApiError("import_too_many_rows", { rows: LIMITS.importRows });
@@ -18,7 +19,7 @@ export function collectRow(rows: SheetRow[], row: number, written: string[]): vo
     throw new ApiError("import_too_many_columns", { columns: MOST_COLUMNS });
   }
   const cells = written.slice(0, filled).map((cell) => unguardText(tidy(cell)));
-  if (cells.every((cell) => RULE_OR_FENCE.test(cell))) return;
+  if (cells.every((cell) => NO_DATA.test(cell))) return;
 
   rows.push({ row, cells, width: written.length });
   if (rows.length > LIMITS.importRows + ROWS_ABOVE_TABLE) throw tooManyRows();
