@@ -201,7 +201,7 @@ describe("the calendar feed", () => {
   });
 
   it("ends when renewed or revoked, and for good when its owner leaves", async () => {
-    const { teamId, coach, player } = await createClub(server);
+    const { teamId, code, coach, player } = await createClub(server);
     const statusOf = async ({ url }: { url: string }) => (await open(url)).status;
     const coachs = await coach.api.createCalendarFeed({ teamId });
     const first = await player.api.createCalendarFeed({ teamId });
@@ -216,6 +216,8 @@ describe("the calendar feed", () => {
 
     const third = await player.api.createCalendarFeed({ teamId });
     await player.api.removeMember({ teamId, memberId: player.memberId });
+    expect(await statusOf(third)).toBe(404);
+    await player.api.joinTeam({ body: { code } });
 
     expect([await statusOf(third), await statusOf(coachs)]).toEqual([404, 200]);
   });

@@ -1,25 +1,14 @@
-import type { ImportOutcome } from "@fantamates/domain/contract/imports/schemas";
-import {
-  Banner,
-  GroupedList,
-  IconButton,
-  MainAction,
-  Text,
-  useConfirm,
-  useToast,
-} from "@fantamates/ui";
-import { useMutation } from "@tanstack/react-query";
+import { Button, GroupedList, IconButton, useConfirm, XStack } from "@fantamates/ui";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import { type ComponentType, type ReactNode, useRef, useState } from "react";
+import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useLeaveGuard } from "../../forms/leave-guard";
-import { useErrorText } from "../../i18n/error-text";
-import { goBack } from "../../shell/navigation";
 import { StackScreen } from "../../shell/StackScreen";
-import type { FilePreview } from "./file-preview";
 import type { ImportLine, ImportLines } from "./import-lines";
+import { ImportAction, type ImportActionProps } from "./ImportAction";
 import { LineRow, type LineView, ProblemRow } from "./LineRow";
+
+const ROWS_TICKED_BY_HAND = 6;
 
 export interface LineEditorProps<Values> {
   title: string;
@@ -28,63 +17,27 @@ export interface LineEditorProps<Values> {
   onClose: () => void;
 }
 
-interface ImportReviewProps<Values> {
-  subject: "roster" | "fixtures";
-  source: Pick<FilePreview<unknown, unknown>, "shown" | "error" | "isReading" | "close">;
-  lines: ImportLines<Values>;
+interface ImportReviewProps<Values> extends ImportActionProps<Values> {
   viewOf: (line: ImportLine<Values>) => LineView;
   Editor: ComponentType<LineEditorProps<Values>>;
-  /** Resolves to null if the person thinks better of it. */
-  onImport: (rows: Values[]) => Promise<ImportOutcome | null>;
   /** What concerns the whole file. */
   children: ReactNode;
 }
 
-function ImportAction<Values>({
-  subject,
-  source,
-  lines,
-  onImport,
-}: ImportReviewProps<Values>): ReactNode {
+function TickAll<Values>({ readable, ticked, tickAll }: ImportLines<Values>): ReactNode {
   const { t } = useTranslation();
-  const errorText = useErrorText();
-  const toast = useToast();
-  const isImported = useRef(false);
-  useLeaveGuard(lines.hasChanges, () => isImported.current);
-
-  const importing = useMutation({
-    mutationFn: () => onImport(lines.ticked),
-    onSuccess(outcome) {
-      if (!outcome) return;
-      isImported.current = true;
-      toast(t(outcome.changed > 0 ? "imports.addedAndChanged" : "imports.added", outcome));
-      goBack("/manage");
-    },
-  });
-  const error = source.error ?? importing.error;
-  const { readable, toFix, ticked } = lines;
-  const isAllKnown = readable.length > 0 && readable.every(({ isKnown }) => isKnown);
-  const nothingToDo = t(isAllKnown ? "imports.nothingNew" : "imports.nothingTicked");
-
+  const tickable = readable.filter(({ isKnown }) => !isKnown).length;
+  if (tickable <= ROWS_TICKED_BY_HAND) return null;
+  const areAllTicked = ticked.length >= tickable;
   return (
-    <>
-      {error && <Banner tone="bad" message={errorText(error)} />}
-      {toFix.length > 0 && ticked.length > 0 && (
-        <Text variant="caption" textAlign="center">
-          {t("imports.unfixed", { count: toFix.length })}
-        </Text>
-      )}
-      <MainAction
-        label={
-          ticked.length > 0
-            ? t(`imports.${subject}.apply`, { count: ticked.length })
-            : t("imports.apply")
-        }
-        blockedBy={ticked.length === 0 ? nothingToDo : null}
-        busy={importing.isPending || source.isReading}
-        onPress={() => importing.mutate()}
+    <XStack justifyContent="flex-end">
+      <Button
+        compact
+        variant="quiet"
+        label={t(areAllTicked ? "imports.tickNone" : "imports.tickAll")}
+        onPress={() => tickAll(!areAllTicked)}
       />
-    </>
+    </XStack>
   );
 }
 
@@ -120,7 +73,12 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
       footer={<ImportAction {...props} />}
     >
       <GroupedList
-        above={children}
+        above={
+          <>
+            {children}
+            <TickAll {...lines} />
+          </>
+        }
         sections={[
           {
             key: "toFix",

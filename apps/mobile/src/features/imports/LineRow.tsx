@@ -84,7 +84,7 @@ export function ProblemRow({
     <Row
       title={[t("imports.rowNumber", { row }), title].filter(Boolean).join(" · ")}
       subtitle={problems.map(({ code, value }) => (
-        <Text key={code} variant="caption" color="$bad" flexShrink={1}>
+        <Text key={`${code} ${value}`} variant="caption" color="$bad" flexShrink={1}>
           {t(`imports.problems.${code}`, { value })}
         </Text>
       ))}

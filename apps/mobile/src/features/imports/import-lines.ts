@@ -8,7 +8,7 @@ export interface ImportLine<Values> {
   row: number;
   values: Values;
   ticked: boolean;
-  /** The team has it already, so there is nothing to tick. */
+  /** The team or an earlier row has it already, so there is nothing to tick. */
   isKnown: boolean;
   marks: { label: string; tone: Tone }[];
   problems: PreviewProblem[];
@@ -19,6 +19,7 @@ export interface ImportLines<Values> {
   toFix: ImportLine<Values>[];
   ticked: Values[];
   hasChanges: boolean;
+  tickAll: (ticked: boolean) => void;
   change: (line: ImportLine<Values>, change: Partial<ImportLine<Values>>) => void;
 }
 
@@ -56,6 +57,11 @@ export function useImportLines<Values>(read: readonly ImportLine<Values>[]): Imp
     toFix: lines.filter(({ problems }) => problems.length > 0),
     ticked: readable.filter(({ ticked }) => ticked).map(({ values }) => values),
     hasChanges: Object.values(changes).some(({ values }) => values),
+    tickAll(ticked) {
+      const tickable = readable.filter(({ isKnown }) => !isKnown);
+      const ticks = tickable.map(({ key }) => [key, { ...changes[key], ticked }]);
+      setChanges({ ...changes, ...Object.fromEntries(ticks) });
+    },
     change: ({ key }, change) =>
       setChanges((earlier) => ({ ...earlier, [key]: { ...earlier[key], ...change } })),
   };

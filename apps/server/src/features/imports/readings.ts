@@ -1,3 +1,4 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Query } from "@fantamates/domain/contract/calls";
 import type { FixtureField, RosterField } from "@fantamates/domain/rules/imports/fields";
 import { findFixtureTable } from "@fantamates/domain/rules/imports/fixture-table";
@@ -52,7 +53,8 @@ export async function readRosterFile(
   bytes: Uint8Array,
   { filename, sheet, columns }: Query<"previewRoster">,
 ): Promise<Reading<PlayerRow, PlayerDraft> & Layout<RosterField>> {
-  const { sheets } = await readFile(bytes, filename);
+  const { format, sheets } = await readFile(bytes, filename);
+  if (format === "calendar") throw new ApiError("import_format_unknown", { format: "ICS" });
   const table = corrected(findRosterTable(chosenSheets(sheets, sheet)), columns);
   const isList = !columns && isNameList(table);
   const reading = isList ? readRosterList(table) : readRosterTable(table);

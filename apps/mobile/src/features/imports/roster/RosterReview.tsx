@@ -27,14 +27,17 @@ const TONES = {
   repeated: "warning",
 } as const;
 
-function linesOf({ rows, problems }: RosterPreview, t: TFunction): ImportLine<PlayerDraft>[] {
+function linesOf(
+  { rows, problems, columns }: RosterPreview,
+  t: TFunction,
+): ImportLine<PlayerDraft>[] {
   const readable = rows.map(({ row, standing, name, role, cost, isStaff }, index) => ({
     // One line of a chat can name several players.
-    key: rows[index - 1]?.row === row ? `${row} ${index}` : String(row),
+    key: columns.length === 0 ? `${row} ${index}` : String(row),
     row,
     values: { name, role, cost, isStaff },
     ticked: standing === "new",
-    isKnown: standing === "known",
+    isKnown: standing === "known" || standing === "repeated",
     marks:
       standing === "new"
         ? []

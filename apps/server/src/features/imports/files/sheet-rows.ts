@@ -6,7 +6,7 @@ import { unguardText } from "@fantamates/domain/rules/spreadsheet-text";
 
 const MOST_COLUMNS = 256;
 /** Nothing, a chat's code fence, a ruled line, or a unit such as "(credits)" under a header. */
-const NO_DATA = /^(?:```\w*|:?[-=_]{3,}:?|[([][^()[\]]{1,12}[)\]])?$/;
+const NO_DATA = /^(?:```\w*|:?[-=_]{3,}:?|[€$£%]|[([][^()[\]]{1,12}[)\]])?$/;
 
 export function tooManyRows(): ApiError {
   return new ApiError("import_too_many_rows", { rows: LIMITS.importRows });
