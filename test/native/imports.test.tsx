@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
@@ -30,8 +30,10 @@ const BYTES = Uint8Array.of(1, 2, 3);
 const LAYOUT = { sheet: "", sheets: [], columns: [], problems: [] };
 const OUTCOME = { added: 1, changed: 0, skipped: 0 };
 
-const press = async (name: string | RegExp, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+async function press(name: string, role = "button") {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => void fireEvent.press(control));
+}
 
 function offerFile(size: number) {
   const file = { name: "list.csv", uri: "file://cache/list.csv", size, lastModified: 0 };

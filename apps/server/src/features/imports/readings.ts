@@ -7,6 +7,7 @@ import {
   type FixtureReading,
   readFixtures,
 } from "@fantamates/domain/rules/imports/fixtures";
+import { entriesIn } from "@fantamates/domain/rules/imports/name-list";
 import type { Reading } from "@fantamates/domain/rules/imports/problems";
 import {
   type PlayerDraft,
@@ -57,8 +58,8 @@ export async function readRosterFile(
   if (format === "calendar") throw new ApiError("import_format_unknown", { format: "ICS" });
   const table = corrected(findRosterTable(chosenSheets(sheets, sheet)), columns);
   const isList = !columns && isNameList(table);
+  if (isList && entriesIn(table.rows) > LIMITS.importRows) throw tooManyRows();
   const reading = isList ? readRosterList(table) : readRosterTable(table);
-  if (reading.rows.length > LIMITS.importRows) throw tooManyRows();
   return { ...reading, ...layoutOf(sheets, table, !isList) };
 }
 

@@ -41,13 +41,13 @@ export function findOwnClub(pairings: readonly string[][], teamName: string): st
   const clubs = clubsIn(pairings);
   const alike = clubs.filter(clubMatcher(teamName));
   const exact = alike.filter((club) => keyOf(club) === keyOf(teamName));
-  const everywhere = (pairings[0] ?? []).filter((club) => {
+  const named = [exact, alike].find((found) => found.length === 1)?.[0];
+  // A few rows of a league can have a stranger in common; a longer run is a club's own list.
+  if (named !== undefined || pairings.length <= 3) return named ?? null;
+
+  const [everywhere = null, another] = (pairings[0] ?? []).filter((club) => {
     const isClub = clubMatcher(club);
     return pairings.every((sides) => sides.some(isClub));
   });
-  // A few rows of a league can have a stranger in common; a longer run is a club's own list.
-  const isOwnList = pairings.length > 3;
-  return (
-    [exact, alike, isOwnList ? everywhere : []].find((found) => found.length === 1)?.[0] ?? null
-  );
+  return another === undefined ? everywhere : null;
 }

@@ -14,6 +14,7 @@ const SENT_AT =
   /^(?:\[[\d\s.,/:apm-]{8,30}\]|[\d./]{6,10},? [\d:.]{4,8}(?: [ap]m)? -) [^:]{1,60}: /i;
 const NUMBER = /^(?:(?:\d\uFE0F?\u20E3){1,3}|[#(]?\d{1,3}(?:[°º]? ?[.):–—-](?!\d)|[°º]? |$)) ?/;
 const BULLET = /^[-–—•·*▪●◦‣>+@~_ ]{1,6}/;
+const BETWEEN_NAMES = /[,;]/;
 const CHATTER = /\d[:./]\d|\?|https?:/;
 
 const withoutMarks = (text: string): string =>
@@ -40,12 +41,17 @@ function nameAndRole(text: string): { name: string; role?: string } {
 
 function namesInLine(line: string): { name: string; role?: string }[] {
   const named: { name: string; role?: string }[] = [];
-  for (const part of line.split(/[,;]/).map(tidy).map(withoutMarks).filter(Boolean)) {
+  for (const part of line.split(BETWEEN_NAMES).map(tidy).map(withoutMarks).filter(Boolean)) {
     const previous = named.at(-1);
     if (previous && isRoleWord(part)) previous.role = part;
     else named.push(nameAndRole(part));
   }
   return named;
+}
+
+/** One line can hold many. Counting them is far quicker than reading them. */
+export function entriesIn(rows: SheetRow[]): number {
+  return rows.reduce((count, { cells }) => count + cells.join().split(BETWEEN_NAMES).length, 0);
 }
 
 /** The names in a message: numbered, bulleted or between commas, perhaps under role headings. */

@@ -12,6 +12,7 @@ export interface Billing {
 type ClubTest = (name: string) => boolean;
 
 const LONGEST_TITLE = 500;
+const MOST_PARTS = 8;
 const VERSUS =
   /(?:^| )(?:(?:[Vv][Ss]|v|gg)(?:\. ?| )|(?:[Vv]ersus|[Aa]gainst|[Cc]ontr[oa]|CONTR[OA]|[Gg]egen|GEGEN) )/;
 const DASH = / [-:xV] | ?[–—] ?| -|- /;
@@ -30,9 +31,9 @@ function undecorated(title: string): string {
 
 /** Each clause of a title, as the names that dashes part in it. */
 function clausesOf(text: string): string[][] {
-  return text.split(CLAUSE).map((clause) =>
+  return text.split(CLAUSE, MOST_PARTS).map((clause) =>
     clause
-      .split(DASH)
+      .split(DASH, MOST_PARTS)
       .map((name) => name.replace(/^[ *-]{1,9}|[ *!:-]{1,9}$/g, ""))
       .filter(Boolean),
   );
@@ -53,7 +54,7 @@ function partedAtHyphen(name: string, isOwn: ClubTest): string[] {
   if (isOwn(name)) return [name];
   const own = withoutLeadingLabel(name);
   if (isOwn(own)) return [own];
-  const splits = [...name.matchAll(/-/g)].slice(0, 4);
+  const splits = [...name.matchAll(/-/g)].slice(0, MOST_PARTS);
   const halves = splits.map(({ index }) => [name.slice(0, index), name.slice(index + 1)]);
   return halves.find((sides) => sides.some(isOwn)) ?? [name];
 }

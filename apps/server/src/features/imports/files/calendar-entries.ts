@@ -70,7 +70,7 @@ function startReader(): (
   };
 }
 
-function eventsIn(text: string): ICAL.Component[] {
+export function eventsIn(text: string): ICAL.Component[] {
   // A space before a line break belongs to the value only where the next line continues it.
   const parsed: unknown[][] = ICAL.parse(text.replace(/[ \t]{1,40}\n(?![ \t])/g, "\n"));
   const calendars = Array.isArray(parsed[0]) ? parsed : [parsed];
@@ -78,8 +78,7 @@ function eventsIn(text: string): ICAL.Component[] {
 }
 
 /** Every occurrence in file order, with repeats written out and their exceptions applied. */
-export function calendarEntries(text: string): CalendarEntry[] {
-  const events = eventsIn(text);
+export function calendarEntries(events: ICAL.Component[]): CalendarEntry[] {
   if (events.length > LIMITS.importRows) throw tooManyRows();
 
   const occurrence = (event: ICAL.Component, start: ICAL.Time): string =>

@@ -6,7 +6,7 @@ import type { SheetRow } from "@fantamates/domain/rules/imports/table";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 import { toInstant } from "@fantamates/domain/rules/zoned-time";
 
-import { calendarEntries, type CalendarEntry } from "./calendar-entries";
+import { calendarEntries, type CalendarEntry, eventsIn } from "./calendar-entries";
 import { collectRow } from "./sheet-rows";
 
 const HEADER: FixtureField[] = ["date", "title", "place", "type", "status"];
@@ -15,9 +15,10 @@ const READING_MS = 2000;
 /** ical.js searches for ever for a day that never comes, such as each 30 February. */
 function entriesInTime(text: string): CalendarEntry[] {
   try {
+    const events = eventsIn(text);
     return runInNewContext(
       "read()",
-      { read: () => calendarEntries(text) },
+      { read: () => calendarEntries(events) },
       { timeout: READING_MS },
     );
   } catch (error) {
