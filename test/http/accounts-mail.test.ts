@@ -1,9 +1,7 @@
-import { randomUUID } from "node:crypto";
-
 import { forgetExpiredTokens } from "@fantamates/server/features/accounts/jobs";
 import { describe, expect, test } from "vitest";
 
-import { nextConfirmation, nextMagicLink } from "../support/account-mail";
+import { newAddress, nextConfirmation, nextMagicLink } from "../support/account-mail";
 import { PASSWORD, signUp } from "../support/club";
 import { httpClient } from "../support/http";
 import { PUBLIC_URL, startTestServer } from "../support/server";
@@ -11,7 +9,6 @@ import { PUBLIC_URL, startTestServer } from "../support/server";
 const server = await startTestServer();
 const { stranger, mailbox, db } = server;
 
-const newAddress = () => `${randomUUID()}@example.com`;
 const verify = (body: object) => stranger.attempt("verifyMagicLink", { body });
 const login = (email: string, password = PASSWORD) =>
   stranger.attempt("login", { body: { email, password } });

@@ -1,16 +1,22 @@
+import { randomUUID } from "node:crypto";
+
 import type { Mailbox } from "./mailbox";
 
-async function nextLink(mailbox: Mailbox, email: string, subject: RegExp) {
+type Inbox = Pick<Mailbox, "nextTo">;
+
+export const newAddress = () => `${randomUUID()}@example.com`;
+
+async function nextLink(mailbox: Inbox, email: string, subject: RegExp) {
   const { text = "" } = await mailbox.nextTo(email, subject);
   const url = new URL(/https?:\S+/.exec(text)![0]);
   return { text, url, token: url.searchParams.get("token")! };
 }
 
-export async function nextMagicLink(mailbox: Mailbox, email: string) {
+export async function nextMagicLink(mailbox: Inbox, email: string) {
   const link = await nextLink(mailbox, email, /^Sign in/);
   return { ...link, code: /^\d{6}$/m.exec(link.text)![0] };
 }
 
-export function nextConfirmation(mailbox: Mailbox, email: string) {
+export function nextConfirmation(mailbox: Inbox, email: string) {
   return nextLink(mailbox, email, /^Confirm/);
 }
