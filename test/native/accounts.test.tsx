@@ -61,6 +61,9 @@ test("a mailed code leads a new account to its name", async () => {
   await tap("Continue");
   expect(await screen.findByRole("heading", { name: "Welcome to Fantamates" })).toBeOnTheScreen();
   expect(app.callsTo("verifyMagicLink")).toEqual([{ body: { email: USER.email, code: "123456" } }]);
+
+  await tap("Continue");
+  expect(await screen.findByText("Fill this in.")).toBeOnTheScreen();
 });
 
 test("a link that opens the app is spent by Continue alone, and a new password is offered", async () => {

@@ -1,9 +1,7 @@
-import { Badge, Row, RowGroup, Section } from "@fantamates/ui";
+import { Row, RowGroup, Section } from "@fantamates/ui";
 import { router } from "expo-router";
-import Check from "lucide-react-native/icons/check";
 import KeyRound from "lucide-react-native/icons/key-round";
 import Languages from "lucide-react-native/icons/languages";
-import Mail from "lucide-react-native/icons/mail";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +9,7 @@ import { useMe } from "../../data/me";
 import { useLanguage } from "../../i18n/language";
 import { StackScreen } from "../../shell/StackScreen";
 import { OwnAvatar } from "../avatars/OwnAvatar";
+import { AddressRow } from "./address/AddressRow";
 import { LANGUAGE_NAMES, LanguageSheet } from "./LanguageSheet";
 import { OwnDataRows } from "./own-data/OwnDataRows";
 import { SignOutRows } from "./SignOutRows";
@@ -34,19 +33,7 @@ export function AccountScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup>
-        <Row
-          icon={Mail}
-          title={user.email}
-          subtitle={
-            user.emailConfirmed ? (
-              <Badge tone="good" icon={Check} label={t("accounts.address.confirmed")} />
-            ) : (
-              <Badge tone="warning" label={t("accounts.address.unconfirmed")} />
-            )
-          }
-          chevron={!user.emailConfirmed}
-          onPress={user.emailConfirmed ? undefined : () => router.push("/account/email")}
-        />
+        <AddressRow />
         <Row
           icon={KeyRound}
           title={t(user.hasPassword ? "accounts.password.change" : "accounts.password.set")}

@@ -61,14 +61,17 @@ export function PasswordScreen(): ReactNode {
         />
       ) : null}
       {question.isAsked && (
-        <FormTextField
-          control={form.control}
-          name="currentPassword"
-          label={t("accounts.fields.currentPassword")}
-          {...INPUT_KINDS.currentPassword}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus("password")}
-        />
+        <>
+          <FormTextField
+            control={form.control}
+            name="currentPassword"
+            label={t("accounts.fields.currentPassword")}
+            {...INPUT_KINDS.currentPassword}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus("password")}
+          />
+          <ForgottenPassword onProved={question.waive} />
+        </>
       )}
       <FormTextField
         control={form.control}
@@ -81,7 +84,6 @@ export function PasswordScreen(): ReactNode {
       />
       <Text color="$muted">{t("accounts.password.signsOthersOut")}</Text>
       <FormProblem form={form} />
-      {question.isAsked && <ForgottenPassword onProved={question.waive} />}
     </StackScreen>
   );
 }
