@@ -72,6 +72,10 @@ describe("adding", () => {
     const [one, again] = await Promise.all([ours.add(body), ours.add(body)]);
 
     expect(again).toEqual(one);
+    for (const edit of [{ place: "Gym" }, { repeatWeeklyUntil: "2100-05-01" }])
+      expect(await ours.tryAdd({ ...body, ...edit })).toMatchObject({
+        code: "event_already_added",
+      });
     expect(await ours.events()).toHaveLength(4);
     expect(await theirs.tryAdd(body)).toMatchObject({ status: 404 });
     expect(await theirs.tryChange(one.id, { place: "Elsewhere" })).toMatchObject({ status: 404 });

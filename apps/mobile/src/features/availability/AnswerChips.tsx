@@ -1,13 +1,16 @@
 import { type Answer, ANSWERS } from "@fantamates/domain/rules/availability";
 import { Chip, space, XStack } from "@fantamates/ui";
 import Check from "lucide-react-native/icons/check";
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import CircleX from "lucide-react-native/icons/circle-x";
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-export const ANSWER_LOOKS = {
-  in: { icon: Check, tone: "good" },
-  out: { icon: X, tone: "bad" },
+// The chosen one has an icon of its own, so that colour alone does not tell.
+const LOOKS = {
+  in: { icon: Check, chosenIcon: CircleCheck, tone: "good" },
+  out: { icon: X, chosenIcon: CircleX, tone: "bad" },
 } as const;
 
 interface AnswerChipsProps {
@@ -26,7 +29,8 @@ export function AnswerChips({ subject, value, onPress, compact }: AnswerChipsPro
       {ANSWERS.map((answer) => (
         <Chip
           key={answer}
-          {...ANSWER_LOOKS[answer]}
+          icon={answer === value ? LOOKS[answer].chosenIcon : LOOKS[answer].icon}
+          tone={LOOKS[answer].tone}
           label={t(`availability.mine.${answer}`)}
           accessibilityLabel={`${t(`availability.mine.${answer}`)}: ${subject}`}
           selected={answer === value}

@@ -21,7 +21,7 @@ interface EventRowProps {
 
 export function EventRow({ event, compact }: EventRowProps): ReactNode {
   const { t } = useTranslation();
-  const { pattern } = useFormat();
+  const { pattern, time } = useFormat();
   const { isUnsent } = useAnswer(event, { id: useMembership().member.id, answer: event.answer });
   const isOpen = useIsOpenToAnswers(event);
   const { startsAt, place, inCount } = event;
@@ -34,7 +34,7 @@ export function EventRow({ event, compact }: EventRowProps): ReactNode {
       subtitle={
         <>
           <Text variant="caption" width="100%" numberOfLines={1}>
-            {dotted(pattern(startsAt, "EEE HH:mm"), place)}
+            {dotted(`${pattern(startsAt, "EEE")} ${time(startsAt)}`, place)}
           </Text>
           {event.status === "cancelled" && <Badge tone="bad" label={t("events.cancelled")} />}
           {isOpen && <CallupBadge calledUp={event.calledUp} />}

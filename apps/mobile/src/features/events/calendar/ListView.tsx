@@ -1,8 +1,6 @@
 import type { CalendarEntry } from "@fantamates/domain/contract/events/schemas";
 import { monthOf } from "@fantamates/domain/rules/months";
-import { EmptyState, GroupedList } from "@fantamates/ui";
-import { router } from "expo-router";
-import CalendarDays from "lucide-react-native/icons/calendar-days";
+import { GroupedList } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +9,7 @@ import { useDateHeadings } from "../date-headings";
 import { type CalendarViewProps, type Days, useDays } from "./days";
 import { EventRow } from "./EventRow";
 import { FeedLink } from "./FeedLink";
+import { NoEvents } from "./NoEvents";
 
 interface Agenda {
   comingByMonth: Map<string, CalendarEntry[]>;
@@ -32,7 +31,6 @@ export function ListView({ events, canAdd }: CalendarViewProps): ReactNode {
   const { t } = useTranslation();
   const headings = useDateHeadings();
   const { comingByMonth, latestFirst } = agendaOf(useDays(events));
-  const add = { label: t("events.calendar.addFirst"), onPress: () => router.push("/event/new") };
 
   return (
     <GroupedList
@@ -43,15 +41,7 @@ export function ListView({ events, canAdd }: CalendarViewProps): ReactNode {
       ]}
       keyOf={({ id }) => id}
       renderItem={(event) => <EventRow event={event} compact />}
-      empty={
-        <EmptyState
-          icon={CalendarDays}
-          title={t("events.calendar.empty")}
-          message={t(canAdd ? "events.calendar.emptyForAdmin" : "events.calendar.emptyForMember")}
-          action={canAdd ? add : undefined}
-        />
-      }
-      below={events.length > 0 && <FeedLink />}
+      below={events.length > 0 ? <FeedLink /> : <NoEvents canAdd={canAdd} />}
     />
   );
 }

@@ -11,6 +11,7 @@ import { type CalendarViewProps, useDays } from "./days";
 import { EventRow } from "./EventRow";
 import { FeedLink } from "./FeedLink";
 import { MonthGrid } from "./MonthGrid";
+import { NoEvents } from "./NoEvents";
 
 const NEXT_DAYS_SHOWN = 2;
 
@@ -44,10 +45,8 @@ export function MonthView({ events, canAdd }: CalendarViewProps): ReactNode {
         <>
           <MonthGrid {...days} selected={selected} onSelect={setChosen} />
           <Section title={headings.day(selected)} action={add}>
-            {eventsOn(selected).length === 0 && (
-              <Text color="$muted">
-                {t(events.length > 0 ? "events.calendar.freeDay" : "events.calendar.empty")}
-              </Text>
+            {events.length > 0 && eventsOn(selected).length === 0 && (
+              <Text color="$muted">{t("events.calendar.freeDay")}</Text>
             )}
           </Section>
         </>
@@ -58,7 +57,7 @@ export function MonthView({ events, canAdd }: CalendarViewProps): ReactNode {
       ]}
       keyOf={({ id }) => id}
       renderItem={(event) => <EventRow event={event} />}
-      below={events.length > 0 && <FeedLink />}
+      below={events.length > 0 ? <FeedLink /> : <NoEvents canAdd={canAdd} />}
     />
   );
 }

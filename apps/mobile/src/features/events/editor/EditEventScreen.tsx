@@ -61,7 +61,7 @@ function Editor({ event }: { event: EventDetail }): ReactNode {
           options={SERIES_SCOPES.map((value) => ({ value, label: t(`events.scopes.${value}`) }))}
         />
       )}
-      <EventFields form={form} canRepeat={event.following === 0} />
+      <EventFields form={form} canRepeat={event.following === 0 && event.status === "scheduled"} />
       <CancelEvent event={event} scope={scope} />
       <DeleteEvent event={event} scope={scope} />
     </StackScreen>

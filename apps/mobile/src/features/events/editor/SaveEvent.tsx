@@ -32,10 +32,14 @@ export function SaveEvent({ form, stored }: SaveEventProps): ReactNode {
   const { timeZone } = useMembership().team;
   const clock = useServerClock();
   const confirm = useConfirm();
+  // On a small phone the field at fault may be scrolled out of sight.
+  const hasErrors = Object.keys(form.formState.errors).length > 0;
+  const problem = form.problem ?? (hasErrors ? t("events.editor.checkFields") : undefined);
 
   async function save(): Promise<void> {
     const values = form.getValues();
-    const kickoff = values.type === "match" ? toInstant(values, timeZone) : null;
+    const kickoff =
+      values.type === "match" && (await form.trigger()) ? toInstant(values, timeZone) : null;
     const effect = kickoff && effectOf(kickoff, stored, clock());
     const agreed =
       !effect ||
@@ -49,7 +53,7 @@ export function SaveEvent({ form, stored }: SaveEventProps): ReactNode {
 
   return (
     <>
-      <FormProblem form={form} />
+      <FormProblem form={{ problem }} />
       <MainAction label={t("common.save")} busy={form.formState.isSubmitting} onPress={save} />
     </>
   );
