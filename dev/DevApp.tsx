@@ -7,8 +7,9 @@ import { localPushGateway } from "./push/app-gateway";
 // Kept out of the entry file, so that adding a route refreshes the app instead of restarting it.
 const routes = require.context("../apps/mobile/app", true, /\.tsx$/);
 
-const { backend } = deviceServices();
-const services = { backend, pushGateway: localPushGateway(backend.url) };
+const device = deviceServices();
+// A service worker would go on serving the code from before each edit.
+const services = { ...device, releases: undefined, pushGateway: localPushGateway(device.backend.url) };
 
 export function DevApp(): ReactNode {
   return <Root routes={routes} services={services} />;

@@ -5,6 +5,7 @@ import { guarded } from "@fantamates/mobile/src/shell/guarded";
 import { QueryView } from "@fantamates/mobile/src/shell/QueryView";
 import { StackScreen } from "@fantamates/mobile/src/shell/StackScreen";
 import { Button, Text } from "@fantamates/ui";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import { PLAYER, TEAM, USER, uuid } from "./support/fixtures";
@@ -51,6 +52,16 @@ test("a stranger signs in, and arrives where the link led", async () => {
   await userEvent.press(screen.getByRole("button", { name: "Sign in" }));
   expect(await screen.findByText("0 managers")).toBeOnTheScreen();
   expect(keychain.get("credentials")).toContain("refresh");
+});
+
+test("signing out without signal leaves nothing of the account on the phone", async () => {
+  const clearCachedFiles = jest.fn(async () => {});
+  await openApp("/account", { services: { clearCachedFiles } });
+  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await screen.findByRole("button", { name: "Sign in" });
+  expect(keychain.size).toBe(0);
+  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(USER.id);
+  expect(clearCachedFiles).toHaveBeenCalled();
 });
 
 test("a restart without signal opens from storage, and says how old that is", async () => {

@@ -1,5 +1,6 @@
 import { backendAt } from "../ports/backend";
 import type { Services } from "../ports/services";
+import { clearCachedFiles } from "./cached-files";
 import { startCrashlytics } from "./crashlytics";
 import { createReminderScheduler } from "./reminders";
 
@@ -9,6 +10,6 @@ export function deviceServices(): Services {
   return {
     backend: backendAt(address),
     crashReporter: startCrashlytics(),
-    reminders: createReminderScheduler(),
+    reminders: createReminderScheduler(), clearCachedFiles,
   };
 }

@@ -11,4 +11,6 @@ export interface Services {
   crashReporter?: CrashReporter;
   reminders?: ReminderScheduler;
   releases?: Releases;
+  /** Removes the files that a phone keeps outside the account's storage. */
+  clearCachedFiles?: () => Promise<void>;
 }

@@ -6,6 +6,7 @@ import { refreshTeam } from "../data/query-keys";
 import { keepQueriesStored } from "../data/stored-queries";
 import { openAccountStorage, type AccountStorage } from "../device/account-storage";
 import type { Backend } from "../ports/backend";
+import type { Services } from "../ports/services";
 import { tokensOf } from "./credentials";
 import { openDrafts, type Drafts } from "./draft-store";
 import { openOutbox, type Outbox } from "./outbox/outbox";
@@ -32,7 +33,7 @@ export interface Account {
   wipe: () => Promise<void>;
 }
 
-export interface AccountTools {
+export interface AccountTools extends Pick<Services, "clearCachedFiles"> {
   queryClient: QueryClient;
   connect: Backend["connect"];
   report: (error: Error) => void;
@@ -40,7 +41,7 @@ export interface AccountTools {
 
 export async function openAccount(
   id: string,
-  { queryClient, connect, report }: AccountTools,
+  { queryClient, connect, report, clearCachedFiles }: AccountTools,
   onSessionEnded: () => void,
 ): Promise<Account> {
   const storage = openAccountStorage(id);
@@ -68,6 +69,7 @@ export async function openAccount(
     async wipe() {
       await storage.wipe();
       await tokens.write(null);
+      await clearCachedFiles?.().catch(report);
     },
   };
 }

@@ -26,6 +26,7 @@ export async function startRuntime(services: Services): Promise<Runtime> {
   const session = await openSession({
     queryClient,
     connect: (options) => services.backend.connect({ ...everyClient, ...options }),
+    clearCachedFiles: services.clearCachedFiles,
     report: (error) => services.crashReporter?.recordError(error),
   });
   const guest = services.backend.connect(everyClient);
