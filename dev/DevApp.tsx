@@ -9,7 +9,11 @@ const routes = require.context("../apps/mobile/app", true, /\.tsx$/);
 
 const device = deviceServices();
 // A service worker would go on serving the code from before each edit.
-const services = { ...device, releases: undefined, pushGateway: localPushGateway(device.backend.url) };
+const services = {
+  ...device,
+  releases: undefined,
+  pushGateway: localPushGateway(device.backend.url),
+};
 
 export function DevApp(): ReactNode {
   return <Root routes={routes} services={services} />;

@@ -10,6 +10,7 @@ export function deviceServices(): Services {
   return {
     backend: backendAt(address),
     crashReporter: startCrashlytics(),
-    reminders: createReminderScheduler(), clearCachedFiles,
+    reminders: createReminderScheduler(),
+    clearCachedFiles,
   };
 }
