@@ -35,9 +35,9 @@ test("one proxy is trusted behind https, and none otherwise", () => {
 });
 
 test("a bad setting stops the start, by name", async () => {
-  const { exited, output } = spawnServer({ ...good, SMTP_URL: "" });
-  expect(await exited).toBe(1);
-  expect(output()).toContain("SMTP_URL is missing");
+  await expect(spawnServer({ ...good, SMTP_URL: "" })).rejects.toThrow(
+    /code 1.*SMTP_URL is missing/s,
+  );
 });
 
 test("a subject cannot add a header, and a server that must offer TLS gets nothing without it", async () => {

@@ -3,14 +3,14 @@ import { randomBytes } from "node:crypto";
 import { connectionTo } from "@fantamates/server/db/pool";
 import pg from "pg";
 
-function urlOf(name: string) {
+export function databaseUrl(name: string) {
   const url = new URL(process.env.DATABASE_URL || "postgres://localhost");
   url.pathname = `/${name}`;
   return url.href;
 }
 
 async function administer(statement: string) {
-  const client = new pg.Client(connectionTo(urlOf("postgres")));
+  const client = new pg.Client(connectionTo(databaseUrl("postgres")));
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -19,5 +19,9 @@ async function administer(statement: string) {
 export async function createTestDatabase(template = "template0") {
   const name = `fantamates_test_${randomBytes(6).toString("hex")}`;
   await administer(`create database ${name} template ${template} encoding 'UTF8'`);
-  return { name, url: urlOf(name), drop: () => administer(`drop database ${name} with (force)`) };
+  return {
+    name,
+    url: databaseUrl(name),
+    drop: () => administer(`drop database ${name} with (force)`),
+  };
 }

@@ -1,25 +1,52 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { join } from "node:path";
+import { type AddressInfo, createServer } from "node:net";
+import { setTimeout as pause } from "node:timers/promises";
 
-import { expect, onTestFinished } from "vitest";
+async function freePort() {
+  const probe = createServer().listen(0, "127.0.0.1");
+  await once(probe, "listening");
+  const { port } = probe.address() as AddressInfo;
+  await once(probe.close(), "close");
+  return String(port);
+}
 
-/** The built server as a process of its own, killed when the test ends. */
-export function spawnServer(environment: Record<string, string>) {
-  const child = spawn(process.execPath, ["apps/server/dist/main.js"], {
-    cwd: join(import.meta.dirname, "../.."),
-    env: { ...process.env, ...environment },
+interface Launch {
+  /** Node's arguments, from the project's root. */
+  command?: string[];
+  stdout?: "pipe" | "inherit" | "ignore";
+}
+
+/** The built server as a process of its own, run as `npm start` runs it. */
+export async function spawnServer(
+  environment: Record<string, string>,
+  { command = ["apps/server/dist/main.js"], stdout = "pipe" }: Launch = {},
+) {
+  const PORT = await freePort();
+  const url = `http://127.0.0.1:${PORT}`;
+  const child = spawn(process.execPath, command, {
+    stdio: ["ignore", stdout, "pipe"],
+    env: {
+      ...process.env,
+      HOST: "127.0.0.1",
+      PORT,
+      PUBLIC_URL: url,
+      DATABASE_POOL_SIZE: "5",
+      MAIL_FROM: "Fantamates <team@fantamates.test>",
+      // Lets each client claim a network of its own, and so rate limits of its own.
+      TRUSTED_PROXIES: "1",
+      ...environment,
+    },
   });
   let output = "";
-  for (const stream of [child.stdout, child.stderr])
-    stream.on("data", (chunk) => (output += chunk));
-  const exited = once(child, "close").then(([code]) => code);
-  const kill = (signal: NodeJS.Signals) => (child.kill(signal), exited);
-  onTestFinished(() => kill("SIGKILL"));
+  for (const stream of [child.stdout, child.stderr]) stream?.on("data", (text) => (output += text));
+  let hasExited = false;
+  const exited = once(child, "close").then(([code]) => ((hasExited = true), code));
 
-  async function address() {
-    await expect.poll(() => output, { timeout: 60_000 }).toContain('"listening"');
-    return `http://127.0.0.1:${/"port":(\d+)/.exec(output)![1]}`;
+  while (!(await fetch(`${url}/health`).catch(() => undefined))?.ok) {
+    if (hasExited) throw new Error(`The server ended with code ${child.exitCode}.\n${output}`);
+    await pause(50);
   }
-  return { address, kill, exited, output: () => output };
+  const kill = (signal?: NodeJS.Signals) => (child.kill(signal), exited);
+  return { url, pid: child.pid!, kill, exited, output: () => output };
 }

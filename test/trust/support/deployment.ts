@@ -4,7 +4,6 @@ import { onTestFinished } from "vitest";
 
 import { createTestDatabase } from "../../support/databases";
 import { openMailbox } from "../../support/mailbox";
-import { testEnvironment } from "../../support/server";
 import { spawnServer } from "../../support/server-process";
 
 /** An empty database and a mailbox, for a test to start server processes on. */
@@ -17,8 +16,9 @@ export async function createDeployment() {
   });
 
   async function start() {
-    const running = spawnServer(testEnvironment(database.url, mailbox.url));
-    return { ...running, url: await running.address() };
+    const running = await spawnServer({ DATABASE_URL: database.url, SMTP_URL: mailbox.url });
+    onTestFinished(() => running.kill("SIGKILL"));
+    return running;
   }
   return { databaseUrl: database.url, db: createDatabase(pool), mailbox, start };
 }
