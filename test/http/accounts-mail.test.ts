@@ -2,7 +2,7 @@ import { forgetExpiredTokens } from "@fantamates/server/features/accounts/jobs";
 import { describe, expect, test } from "vitest";
 
 import { newAddress, nextConfirmation, nextMagicLink } from "../support/account-mail";
-import { PASSWORD, signUp } from "../support/club";
+import { createEmptyClub, PASSWORD, signUp } from "../support/club";
 import { httpClient } from "../support/http";
 import { PUBLIC_URL, startTestServer } from "../support/server";
 
@@ -204,6 +204,17 @@ describe("someone registered with another person's address", () => {
     const { refreshToken } = squatter;
     expect((await stranger.attempt("refreshSession", { body: { refreshToken } })).status).toBe(401);
     expect((await login(squatter.email)).status).toBe(401);
+  });
+
+  test("the calendar feed of whoever registered it ends too", async () => {
+    const { coach, teamId } = await createEmptyClub(server);
+    const feed = (await coach.api.createCalendarFeed({ teamId })).url.replace(
+      PUBLIC_URL,
+      server.url,
+    );
+    expect((await fetch(feed)).status).toBe(200);
+    await verify({ token: (await linkFor(coach.email)).token });
+    expect((await fetch(feed)).status).toBe(404);
   });
 
   test("nothing begun at that same moment outlives it", async () => {

@@ -187,6 +187,36 @@ describe("once confirmed", () => {
     },
   );
 
+  test("a match that locked before can still be rated, and its lineup carried over", async () => {
+    const { teamId, coach, tom, picks, playerId, addMatch, kickOff, link } = await tomJoins();
+    await coach.api.updateSettings({ teamId, body: { houseRules: { carryOver: true } } });
+    const [before, after] = [
+      { teamId, matchId: await addMatch() },
+      { teamId, matchId: await addMatch(inHours(99)) },
+    ];
+    await coach.api.setCallups({ ...before, body: { memberIds: [tom.memberId] } });
+    await tom.api.saveLineup({
+      ...before,
+      body: { picks: picks.with(2, tom.memberId), modifier: "none" },
+    });
+    await kickOff(before.matchId, 2);
+    await link();
+    await kickOff(after.matchId);
+
+    const { players } = await coach.api.getRatingsSheet(before);
+    expect(players.filter(({ calledUp }) => calledUp)).toMatchObject([{ id: tom.memberId }]);
+    for (const [match, memberId] of [
+      [before, tom.memberId],
+      [after, playerId],
+    ] as const)
+      await coach.api.publishRatings({
+        ...match,
+        body: { ratings: [{ memberId, played: true, vote: 7 }] },
+      });
+    const stats = await tom.api.getMemberStats({ teamId, memberId: playerId });
+    expect(stats).toMatchObject({ matchesPlayed: 2, fantasyTotal: 14 });
+  });
+
   test("a training counts once, as attended if either was present", async () => {
     const { teamId, coach, tom, playerId, link } = await tomJoins();
     for (const present of [tom.memberId, playerId, undefined]) {

@@ -16,18 +16,13 @@ export async function setClaim(
 ): Promise<void> {
   if (playerId) await requireUnclaimed(write, playerId);
   const answer = { claimed_id: playerId, created_at: write.now };
-  const changed = await write.db
+  await write.db
     .insertInto("claims")
     .values({ membership_id: memberId, ...answer })
-    .onConflict((conflict) =>
-      conflict
-        .column("membership_id")
-        .doUpdateSet(answer)
-        .where("claims.claimed_id", "is distinct from", playerId),
-    )
-    .returning("claimed_id")
-    .executeTakeFirst();
-  if (changed?.claimed_id) await notify(write, "admins", { kind: "claim_requested" });
+    .onConflict((conflict) => conflict.column("membership_id").doUpdateSet(answer))
+    .execute();
+  if (playerId)
+    await notify(write, "admins", { kind: "claim_requested" }, `${memberId}/${playerId}`);
 }
 
 /** Ends the claim that this member made, or all that were made of this player. */

@@ -8,10 +8,10 @@ const STAR =
   "M512 474l22.9 52.5 57 5.6-42.8 38 12.3 55.9L512 597l-49.4 29 12.3-55.9-42.8-38 57-5.6z";
 
 const TEAMMATES = [
-  { x: -560, y: 230 },
-  { x: -330, y: 800 },
-  { x: 1354, y: 230 },
-  { x: 1584, y: 800 },
+  { x: -420, y: 250 },
+  { x: -230, y: 800 },
+  { x: 1444, y: 250 },
+  { x: 1254, y: 800 },
 ];
 
 /** The app's mark on the halfway line, with teammates around it. */
