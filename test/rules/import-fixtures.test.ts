@@ -87,6 +87,11 @@ describe("a fixture list", () => {
     expect(answered).toMatchObject({ rows: CLEAN, otherClubsRows: 1 });
   });
 
+  it("goes by what a column holds where its header misleads", async () => {
+    const file = textFile("Day,Kick-off,Opponent,Venue", "Sun,21/03/2027 15:00,Real Navigli,H");
+    expect(await read(file)).toMatchObject({ rows: [{ ...CLEAN[0], place: null }], problems: [] });
+  });
+
   it("keeps a namesake's matches apart", async () => {
     const { rows } = await read(
       textFile(

@@ -118,6 +118,22 @@ describe("a roster file", () => {
     });
   });
 
+  it.each([
+    ["Central midfielder", "MID"],
+    ["Left wing back", "DEF"],
+    ["Esterno d'attacco", "FWD"],
+    ["GK / striker", "GK"],
+  ])("reads the role %s", async (written, role) => {
+    expect((await read("name,role", `Ugo Re,${written}`)).rows).toMatchObject([{ role }]);
+  });
+
+  it("does not take a first row that says Player for a header", async () => {
+    expect(await namesAndRoles("Gigi Ferri,Player", "Ugo Re,Player")).toEqual([
+      "Gigi Ferri",
+      "Ugo Re",
+    ]);
+  });
+
   it("marks coaches as staff, and takes roles from headings", async () => {
     const { rows } = await read("Nome;Ruolo", "Carla Conti;Allenatore", "Portieri;", "Gigi Ferri;");
     expect(rows).toMatchObject([{ isStaff: true }, { name: "Gigi Ferri", role: "GK" }]);
@@ -137,7 +153,11 @@ describe("a pasted list", () => {
   });
 
   it.each([
-    [["Gigi, Samir, Tom Keller"], ["Gigi", "Samir", "Tom Keller"]],
+    [
+      ["Gigi Ferri portiere", "Ugo Porta +39 333 1234567", "Tom MID 12"],
+      ["Gigi Ferri: GK", "Ugo Porta", "Tom: MID"],
+    ],
+    [["Gigi, Samir e Tom Keller"], ["Gigi", "Samir", "Tom Keller"]],
     [
       ["Gigi Ferri, Samir Haddad", "Tom Keller, Ugo Re"],
       ["Gigi Ferri", "Samir Haddad", "Tom Keller", "Ugo Re"],

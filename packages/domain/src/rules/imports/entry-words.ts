@@ -40,8 +40,11 @@ export function kindNamed(words: readonly string[]): EntryKind | undefined {
   return has(MATCH) || has(COMPETITION) ? "match" : undefined;
 }
 
-export function isBye(text: string): boolean {
-  return BYE.has(keyOf(text));
+/** For "Bye" or "Training" where an opponent should be. */
+export function kindInPlaceOfOpponent(text: string): EntryKind | undefined {
+  const key = keyOf(text);
+  if (BYE.has(key)) return "other";
+  return TRAINING.has(key) ? "training" : undefined;
 }
 
 export function isSideWord(text: string): boolean {

@@ -61,13 +61,20 @@ function fieldsByContent(table: Table<FixtureField>, teamName: string): Fields {
 /** "Kickoff" may hold the date too, "Match" only a number, and "Venue" only Home or Away. */
 function checkedAgainstContent(table: Table<FixtureField>): Fields {
   const samples = samplesOf(table);
+  const holdsDates = (field: FixtureField): boolean =>
+    mostly(
+      samples[table.fields.indexOf(field)] ?? [],
+      (value) => readDate(value) !== null && (field === "date" || readTime(value) === null),
+    );
+  const datesAreUnderTime = !holdsDates("date") && holdsDates("time");
+
   return table.fields.map((field, column) => {
     const values = samples[column] ?? [];
     if (field === "title" && !values.some((value) => /\p{L}/u.test(value))) return null;
     if (field === "place" && values.length > 0 && values.every(isSideWord)) return null;
-    const holdsDates = (): boolean =>
-      mostly(values, (value) => readTime(value) === null && readDate(value) !== null);
-    return field === "time" && !table.fields.includes("date") && holdsDates() ? "date" : field;
+    if (!datesAreUnderTime) return field;
+    if (field === "date") return null;
+    return field === "time" ? "date" : field;
   });
 }
 

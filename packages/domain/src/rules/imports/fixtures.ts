@@ -1,6 +1,6 @@
 import { LIMITS } from "../limits";
 import { clubMatcher, clubsIn, findOwnClub } from "./club-names";
-import { isBye, kindNamed } from "./entry-words";
+import { kindInPlaceOfOpponent, kindNamed } from "./entry-words";
 import type { EntryKind, FixtureField } from "./fields";
 import { type KickoffCells, type KickoffOptions, kickoffReader, settleDateOrder } from "./kickoffs";
 import type { Cause, Reading } from "./problems";
@@ -76,11 +76,11 @@ function entriesOf(table: FixtureTable, ownClub: string): Entry[] {
 
 function fixtureOf(table: FixtureTable, entry: Entry, opponent = ""): Fixture {
   const cell = (field: FixtureField): string | null => cellOf(table, entry.line, field) || null;
-  const bye = isBye(opponent);
+  const instead = kindInPlaceOfOpponent(opponent);
   return {
-    kind: bye ? "other" : entry.kind,
-    title: (bye ? opponent : cell("title"))?.slice(0, LIMITS.shortText) ?? null,
-    opponent: bye ? null : opponent || null,
+    kind: instead ?? entry.kind,
+    title: (instead ? opponent : cell("title"))?.slice(0, LIMITS.shortText) ?? null,
+    opponent: instead ? null : opponent || null,
     place: cell("place"),
   };
 }

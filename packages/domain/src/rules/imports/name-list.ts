@@ -2,9 +2,14 @@ import { isRoleHeading, isRoleWord } from "./role-words";
 import { mostly, type SheetRow } from "./table";
 import { tidy, withoutBrackets, withoutEmoji } from "./text";
 
-export interface ListedName {
-  row: number;
+interface Entry {
   name: string;
+  role?: string;
+  cost?: string;
+}
+
+interface ListedName extends Entry {
+  row: number;
   role: string;
   isChatter: boolean;
 }
@@ -15,7 +20,10 @@ const SENT_AT =
 const NUMBER = /^(?:(?:\d\uFE0F?\u20E3){1,3}|[#(]?\d{1,3}(?:[°º]? ?[.):–—-](?!\d)|[°º]? |$)) ?/;
 const BULLET = /^[-–—•·*▪●◦‣>+@~_ ]{1,6}/;
 const BETWEEN_NAMES = /[,;]/;
-const CHATTER = /\d[:./]\d|\?|https?:/;
+// A capitalised word is a role only if it is too long to be a likely surname, as "Porta" is.
+const TRAILING_ROLE = /^(.*\p{Ll}\S?) ([A-Z]{2,3}|\p{Ll}{5,}|\p{L}{8,})(?: (\d\d?))?$/u;
+const PHONE = / (?:- )?\+?\d[\d -]{7,20}$/;
+const CHATTER = /\d[:./]\d|\?|https?:|^(?:name|nome|nombre) /i;
 
 const withoutMarks = (text: string): string =>
   withoutEmoji(withoutEmoji(text.replace(NUMBER, "")).replace(BULLET, "").replace(NUMBER, ""))
@@ -26,27 +34,32 @@ export function isItem(line: string): boolean {
   return [line, withoutEmoji(line)].some((text) => NUMBER.test(text) || /^[-–—•·*] /.test(text));
 }
 
-/** "Gigi (GK)", "Gigi - portiere", "GK - Gigi" and "Gigi GK" all name a role. "Luca D" does not. */
-function nameAndRole(text: string): { name: string; role?: string } {
+/** "Gigi (GK)", "GK - Gigi", "Gigi portiere" and "Gigi GK 12" name a role. "Luca D" does not. */
+function entryOf(text: string): Entry {
   const bracketed = /[([]([^()[\]]*)[)\]]/.exec(text)?.[1];
   if (bracketed && isRoleWord(bracketed)) return { name: withoutBrackets(text), role: bracketed };
 
   const parts = text.split(/ [-–—] |: /);
   const role = parts.length > 1 ? parts.find(isRoleWord) : undefined;
-  if (role) return { name: parts.find((part) => part !== role) ?? "", role };
+  if (role) {
+    const name = parts.find((part) => part !== role) ?? "";
+    return { name, role, cost: parts.slice(2).find((part) => /^\d\d?$/.test(part)) };
+  }
 
-  const [, name, code] = /^(.*\p{Ll}.?) ([A-Z]{2,3})$/u.exec(text) ?? [];
-  return name && code && isRoleWord(code) ? { name, role: code } : { name: text };
+  const [, name, word, cost] = TRAILING_ROLE.exec(text) ?? [];
+  return name && word && isRoleWord(word) ? { name, role: word, cost } : { name: text };
 }
 
-function namesInLine(line: string): { name: string; role?: string }[] {
-  const named: { name: string; role?: string }[] = [];
-  for (const part of line.split(BETWEEN_NAMES).map(tidy).map(withoutMarks).filter(Boolean)) {
-    const previous = named.at(-1);
+function entriesInLine(line: string): Entry[] {
+  const parts = line.split(BETWEEN_NAMES);
+  const last = parts.length > 1 ? (parts.pop()?.split(/ (?:and|e|y|und|&) /) ?? []) : [];
+  const entries: Entry[] = [];
+  for (const part of [...parts, ...last].map(tidy).map(withoutMarks).filter(Boolean)) {
+    const previous = entries.at(-1);
     if (previous && isRoleWord(part)) previous.role = part;
-    else named.push(nameAndRole(part));
+    else entries.push(entryOf(part.replace(PHONE, "")));
   }
-  return named;
+  return entries;
 }
 
 /** One line can hold many. Counting them is far quicker than reading them. */
@@ -74,10 +87,10 @@ export function readNameList(rows: SheetRow[]): ListedName[] {
     } else if (CHATTER.test(bare) || (isItemised && !isItem(text) && bare !== "")) {
       return [{ row, name: bare, role: "", isChatter: true }];
     }
-    return namesInLine(namesRole ? afterLabel.join(":") : bare).map(({ name, role }) => ({
+    return entriesInLine(namesRole ? afterLabel.join(":") : bare).map((entry) => ({
+      ...entry,
       row,
-      name,
-      role: role ?? sectionRole,
+      role: entry.role ?? sectionRole,
       isChatter: false,
     }));
   });

@@ -5,6 +5,7 @@ import { keyOf, vocabulary, wordsOf } from "./text";
 export type RoleWord = Role | "staff" | "any";
 export type RoleReader = (text: string) => RoleWord | undefined;
 
+const LONGEST_ROLE = 80;
 const MEANINGS = [...ROLES, "staff", "any"] as const;
 
 const WORDS_BY_LANGUAGE: Record<string, Record<RoleWord, string>> = {
@@ -21,7 +22,7 @@ const WORDS_BY_LANGUAGE: Record<string, Record<RoleWord, string>> = {
     GK: "p por pt portiere portieri porta",
     DEF: "d dif dc dd ds td ts difensore difensori difesa terzino libero stopper",
     MID: "c cen cc centrocampista centrocampisti centrocampo mediano mezzala regista trequartista esterno laterale",
-    FWD: "a att pc attaccante attaccanti attacco punta centravanti ala pivot",
+    FWD: "a att pc attaccante attaccanti attacco dattacco punta centravanti ala pivot",
     staff: "allenatore allenatori mister dirigente dirigenti massaggiatore",
     any: "giocatore giocatori giocatrice membro capitano jolly universale",
   },
@@ -29,7 +30,7 @@ const WORDS_BY_LANGUAGE: Record<string, Record<RoleWord, string>> = {
     GK: "p por po arq portero porteros portera arquero arqueros guardameta",
     DEF: "d def df dfc ld li defensa defensas defensor lateral central zaguero carrilero cierre",
     MID: `m c med mc mcd mco medio medios centrocampista centrocampistas mediocampista mediocentro
-      mediapunta volante pivote interior`,
+      mediocentral mediapunta volante pivote interior`,
     FWD: "del dl dc ed ei delantero delanteros delantera extremo atacante ariete",
     staff: "entrenador entrenadora delegado tecnico",
     any: "jugador jugadores jugadora miembro capitan",
@@ -55,6 +56,17 @@ const LANGUAGES = Object.values(WORDS_BY_LANGUAGE).map(
     ),
 );
 
+/** The most telling first: "central midfielder" is no central, and "left wing back" no wing. */
+function termsIn(roles: string): string[] {
+  const words = wordsOf(roles.split(/[/,;(]/)[0] ?? "");
+  const pairs = words.slice(1).map((word, before) => `${words[before]}${word}`);
+  // Among whole words, a lone letter is an article and not a role.
+  const shortest = wordsOf(roles).some(({ length }) => length > 3) ? 2 : 1;
+  return [...pairs, ...words]
+    .filter(({ length }) => length >= shortest)
+    .sort((a, b) => b.length - a.length);
+}
+
 /**
  * "A" is attaccante in Italian and Abwehr in German, so the language that knows most of a
  * file's values is asked first. Of several roles in one value, the first counts.
@@ -69,13 +81,8 @@ export function roleReaderFor(values: readonly string[]): RoleReader {
     languages.find(({ words }) => words.has(key))?.words.get(key);
 
   return (text) => {
-    const words = wordsOf(text);
-    // Among whole words, a lone letter is an article and not a role.
-    const telling = words.some((word) => word.length > 3)
-      ? words.filter((word) => word.length > 1)
-      : words;
-    const meanings = [words.join(""), ...telling].flatMap((key) => meaningOf(key) ?? []);
-    return meaningOf(words.join("")) ?? meanings.find(isPosition) ?? meanings[0];
+    const meanings = termsIn(text.slice(0, LONGEST_ROLE)).flatMap((term) => meaningOf(term) ?? []);
+    return meaningOf(keyOf(text)) ?? meanings.find(isPosition) ?? meanings[0];
   };
 }
 

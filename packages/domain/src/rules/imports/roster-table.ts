@@ -16,10 +16,10 @@ const HEADERS = headerWords(ROSTER_FIELDS, {
   familyName: `lastname familyname surname last playerlastname cognome apellidos apellido apellido1
     primerapellido nachname familienname`,
   secondFamilyName: "apellido2 segundoapellido",
-  role: `position positions playingposition pos posizione posicion demarcacion puesto spielposition
+  role: `position positions playingposition mainposition pos posizione posicion demarcacion puesto spielposition
     spielerposition role ruolo rol rolle r`,
   cost: `cost credits price costo crediti quotazione quot qt qta prezzo coste creditos precio kosten
-    preis value valore valor marktwert wert`,
+    preis value valore valor marktwert wert fantasycost`,
   staff: "staff cuerpotecnico nonplayer",
 });
 

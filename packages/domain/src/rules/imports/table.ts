@@ -60,6 +60,12 @@ function fieldsNamed<Field>(cells: string[], words: HeaderWords<Field>): (Field 
 
 const countOf = (values: unknown[]): number => values.filter(Boolean).length;
 
+function recurs(cells: string[], column: number, rows: SheetRow[]): boolean {
+  const isAnotherRow = (other: string[]): boolean =>
+    other.length === cells.length && other.some((cell, place) => cell !== cells[place]);
+  return rows.some((other) => other.cells[column] === cells[column] && isAnotherRow(other.cells));
+}
+
 /** The table under the row that names the most fields, in whichever sheet that is. */
 export function findTable<Field>(
   sheets: Sheet[],
@@ -75,11 +81,12 @@ export function findTable<Field>(
     rows: first?.rows ?? [],
   };
   for (const { name, rows } of sheets) {
-    rows.slice(0, ROWS_ABOVE_TABLE).forEach(({ cells, width }, index) => {
+    const top = rows.slice(0, ROWS_ABOVE_TABLE);
+    top.forEach(({ cells, width }, index) => {
       const fields = fieldsNamed(cells, words);
-      // "Player" or "Home" beside a value is itself a value.
+      // "Player" or "Home" is a value when it stands beside one, or recurs down its column.
       const holdsValues = (): boolean =>
-        cells.some((cell, column) => !fields[column] && isValue(cell));
+        cells.some((cell, column) => (fields[column] ? recurs(cells, column, top) : isValue(cell)));
       if (countOf(fields) > countOf(best.fields) && (countOf(fields) > 2 || !holdsValues())) {
         best = {
           sheet: name,
