@@ -43,7 +43,9 @@ function SeasonRow({ season }: { season: Season }): ReactNode {
         <>
           {isCurrent && <Badge tone="good" label={t("seasons.current")} />}
           {champion && (
-            <Badge tone="warning" label={t("seasons.champion", { name: champion.name })} />
+            <Text variant="label" color="$warning">
+              {t("seasons.champion", { name: champion.name })}
+            </Text>
           )}
           <Text variant="caption">{t("seasons.scored", { count: season.scoredMatches })}</Text>
         </>

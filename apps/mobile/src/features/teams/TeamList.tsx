@@ -24,7 +24,7 @@ export function TeamList({ onChoose }: { onChoose: (teamId: string) => void }): 
               <Text variant="caption">
                 {`${t("teams.format", { size: team.format })} · ${team.season}`}
               </Text>
-              {member.isAdmin && <Badge label={t("roster.admin")} tone="info" />}
+              {member.isAdmin && <Badge label={t("roster.admin")} />}
             </>
           }
           highlight={team.id === shownId}

@@ -1,4 +1,5 @@
 import { Banner, MainAction, Sheet, Text, useToast } from "@fantamates/ui";
+import Lock from "lucide-react-native/icons/lock";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -46,7 +47,8 @@ export function LockNotice(): ReactNode {
   return (
     <>
       <Banner
-        tone="warning"
+        tone="neutral"
+        icon={Lock}
         title={t("settings.locked.title")}
         message={t("settings.locked.message")}
         action={{ label: t("settings.window.action"), onPress: () => setAsking(true) }}
