@@ -14,5 +14,6 @@ export async function pick(label: string, value: string) {
       : screen.UNSAFE_getByProps({ timeZoneName: "UTC" }).props;
   expect(picker.mode).toBe(mode);
   await act(async () => picker.onValueChange({}, chosen));
-  if (Platform.OS === "ios") fireEvent.press(screen.getByRole("button", { name: "Close" }));
+  if (Platform.OS === "ios")
+    fireEvent.press(screen.getAllByRole("button", { name: "Close" }).at(-1)!);
 }
