@@ -17,7 +17,6 @@ export { Text } from "./basics/Text";
 export { Card, FeatureCard } from "./layout/Card";
 export { Header, type HeaderProps } from "./layout/Header";
 export { LargeHeader, Overline } from "./layout/LargeHeader";
-export { ListScreen, type ListScreenProps } from "./layout/ListScreen";
 export { Screen, type ScreenProps } from "./layout/Screen";
 export { Section } from "./layout/Section";
 export { useIsCramped } from "./layout/use-is-cramped";
@@ -25,7 +24,7 @@ export { Wrap } from "./layout/Wrap";
 
 export { DateBlock } from "./rows/DateBlock";
 export { Figure } from "./rows/Figure";
-export { GroupedList, type ListSection } from "./rows/GroupedList";
+export { GroupedList } from "./rows/GroupedList";
 export { Row, type RowProps } from "./rows/Row";
 export { RowGroup } from "./rows/RowGroup";
 export { CheckRow, SwitchRow } from "./rows/ToggleRow";
@@ -41,7 +40,6 @@ export { ChoiceField } from "./fields/ChoiceField";
 export { ChoiceSheet } from "./fields/ChoiceSheet";
 export { DateField, TimeField } from "./fields/DateTimeFields";
 export { Field, FieldRow } from "./fields/Field";
-export { SearchField } from "./fields/SearchField";
 export { SegmentedField } from "./fields/SegmentedField";
 export { TextField, type TextFieldProps } from "./fields/TextField";
 

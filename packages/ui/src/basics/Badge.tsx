@@ -1,6 +1,6 @@
 import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import type { Tone } from "../theme/colors";
 import { radius, space } from "../theme/measures";
@@ -13,7 +13,7 @@ interface BadgeProps {
   icon?: LucideIcon;
 }
 
-export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactNode {
+export const Badge = memo(function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactNode {
   return (
     <XStack
       alignItems="center"
@@ -31,4 +31,4 @@ export function Badge({ label, tone = "neutral", icon }: BadgeProps): ReactNode 
       </Text>
     </XStack>
   );
-}
+});

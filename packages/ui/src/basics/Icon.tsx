@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import type { ColorName } from "../theme/colors";
@@ -14,7 +14,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = 20,
   color = "text",
@@ -32,4 +32,4 @@ export function Icon({
       <Glyph size={size} color={ink} fill={filled ? ink : "none"} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
@@ -32,7 +32,12 @@ const target: ViewStyle = {
 };
 
 /** The face of an icon button, for a row that is tapped as a whole. */
-export function IconDisc({ icon, variant = "plain", color, size = 22 }: IconDiscProps): ReactNode {
+export const IconDisc = memo(function IconDisc({
+  icon,
+  variant = "plain",
+  color,
+  size = 22,
+}: IconDiscProps): ReactNode {
   return (
     <YStack
       width={36}
@@ -47,7 +52,7 @@ export function IconDisc({ icon, variant = "plain", color, size = 22 }: IconDisc
       <Icon icon={icon} size={size} color={variant === "filled" ? "onAction" : color} />
     </YStack>
   );
-}
+});
 
 export function IconButton({
   label,

@@ -1,5 +1,5 @@
 import { XStack, YStack } from "@tamagui/stacks";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 
 import { Tappable } from "../basics/Tappable";
@@ -21,6 +21,28 @@ export interface SegmentedProps<Value> {
   kind?: "radio" | "tabs";
   disabled?: boolean;
 }
+
+interface PillProps {
+  label: string;
+  chosen: boolean;
+  disabled?: boolean;
+}
+
+const Pill = memo(function Pill({ label, chosen, disabled }: PillProps): ReactNode {
+  return (
+    <YStack
+      flexGrow={1}
+      justifyContent="center"
+      paddingHorizontal={3}
+      borderRadius={radius.control - 2}
+      backgroundColor={chosen ? "$page" : "transparent"}
+    >
+      <Text variant="control" textAlign="center" color={chosen && !disabled ? "$text" : "$muted"}>
+        {label}
+      </Text>
+    </YStack>
+  );
+});
 
 export function Segmented<const Value extends string | number>(
   props: SegmentedProps<Value>,
@@ -55,21 +77,7 @@ export function Segmented<const Value extends string | number>(
             style={segment}
             {...(tabs ? { role: "tab", selected: chosen } : { role: "radio", checked: chosen })}
           >
-            <YStack
-              flexGrow={1}
-              justifyContent="center"
-              paddingHorizontal={3}
-              borderRadius={radius.control - 2}
-              backgroundColor={chosen ? "$page" : "transparent"}
-            >
-              <Text
-                variant="control"
-                textAlign="center"
-                color={chosen && !disabled ? "$text" : "$muted"}
-              >
-                {option.label}
-              </Text>
-            </YStack>
+            <Pill label={option.label} chosen={chosen} disabled={disabled} />
           </Tappable>
         );
       })}

@@ -6,7 +6,7 @@ import { ChoiceSheet } from "./ChoiceSheet";
 import { Field, type FieldProps } from "./Field";
 import { InputBox, InputButton } from "./InputBox";
 
-export interface ChoiceFieldProps<Value> extends FieldProps {
+interface ChoiceFieldProps<Value> extends FieldProps {
   options: readonly Option<Value>[];
   value: NoInfer<Value> | null;
   onChange: (value: NoInfer<Value>) => unknown;

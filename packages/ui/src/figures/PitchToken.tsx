@@ -1,6 +1,6 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import Plus from "lucide-react-native/icons/plus";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 
 import { Avatar, type Person } from "../basics/Avatar";
@@ -19,7 +19,6 @@ export interface PitchSpot {
   value?: string;
   mark?: string;
   alert?: boolean;
-  dimmed?: boolean;
   onPress?: () => unknown;
 }
 
@@ -37,13 +36,19 @@ interface PitchTokenProps {
   narrow: boolean;
 }
 
-export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
-  const { label, accessibilityLabel, player, value, mark, alert, dimmed, onPress } = spot;
-  const face = (
+interface FaceProps extends Partial<Person>, Pick<PitchSpot, "label" | "value" | "mark" | "alert"> {
+  narrow: boolean;
+  tappable: boolean;
+}
+
+// Plain values only, so that a tap redraws the one token that it changed.
+const Face = memo(function Face(props: FaceProps): ReactNode {
+  const { id, name, uri, label, value, mark, alert, narrow, tappable } = props;
+  return (
     <>
-      <View style={dimmed && { opacity: 0.55 }}>
-        {player ? (
-          <Avatar id={player.id} name={player.name} uri={player.uri} ring="onNavy" />
+      <View>
+        {id && name ? (
+          <Avatar id={id} name={name} uri={uri} ring="onNavy" />
         ) : (
           <YStack
             width={36}
@@ -55,7 +60,7 @@ export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
             borderStyle="dashed"
             borderColor="$onNavy"
           >
-            {onPress && <Icon icon={Plus} size={16} color="onNavy" />}
+            {tappable && <Icon icon={Plus} size={16} color="onNavy" />}
           </YStack>
         )}
         {mark ? (
@@ -91,7 +96,21 @@ export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
       </XStack>
     </>
   );
+});
 
+export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
+  const { label, accessibilityLabel, player, value, mark, alert, onPress } = spot;
+  const face = (
+    <Face
+      {...player}
+      label={label}
+      value={value}
+      mark={mark}
+      alert={alert}
+      narrow={narrow}
+      tappable={!!onPress}
+    />
+  );
   return onPress ? (
     <Tappable label={accessibilityLabel} onPress={onPress} style={frame}>
       {face}

@@ -8,16 +8,13 @@ import { useColors } from "../theme/ui-context";
 import { useGutter } from "./use-gutter";
 import { type Refresh, useRefreshControl } from "./use-refresh-control";
 
-export interface ScreenFrame {
+export interface ScreenProps {
   header?: ReactNode;
   /** Stays under the header while the body scrolls. */
   top?: ReactNode;
   footer?: ReactNode;
   /** The tab bar already clears the home indicator. */
   inTabs?: boolean;
-}
-
-export interface ScreenProps extends ScreenFrame {
   onRefresh?: Refresh;
   /** Turn off for a body that scrolls and pads itself. */
   scroll?: boolean;

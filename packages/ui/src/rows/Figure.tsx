@@ -1,9 +1,15 @@
 import { YStack } from "@tamagui/stacks";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Text } from "../basics/Text";
 
-export function Figure({ value, unit }: { value: string; unit?: string }): ReactNode {
+export const Figure = memo(function Figure({
+  value,
+  unit,
+}: {
+  value: string;
+  unit?: string;
+}): ReactNode {
   return (
     <YStack alignItems="flex-end">
       <Text variant="heading" fontSize={17}>
@@ -12,4 +18,4 @@ export function Figure({ value, unit }: { value: string; unit?: string }): React
       {unit ? <Text variant="micro">{unit}</Text> : null}
     </YStack>
   );
-}
+});

@@ -11,8 +11,9 @@ import { type Refresh, useRefreshControl } from "../layout/use-refresh-control";
 import type { Colors } from "../theme/colors";
 import { radius, space } from "../theme/measures";
 import { useColors } from "../theme/ui-context";
+import { ListCell } from "./ListCell";
 
-export interface ListSection<Item> {
+interface ListSection<Item> {
   key: string;
   title?: string;
   /** A link beside the title. */
@@ -20,7 +21,7 @@ export interface ListSection<Item> {
   data: readonly Item[];
 }
 
-export interface GroupedListProps<Item> {
+interface GroupedListProps<Item> {
   sections: readonly ListSection<Item>[];
   keyOf: (item: Item) => string;
   renderItem: (item: Item) => ReactNode;
@@ -81,6 +82,7 @@ export function GroupedList<Item>(props: GroupedListProps<Item>): ReactNode {
   return (
     <FlashList
       tabIndex={0}
+      CellRendererComponent={ListCell}
       data={cells}
       extraData={props.extraData}
       keyExtractor={(cell) => cell.key}

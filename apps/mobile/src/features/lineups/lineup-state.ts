@@ -3,7 +3,7 @@ import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
 import type { Lineup } from "@fantamates/domain/rules/lineup";
 import type { Action } from "@fantamates/ui";
 import { router } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useDraft } from "../../state/drafts";
@@ -16,11 +16,18 @@ export function useLineupDraft(matchId: string): ReturnType<typeof useDraft<Line
 }
 
 /** A draft for a scored match can never be saved, and would count as unsent work for ever. */
-export function useDraftExpiry({ id, status }: MatchHeader): void {
-  const [draft, setDraft] = useLineupDraft(id);
+export function useDraftExpiry(match: MatchHeader): void {
+  const [draft, setDraft] = useLineupDraft(match.id);
+  const { refusal, refusedBody, discard } = useLineupWrite(match);
+  // A refusal stays until it has been read and dismissed.
+  const isSpent = match.status === "scored" && !refusal && (draft ?? refusedBody) !== undefined;
+  const clear = useEffectEvent(() => {
+    setDraft(undefined);
+    discard();
+  });
   useEffect(() => {
-    if (draft && status === "scored") setDraft(undefined);
-  }, [draft, setDraft, status]);
+    if (isSpent) clear();
+  }, [isSpent]);
 }
 
 /** Where a lineup stands before kickoff, counting what only this device knows. */

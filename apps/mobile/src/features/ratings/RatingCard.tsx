@@ -1,6 +1,6 @@
 import { type Performance, scorePlayer } from "@fantamates/domain/rules/player-score";
 import type { Scoring } from "@fantamates/domain/rules/settings";
-import { Badge, Card, Figure, Row, Text } from "@fantamates/ui";
+import { Badge, Card, Figure, Row, Text, XStack } from "@fantamates/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -56,11 +56,13 @@ export const RatingCard = memo(function RatingCard(props: RatingCardProps): Reac
           <>
             <VoteButtons vote={score.vote} onVote={(vote) => enter({ played: true, vote })} />
             {countsConceded(props, scoring) && (
-              <Counter
-                label={t("ratings.counters.goalsConceded")}
-                value={performance.goalsConceded}
-                onChange={(goalsConceded) => enter({ goalsConceded })}
-              />
+              <XStack>
+                <Counter
+                  label={t("ratings.counters.goalsConceded")}
+                  value={performance.goalsConceded}
+                  onChange={(goalsConceded) => enter({ goalsConceded })}
+                />
+              </XStack>
             )}
             {isOpen && <MatchEvents performance={performance} scoring={scoring} onChange={enter} />}
           </>
