@@ -3,18 +3,13 @@ import type { Todos } from "@fantamates/domain/contract/desk/schemas";
 import type { MemberFee } from "@fantamates/domain/contract/fees/schemas";
 import type { MemberMedical } from "@fantamates/domain/contract/medical/schemas";
 import { feeBalance } from "@fantamates/domain/rules/fees";
-import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { Platform, Share } from "react-native";
+import { Share } from "react-native";
 
 import { inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
-
-async function press(name: string | RegExp, role = "button") {
-  // The last is the one on top, when a dialog repeats a button of the sheet beneath it.
-  const control = (await screen.findAllByRole(role, { name })).at(-1)!;
-  await act(async () => fireEvent.press(control));
-}
+import { pick } from "./support/pickers";
+import { tap } from "./support/tap";
 
 const season = { id: TEAM.seasonId, label: TEAM.season };
 const FEE: MemberFee = {
@@ -65,10 +60,10 @@ describe("Manage", () => {
       },
     });
     expect(await screen.findByRole("heading", { name: "Rate the match" })).toBeOnTheScreen();
-    await press(/€30.00 still owed/);
+    await tap(/€30.00 still owed/);
     expect(await screen.findByText("£15.00 in arrears")).toBeOnTheScreen();
     expect(screen.queryByText("Gigi Ferri")).toBeNull();
-    await press("Everyone", "radio");
+    await tap("Everyone", "radio");
     expect(await screen.findByText("Gigi Ferri")).toBeOnTheScreen();
   });
 
@@ -83,13 +78,13 @@ describe("a member's fee", () => {
 
   test("keeps a payment that could not be sent, and sends it again under the same id", async () => {
     const app = await openApp(address, { script: { getFee: FEE } });
-    await press("Add payment");
+    await tap("Add payment");
     fireEvent.changeText(screen.getByDisplayValue("30.00"), "12,50");
-    await press("Save");
+    await tap("Save");
     await screen.findByText(/needs a connection/);
 
     app.script.addPayment = FEE;
-    await press("Save");
+    await tap("Save");
     await waitFor(() => expect(screen.queryByDisplayValue("12,50")).toBeNull());
     const [first, second] = app.callsTo("addPayment");
     expect(first).toMatchObject({ memberId: PLAYER.id, body: { amount: "12,50" } });
@@ -98,11 +93,12 @@ describe("a member's fee", () => {
 
   test("asks before a payment is deleted", async () => {
     const app = await openApp(address, { script: { getFee: FEE, deletePayment: undefined } });
-    await press(/1 Oct 2026/);
-    await press("Delete payment");
+    await tap(/1 Oct 2026/);
+    await tap("Delete payment");
     await screen.findByText("€20.00, paid on 1 Oct 2026, will no longer count.");
     expect(app.callsTo("deletePayment")).toEqual([]);
-    await press("Delete payment");
+    const confirm = screen.getAllByRole("button", { name: "Delete payment" }).at(-1)!;
+    await act(async () => fireEvent.press(confirm));
     await waitFor(() => expect(screen.queryByText("Correct payment")).toBeNull());
     expect(app.callsTo("deletePayment")).toMatchObject([{ paymentId: uuid(31) }]);
   });
@@ -111,8 +107,8 @@ describe("a member's fee", () => {
     const app = await openApp(address, {
       script: { getFee: FEE, setExemptions: undefined, setFee: FEE },
     });
-    await press("Exempt from the team’s fee", "switch");
-    await press("Drop it");
+    await tap("Exempt from the team’s fee", "switch");
+    await tap("Drop it");
     await waitFor(() =>
       expect(app.callsTo("setFee")).toMatchObject([{ body: { amountDue: "20.00" } }]),
     );
@@ -121,8 +117,8 @@ describe("a member's fee", () => {
   test("shares a reminder that names them alone, with each season's debt", async () => {
     const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
     await openApp(address, { script: { getFee: FEE } });
-    await press("Send a reminder");
-    await press("Share");
+    await tap("Send a reminder");
+    await tap("Share");
     expect(share.mock.calls[0]?.[0].message?.split("\n")).toEqual([
       "Hi Luca Rossi, a reminder from ASD Aurora. Still to pay:",
       "• Fee 2025/26: £15.00",
@@ -139,16 +135,6 @@ describe("a member's fee", () => {
 });
 
 describe("medical checks", () => {
-  async function pickDate(label: RegExp, date: string) {
-    await press(label);
-    const picker =
-      Platform.OS === "ios"
-        ? screen.UNSAFE_getByProps({ display: "inline" }).props
-        : jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0];
-    await act(async () => picker.onValueChange({}, new Date(`${date}T00:30:00Z`)));
-    if (Platform.OS === "ios") await press("Close");
-  }
-
   test("are listed with their status", async () => {
     const expired = {
       ...SQUAD[0],
@@ -169,12 +155,12 @@ describe("medical checks", () => {
     const app = await openApp(`/manage/medical/${PLAYER.id}`, {
       script: { getMedical: MEDICAL, addMedicalCheck: MEDICAL },
     });
-    await press("Add check");
-    await pickDate(/^Date of the check/, "2019-03-05");
+    await tap("Add check");
+    await pick("Date of the check", "2019-03-05");
     expect(screen.getByRole("button", { name: /^Expires on.*2020/ })).toBeOnTheScreen();
-    await pickDate(/^Expires on/, "2027-02-21");
-    await pickDate(/^Date of the check/, "2026-08-21");
-    await press("Save");
+    await pick("Expires on", "2027-02-21");
+    await pick("Date of the check", "2026-08-21");
+    await tap("Save");
     await waitFor(() => expect(screen.queryByRole("button", { name: "Save" })).toBeNull());
     expect(app.callsTo("addMedicalCheck")).toMatchObject([
       { body: { checkDate: "2026-08-21", expiresOn: "2027-02-21" } },
@@ -197,8 +183,8 @@ describe("attendance", () => {
 
   test("as they answered marks the silent absent, and leaves out who joined later", async () => {
     const app = await openApp(address, { script: { getAttendance, saveAttendance: undefined } });
-    await press("As they answered");
-    await press("Save attendance");
+    await tap("As they answered");
+    await tap("Save attendance");
     await screen.findByText("Attendance saved");
     expect(app.callsTo("saveAttendance")[0]?.body.entries).toEqual([
       { memberId: SQUAD[0].id, present: true },
@@ -209,8 +195,8 @@ describe("attendance", () => {
   test("that is refused comes back as a draft, with the reason", async () => {
     const saveAttendance = () => Promise.reject(new ApiError("attendance_training_cancelled"));
     await openApp(address, { script: { getAttendance, saveAttendance } });
-    await press("Everyone present");
-    await press("Save attendance");
+    await tap("Everyone present");
+    await tap("Save attendance");
     expect(await screen.findByText("This training was cancelled.")).toBeOnTheScreen();
     expect(screen.getByText("Not saved yet")).toBeOnTheScreen();
     expect(screen.getByRole("checkbox", { name: "Samir Haddad" })).toBeChecked();
@@ -226,7 +212,7 @@ describe("attendance", () => {
     expect(await screen.findByRole("button", { name: "Luca Rossi: 2 of 3" })).toHaveTextContent(
       /67%/,
     );
-    await press("Trainings", "tab");
+    await tap("Trainings", "tab");
     expect(await screen.findByText("9 present")).toBeOnTheScreen();
   });
 });

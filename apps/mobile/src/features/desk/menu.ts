@@ -15,19 +15,19 @@ import Wallet from "lucide-react-native/icons/wallet";
 
 export const MENU = [
   {
-    group: "records",
-    links: [
-      { title: "attendance.title", icon: ClipboardCheck, href: "/manage/attendance" },
-      { title: "fees.title", icon: Wallet, href: "/manage/fees" },
-      { title: "medical.title", icon: HeartPulse, href: "/manage/medical" },
-    ],
-  },
-  {
     group: "squad",
     links: [
       { title: "roster.title", icon: Users, href: "/manage/roster" },
       { title: "invites.title", icon: UserPlus, href: "/manage/invite" },
       { title: "claims.pending.title", icon: UserCheck, href: "/manage/claims" },
+    ],
+  },
+  {
+    group: "records",
+    links: [
+      { title: "attendance.title", icon: ClipboardCheck, href: "/manage/attendance" },
+      { title: "fees.title", icon: Wallet, href: "/manage/fees" },
+      { title: "medical.title", icon: HeartPulse, href: "/manage/medical" },
     ],
   },
   {

@@ -1,9 +1,8 @@
-// The only file that imports gesture-handler and reanimated: they must stay out of the first load.
 import { Icon, radius, ROW_HEIGHT, TAP, useColors } from "@fantamates/ui";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
+import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, {
   clamp,
   type SharedValue,
@@ -119,7 +118,7 @@ export function DragList<Item extends { id: string }>({
   }
 
   return (
-    <GestureHandlerRootView
+    <View
       role="group"
       aria-label={label}
       onLayout={({ nativeEvent }) => rowHeight.set(nativeEvent.layout.height / items.length)}
@@ -142,6 +141,6 @@ export function DragList<Item extends { id: string }>({
           {renderItem(item)}
         </DragRow>
       ))}
-    </GestureHandlerRootView>
+    </View>
   );
 }

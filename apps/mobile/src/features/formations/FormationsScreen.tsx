@@ -4,6 +4,7 @@ import { router, useLocalSearchParams } from "expo-router";
 import Megaphone from "lucide-react-native/icons/megaphone";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useTeamQuery } from "../../data/team-queries";
 import { newId } from "../../device/ids";
@@ -13,7 +14,13 @@ import { FormationEditor } from "./FormationEditor";
 
 function Formations({ board }: { board: FormationBoard }): ReactNode {
   const [openId, setOpenId] = useState(() => board.formations[0]?.id ?? newId());
-  return <FormationEditor key={openId} board={board} formationId={openId} onOpen={setOpenId} />;
+  // Here, not in the app's root, to keep the library out of the first load; and above the
+  // screen's scroll view, which on Android would otherwise cancel a drag.
+  return (
+    <GestureHandlerRootView>
+      <FormationEditor key={openId} board={board} formationId={openId} onOpen={setOpenId} />
+    </GestureHandlerRootView>
+  );
 }
 
 function NobodyCalledUp({ matchId }: { matchId: string }): ReactNode {
