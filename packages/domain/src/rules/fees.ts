@@ -3,7 +3,7 @@ import { fromCents, type Money, toCents } from "./money";
 export const FEE_STATUSES = ["unpaid", "partial", "paid", "not_set"] as const;
 export type FeeStatus = (typeof FEE_STATUSES)[number];
 
-export interface FeeBalance {
+interface FeeBalance {
   amountDue: string | null;
   amountPaid: string;
   outstanding: string;

@@ -5,7 +5,7 @@ import type { Format } from "./settings";
 type Line = Exclude<Position, "SUB">;
 
 /** How many play in each outfield line. */
-export type Shape = Partial<Record<Exclude<Line, "GK">, number>>;
+type Shape = Partial<Record<Exclude<Line, "GK">, number>>;
 
 export const SHAPES: Record<Format, readonly [Shape, ...Shape[]]> = {
   5: [

@@ -19,7 +19,7 @@ const amountPaid = aboutFee
   .whereRef("fee_id", "=", "fees.id")
   .$asScalar();
 
-export interface FeeRow extends Person {
+interface FeeRow extends Person {
   amountDue: string | null;
   amountPaid: string;
   exempt: boolean;
@@ -45,7 +45,7 @@ export function listFeeRows(
     .execute();
 }
 
-export type Debt = FeeStanding["arrears"][number] & { memberId: string };
+type Debt = FeeStanding["arrears"][number] & { memberId: string };
 
 /** What is still owed, by member and season, from the oldest on. */
 export function listDebts(db: Database, { teamId, memberId }: Scope): Promise<Debt[]> {

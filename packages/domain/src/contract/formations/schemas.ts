@@ -20,7 +20,6 @@ const formationDetails = z.object({
 });
 
 const trialFormation = formationDetails.extend({ id, updatedAt: z.string() });
-export type TrialFormation = z.infer<typeof trialFormation>;
 
 const formationBoard = z.object({
   match: matchHeader.omit({ status: true }),
