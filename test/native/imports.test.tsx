@@ -51,7 +51,11 @@ test("a picked roster is previewed, and only its ticked rows are imported", asyn
     memberId: null,
     standing: "new",
   } as const;
-  const rows = ["Ugo Re", "Ada Neri"].map((name, index) => ({ ...player, name, row: index + 1 }));
+  const rows = ["Ugo Re", "Ada", "Bea", "Ciro", "Dino", "Eva", "Fede"].map((name, index) => ({
+    ...player,
+    name,
+    row: index + 1,
+  }));
   const app = await openApp("/manage/import-roster", {
     script: { previewRoster: { ...LAYOUT, rows }, importRoster: OUTCOME },
   });
@@ -62,7 +66,8 @@ test("a picked roster is previewed, and only its ticked rows are imported", asyn
 
   offerFile(3);
   await press("Choose a file");
-  await press("Ada Neri", "checkbox");
+  await press("Untick all");
+  await press("Ugo Re", "checkbox");
   await press("Import 1 player");
   expect(await screen.findByText("1 added")).toBeOnTheScreen();
   expect(app.callsTo("previewRoster")).toMatchObject([
