@@ -26,10 +26,11 @@ export function scoreMatch(
     return { id, role, cost, ...score };
   });
 
-  const scored = lineups.map((lineup) => ({
-    id: lineup.id,
-    ...scoreLineup(lineup, rated, settings),
-  }));
+  const byId = new Map(rated.map((player) => [player.id, player]));
+  const scored = lineups.map((lineup) => {
+    const named = [...lineup.picks, ...lineup.reserves].flatMap((id) => byId.get(id) ?? []);
+    return { id: lineup.id, ...scoreLineup(lineup, named, settings) };
+  });
   const allPoints = scored.map((lineup) => lineup.points);
   return {
     ratings: scoredRatings,

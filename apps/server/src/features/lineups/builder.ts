@@ -39,6 +39,7 @@ const selectBuilder = precompile((db, given: Placeholders<MatchKey & { memberId:
     .select("lineups.id")
     .where("lineups.membership_id", "=", given.memberId)
     .where((eb) => eb.ref("lineups.counts"))
+    .where("earlier.team_id", "=", given.teamId)
     .where("earlier.starts_at", "<", sql.ref<Date>("e.starts_at"))
     .orderBy("earlier.starts_at", "desc")
     .limit(sql.lit(1));

@@ -1,13 +1,13 @@
 import { followMerges, reviewLineup } from "@fantamates/domain/rules/saved-lineup";
 
 import { anyOf } from "../../db/expressions";
-import type { Database } from "../../db/tables";
+import type { TeamWrite } from "../../team-lock/team-write";
 import type { Game } from "../matches/match-queries";
 import { lineupColumns, type StoredLineup, storedLineups } from "./stored-lineups";
 
 /** Gives each manager not among `counted` their latest earlier lineup, if it still fits the rules. */
 export async function carryOver(
-  db: Database,
+  { db, team }: TeamWrite,
   match: { id: string; seasonId: string; startsAt: Date },
   { roster, settings }: Game,
   counted: readonly StoredLineup[],
@@ -22,6 +22,7 @@ export async function carryOver(
     .where("e.starts_at", "<", match.startsAt)
     .where("e.status", "!=", "cancelled")
     .where("earlier.counts", "=", true)
+    .where("owner.team_id", "=", team.id)
     .where("owner.active", "=", true)
     .where((eb) => eb.not(eb("owner.id", "=", anyOf(counted.map(({ memberId }) => memberId)))))
     .orderBy("owner.id")

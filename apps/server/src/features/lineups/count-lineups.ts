@@ -7,7 +7,7 @@ import { type StoredLineup, storedLineups } from "./stored-lineups";
 
 /** Decides at kickoff which of a match's lineups count, and returns those. */
 export async function countLineups(
-  { db, now }: TeamWrite,
+  { db, team, now }: TeamWrite,
   matchId: string,
   { roster, settings }: Game,
   isFirstLockSince: (change: Date) => boolean,
@@ -16,6 +16,7 @@ export async function countLineups(
     .innerJoin("memberships as owner", "owner.id", "l.membership_id")
     .select("l.broken_at as brokenAt")
     .where("l.event_id", "=", matchId)
+    .where("owner.team_id", "=", team.id)
     .where("owner.active", "=", true)
     .execute();
   const counted = saved.filter((lineup) =>

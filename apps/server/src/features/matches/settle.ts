@@ -53,7 +53,9 @@ export async function settleMatches(write: TeamWrite): Promise<void> {
     const isFirstLockSince = (change: Date): boolean =>
       match.startsAt <= first.startsAt && (lastLock === null || lastLock <= change);
     const own = await countLineups(write, match.id, game, isFirstLockSince);
-    const carried = game.settings.houseRules.carryOver ? await carryOver(db, match, game, own) : [];
+    const carried = game.settings.houseRules.carryOver
+      ? await carryOver(write, match, game, own)
+      : [];
     const named = [...own, ...carried].flatMap(({ picks, reserves }) => [...picks, ...reserves]);
     await freeze(write, match.id, game, new Set(named));
   }

@@ -6,8 +6,9 @@ import { type Placeholders, precompile } from "../../db/precompile";
 import { excluded, type JsonRow, rowsOf } from "../../db/rows";
 import type { Database } from "../../db/tables";
 import { rememberReply, type SaveKey } from "../matches/accepted-saves";
+import type { MatchKey } from "../matches/match-queries";
 
-interface Publication extends SaveKey {
+interface Publication extends MatchKey, SaveKey {
   result: MatchResult | null;
   reply: { version: number };
 }
@@ -27,7 +28,7 @@ const RATING_COLUMNS = [
   "fanta_score",
 ] as const;
 
-const replaceRatings = precompile((db, given: Placeholders<{ matchId: string; rows: string }>) =>
+const replaceRatings = precompile((db, given: Placeholders<MatchKey & { rows: string }>) =>
   db
     .with("rated", (cte) => cte.selectFrom(rowsOf("ratings", given.rows).as("row")).selectAll())
     .with("called", (cte) =>
@@ -50,7 +51,8 @@ const replaceRatings = precompile((db, given: Placeholders<{ matchId: string; ro
           cte
             .selectFrom("rated")
             .innerJoin("memberships as m", "m.id", "rated.membership_id")
-            .select(["rated.event_id", "m.id", "m.role", "m.cost", sql.lit(false).as("pickable")]),
+            .select(["rated.event_id", "m.id", "m.role", "m.cost", sql.lit(false).as("pickable")])
+            .where("m.team_id", "=", given.teamId),
         )
         .onConflict((conflict) => conflict.doNothing()),
     )
@@ -128,7 +130,7 @@ export async function storeScores(
     modifier_effect: modifierEffect,
   }));
 
-  await replaceRatings(db, { matchId, rows: JSON.stringify(ratings) });
+  await replaceRatings(db, { ...publication, rows: JSON.stringify(ratings) });
   await storePoints(db, {
     ...publication,
     rows: JSON.stringify(lineups),
