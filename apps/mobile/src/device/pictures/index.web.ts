@@ -2,12 +2,24 @@ import { saveFile } from "../files";
 import type { SharePicture } from "./types";
 
 const PNG = "image/png";
+const SHARPNESS = 3;
+
+async function draw(element: HTMLElement): Promise<Uint8Array<ArrayBuffer>> {
+  // A whole HTML renderer, which only those who share should have to download.
+  const { default: html2canvas } = await import("html2canvas");
+  const canvas = await html2canvas(element, {
+    scale: SHARPNESS,
+    logging: false,
+    // It measures text in a copy of the page, which lacks the fonts that scripts have added.
+    onclone: (copy) => document.fonts.forEach((font) => copy.fonts.add(font)),
+  });
+  const [, encoded = ""] = canvas.toDataURL(PNG).split(",");
+  return Uint8Array.from(atob(encoded), (byte) => byte.charCodeAt(0));
+}
 
 export const sharePicture: SharePicture = async (view, fileName) => {
-  // It brings a whole HTML renderer, which only those who share should have to download.
-  const { captureRef } = await import("react-native-view-shot");
-  const encoded = await captureRef(view, { format: "png", result: "base64" });
-  const contents = Uint8Array.from(atob(encoded), (byte) => byte.charCodeAt(0));
+  // In a browser a view is its element.
+  const contents = await draw(view as unknown as HTMLElement);
 
   async function save(): Promise<"saved"> {
     await saveFile({ name: fileName, mimeType: PNG, contents });
