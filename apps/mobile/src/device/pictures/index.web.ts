@@ -4,14 +4,21 @@ import type { SharePicture } from "./types";
 const PNG = "image/png";
 const SHARPNESS = 3;
 
+/** Text is measured in a copy of the page, which must set it as the canvas will draw it. */
+function matchCanvasText(copy: Document, element: HTMLElement): void {
+  document.fonts.forEach((font) => copy.fonts.add(font));
+  element.querySelectorAll<HTMLElement>("*").forEach(({ style }) => {
+    style.fontVariant = "normal";
+  });
+}
+
 async function draw(element: HTMLElement): Promise<Uint8Array<ArrayBuffer>> {
   // A whole HTML renderer, which only those who share should have to download.
   const { default: html2canvas } = await import("html2canvas");
   const canvas = await html2canvas(element, {
     scale: SHARPNESS,
     logging: false,
-    // It measures text in a copy of the page, which lacks the fonts that scripts have added.
-    onclone: (copy) => document.fonts.forEach((font) => copy.fonts.add(font)),
+    onclone: matchCanvasText,
   });
   const [, encoded = ""] = canvas.toDataURL(PNG).split(",");
   return Uint8Array.from(atob(encoded), (byte) => byte.charCodeAt(0));
