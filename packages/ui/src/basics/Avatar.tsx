@@ -1,5 +1,5 @@
 import { Image } from "expo-image";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { type ColorName, memberColor } from "../theme/colors";
@@ -26,7 +26,13 @@ function initials(name: string): string {
 }
 
 /** The initials lie under the photo, so they show while it loads and when it cannot. */
-export function Avatar({ id, name, uri, size = 36, ring }: AvatarProps): ReactNode {
+export const Avatar = memo(function Avatar({
+  id,
+  name,
+  uri,
+  size = 36,
+  ring,
+}: AvatarProps): ReactNode {
   const colors = useColors();
   return (
     <View
@@ -57,7 +63,7 @@ export function Avatar({ id, name, uri, size = 36, ring }: AvatarProps): ReactNo
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   disc: { alignItems: "center", justifyContent: "center", overflow: "hidden" },

@@ -1,5 +1,5 @@
 import { YStack } from "@tamagui/stacks";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 interface ProgressBarProps {
@@ -9,7 +9,12 @@ interface ProgressBarProps {
   tone?: "action" | "bad";
 }
 
-export function ProgressBar({ label, value, max, tone = "action" }: ProgressBarProps): ReactNode {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  value,
+  max,
+  tone = "action",
+}: ProgressBarProps): ReactNode {
   const percent = max > 0 ? Math.round(Math.min(1, Math.max(0, value / max)) * 100) : 0;
   return (
     <View
@@ -25,4 +30,4 @@ export function ProgressBar({ label, value, max, tone = "action" }: ProgressBarP
       </YStack>
     </View>
   );
-}
+});

@@ -1,9 +1,9 @@
 import type { Role } from "@fantamates/domain/rules/roles";
 import { Badge, roleTones } from "@fantamates/ui";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-export function RoleBadge({ role }: { role: Role }): ReactNode {
+export const RoleBadge = memo(function RoleBadge({ role }: { role: Role }): ReactNode {
   const { t } = useTranslation();
   return <Badge label={t(`common.roles.${role}`)} tone={roleTones[role]} />;
-}
+});

@@ -1,6 +1,6 @@
 import { lineupObstacles } from "@fantamates/domain/rules/playability";
-import { type Role, ROLES } from "@fantamates/domain/rules/roles";
-import { Button, EmptyState, GroupedList, Segmented, useIsCramped } from "@fantamates/ui";
+import type { Role } from "@fantamates/domain/rules/roles";
+import { Button, EmptyState, GroupedList, useIsCramped } from "@fantamates/ui";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Users from "lucide-react-native/icons/users";
 import { type ReactNode, useState } from "react";
@@ -17,6 +17,7 @@ import { ModifierChoice } from "./ModifierChoice";
 import { MovedPricesNote } from "./MovedPricesNote";
 import { ObstacleNote } from "./ObstacleNote";
 import { Reserves } from "./Reserves";
+import { RoleFilter } from "./RoleFilter";
 import { RosterRow } from "./RosterRow";
 import { Shortcuts } from "./Shortcuts";
 import type { Builder } from "./use-builder";
@@ -61,15 +62,7 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
             <BuilderPitch builder={builder} onFill={(role) => setFilter(role ?? "all")} />
             {isCramped && modifiers}
             {settings.houseRules.reserves && <Reserves builder={builder} />}
-            <Segmented
-              label={t("lineups.filter")}
-              value={filter}
-              onChange={setFilter}
-              options={[
-                { value: "all", label: t("common.all") },
-                ...ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) })),
-              ]}
-            />
+            <RoleFilter value={filter} onChange={setFilter} />
           </>
         }
         sections={[{ key: "roster", data: listed }]}

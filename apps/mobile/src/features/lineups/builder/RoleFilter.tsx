@@ -1,0 +1,27 @@
+import { type Role, ROLES } from "@fantamates/domain/rules/roles";
+import { Segmented } from "@fantamates/ui";
+import { memo, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+interface RoleFilterProps {
+  value: Role | "all";
+  onChange: (value: Role | "all") => void;
+}
+
+export const RoleFilter = memo(function RoleFilter({
+  value,
+  onChange,
+}: RoleFilterProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Segmented
+      label={t("lineups.filter")}
+      value={value}
+      onChange={onChange}
+      options={[
+        { value: "all", label: t("common.all") },
+        ...ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) })),
+      ]}
+    />
+  );
+});
