@@ -30,6 +30,7 @@ function Probe() {
 }
 
 const routes = { "./probe.tsx": guarded("admin", Probe) };
+const storedKeys = async () => (await AsyncStorage.getAllKeys()).join();
 const script = { getLeaderboard: { rows: [] } };
 
 test("an admin's screen tells anyone else that it is not theirs", async () => {
@@ -60,8 +61,32 @@ test("signing out without signal leaves nothing of the account on the phone", as
   await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
   await screen.findByRole("button", { name: "Sign in" });
   expect(keychain.size).toBe(0);
-  expect((await AsyncStorage.getAllKeys()).join()).not.toContain(USER.id);
+  expect(await storedKeys()).not.toContain(USER.id);
   expect(clearCachedFiles).toHaveBeenCalled();
+});
+
+test("so does signing out of a session that the server has just ended", async () => {
+  await AsyncStorage.setItem(`account/${USER.id}/outbox`, "[]");
+  const app = await openApp("/account");
+  app.script.signOut = () => {
+    app.endSession();
+    throw new ApiError("unauthorized");
+  };
+  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await screen.findByRole("button", { name: "Sign in" });
+  await waitFor(async () => expect(await storedKeys()).not.toContain(USER.id));
+});
+
+test("an ended session takes the server's data with it, and leaves unsent work", async () => {
+  const app = await openApp("/probe", { routes, script });
+  await userEvent.press(await screen.findByRole("button", { name: "Save" }));
+  await screen.findByRole("button", { name: "Unsent" });
+  expect(await storedKeys()).toContain("getLeaderboard");
+
+  app.endSession();
+  await screen.findByRole("button", { name: "Sign in" });
+  expect(await storedKeys()).not.toContain("query");
+  expect(await storedKeys()).toContain("outbox");
 });
 
 test("a restart without signal opens from storage, and says how old that is", async () => {

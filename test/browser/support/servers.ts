@@ -1,7 +1,6 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createServer, type AddressInfo } from "node:net";
-import { join } from "node:path";
 
 import { expect } from "@playwright/test";
 import type { Email } from "postal-mime";
@@ -14,8 +13,6 @@ export interface AppServer {
   mailbox: Pick<Mailbox, "nextTo">;
   stop: () => Promise<unknown>;
 }
-
-const ROOT = join(__dirname, "../../..");
 
 async function freePort() {
   const probe = createServer().listen(0, "127.0.0.1");
@@ -31,7 +28,6 @@ export async function startBuiltServer(): Promise<AppServer> {
   const port = await freePort();
   const url = `http://127.0.0.1:${port}`;
   const child = spawn(process.execPath, ["apps/server/dist/main.js"], {
-    cwd: ROOT,
     stdio: "inherit",
     env: {
       ...process.env,
@@ -48,13 +44,21 @@ export async function startBuiltServer(): Promise<AppServer> {
     },
   });
   const exited = once(child, "exit");
-  const health = () => fetch(`${url}/health`).then(({ status }) => status, String);
-  await expect.poll(health, { timeout: 60_000, intervals: [100] }).toBe(200);
 
   async function stop() {
     child.kill();
     await exited;
     return Promise.all([mailbox.close(), database.drop()]);
+  }
+
+  try {
+    const health = () => fetch(`${url}/health`).then(({ status }) => status, String);
+    await expect.poll(health, { timeout: 60_000, intervals: [100] }).toBe(200);
+  } catch {
+    await stop();
+    throw new Error(
+      "The built server did not start. Run `npm run build`, and then this, from the root.",
+    );
   }
   return { url, mailbox, stop };
 }

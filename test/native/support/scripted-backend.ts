@@ -3,6 +3,8 @@ import type { Api, CallInput, Reply, RouteName } from "@fantamates/domain/contra
 import { routes } from "@fantamates/domain/contract/routes";
 import type { Backend } from "@fantamates/mobile/src/ports/backend";
 
+import { keychain } from "./phone";
+
 /** A reply for each call, or a function that gives or throws one. The rest get no answer. */
 export type Script = {
   [Name in RouteName]?:
@@ -12,6 +14,7 @@ export type Script = {
 
 export function scriptedBackend(script: Script) {
   const calls: { name: string; input: unknown }[] = [];
+  let endSession: (() => void) | undefined;
   const listeners = new Set<ChangeListener>();
 
   async function answer(name: RouteName, input: unknown) {
@@ -33,11 +36,22 @@ export function scriptedBackend(script: Script) {
   }
 
   return {
-    backend: { url: "https://fantamates.test", connect: () => ({ api, listen }) } satisfies Backend,
+    backend: {
+      url: "https://fantamates.test",
+      connect({ onSessionEnded }) {
+        endSession = onSessionEnded ?? endSession;
+        return { api, listen };
+      },
+    } satisfies Backend,
     /** Assign to it to change what later calls get. */
     script,
     callsTo: <Name extends RouteName>(name: Name) =>
       calls.filter((call) => call.name === name).map(({ input }) => input as CallInput<Name>),
+    /** Does what the client does when the server refuses to refresh the session. */
+    endSession() {
+      keychain.clear();
+      endSession?.();
+    },
     announceChange: (teamId: string) => listeners.forEach(({ onChange }) => onChange({ teamId })),
   };
 }

@@ -9,7 +9,7 @@ import { newId } from "../device/ids";
 import {
   isUnsent,
   latestFor,
-  withChange,
+  withDismissal,
   withWrite,
   type Entry,
   type QueuedBody,
@@ -88,7 +88,7 @@ export function useQueuedWrite<Name extends TeamRouteName>(
       return outcomeOf(latestFor(store.getState(), subject));
     },
     dismiss() {
-      if (entry) void update((entries) => withChange(entries, entry.id, { refusal: undefined }));
+      if (entry) void update((entries) => withDismissal(entries, entry));
     },
     discard() {
       if (isRefused) void update((entries) => entries.filter(({ id }) => id !== entry.id));

@@ -10,7 +10,7 @@ import { useSession } from "../state/session";
 async function hasUnsentWork({ outbox, drafts }: Account): Promise<boolean> {
   const entries = await outbox.update((stored) => stored);
   return (
-    entries.some(({ state, refusal }) => refusal ?? !["accepted", "refused"].includes(state)) ||
+    entries.some(({ state }) => state !== "accepted") ||
     Object.values(drafts.store.getState()).some((draft) => draft !== undefined)
   );
 }

@@ -27,7 +27,7 @@ export interface Account {
   viewedSeasons: StoreApi<Record<string, ViewedSeason | null>>;
   drafts: Drafts;
   outbox: Outbox;
-  /** Lets go of the account and keeps what is stored, for when it signs in again. */
+  /** Removes what the server sent, as a lost phone must. Drafts and the outbox await its return. */
   close: () => void;
   /** Removes its tokens and all that is stored of it. */
   wipe: () => Promise<void>;
@@ -63,8 +63,8 @@ export async function openAccount(
     drafts,
     outbox,
     close() {
-      stopStoring();
       queryClient.removeQueries({ queryKey: [{ accountId: id }] });
+      stopStoring();
     },
     async wipe() {
       await storage.wipe();

@@ -25,6 +25,8 @@ export type SessionStore = StoreApi<SessionState>;
 
 export async function openSession(tools: AccountTools): Promise<SessionStore> {
   const inTurn = takeTurns();
+  // The server may end a session just before the person does, and it must be wiped all the same.
+  let lastAccount: Account | null = null;
 
   /** The stored credentials decide who is signed in; every change goes through them. */
   async function followCredentials({ ending, via }: Circumstances): Promise<void> {
@@ -36,6 +38,7 @@ export async function openSession(tools: AccountTools): Promise<SessionStore> {
     }
     const onSessionEnded = (): void => void settle({ ending: "expired" });
     const account = accountId ? await openAccount(accountId, tools, onSessionEnded) : null;
+    lastAccount = account ?? previous;
     store.setState({ account, via, ending: account ? undefined : ending });
     previous?.close();
   }
@@ -43,7 +46,7 @@ export async function openSession(tools: AccountTools): Promise<SessionStore> {
   const settle = (circumstances: Circumstances): Promise<void> =>
     inTurn(() => followCredentials(circumstances));
 
-  const store: SessionStore = createStore<SessionState>((_, get) => ({
+  const store: SessionStore = createStore<SessionState>(() => ({
     account: null,
     async signIn({ user, sessionToken, refreshToken }, options = {}) {
       await writeCredentials({ accountId: user.id, sessionToken, refreshToken });
@@ -51,7 +54,8 @@ export async function openSession(tools: AccountTools): Promise<SessionStore> {
     },
     forget: () =>
       inTurn(async () => {
-        await get().account?.wipe();
+        await lastAccount?.wipe();
+        store.setState({ ending: undefined });
         await followCredentials({ ending: "chosen" });
       }),
     recheck: () => settle({ ending: "chosen" }),

@@ -7,7 +7,7 @@ import { useStore } from "zustand";
 import { useMembership } from "../../data/membership";
 import { refusalOf } from "../../data/queued-writes";
 import { useErrorText } from "../../i18n/error-text";
-import { withChange } from "../../state/outbox/entries";
+import { withDismissal } from "../../state/outbox/entries";
 import { useAccount } from "../../state/runtime";
 
 /** A queued write is often refused long after its screen was left. They show one at a time. */
@@ -33,7 +33,7 @@ export function RefusedWriteNote(): ReactNode {
         title={errorText(refusalOf(entry))}
         message={t("offline.refused", { title: entry.title, outcome })}
         action={{ label: t("common.open"), onPress: () => router.push(entry.screen) }}
-        onDismiss={() => update((entries) => withChange(entries, entry.id, { refusal: undefined }))}
+        onDismiss={() => update((entries) => withDismissal(entries, entry))}
       />
     </YStack>
   );

@@ -75,6 +75,13 @@ export function withChange(entries: Entry[], id: string, change: Partial<Entry>)
   return entries.map((entry) => (entry.id === id ? { ...entry, ...change } : entry));
 }
 
+/** A refused write stays as its form's draft, unless it could never be sent again. */
+export function withDismissal(entries: Entry[], { id, refusal }: Entry): Entry[] {
+  return refusal?.code === "lineup_locked" || refusal?.code === "event_not_found"
+    ? entries.filter((entry) => entry.id !== id)
+    : withChange(entries, id, { refusal: undefined });
+}
+
 export type Answer = Pick<Entry, "state" | "version" | "refusal">;
 
 /** An entry that a newer one follows makes way for it, and hands it the version it made. */
