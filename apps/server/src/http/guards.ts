@@ -2,13 +2,15 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import { id } from "@fantamates/domain/contract/fields";
 import type { Access } from "@fantamates/domain/contract/route";
 
+import { batched } from "../db/batched";
 import { databaseNow } from "../db/expressions";
-import { type Placeholders, precompile } from "../db/precompile";
+import type { Placeholders } from "../db/precompile";
 import type { Database } from "../db/tables";
 import { digestOf } from "../secrets";
 import type { Http, MemberCaller, UserCaller } from "./handler";
 
-const findCaller = precompile(
+const findCaller = batched(
+  { digest: "bytea", teamId: "uuid" },
   (db, given: Placeholders<{ digest: Buffer; teamId: string | null }>) =>
     db
       .selectFrom("sessions as s")

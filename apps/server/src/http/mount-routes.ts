@@ -7,8 +7,8 @@ import type { Hono } from "hono";
 
 import type { Services } from "../services";
 import { admit } from "./guards";
-import type { Call, Handlers, Http, HttpEnv } from "./handler";
-import { limitBody, readBody, readParams } from "./request-input";
+import type { Call, Handlers, HttpEnv } from "./handler";
+import { readBody, readParams } from "./request-input";
 
 type AnyHandler = (call: Record<keyof Call<RouteName>, unknown>) => Promise<unknown>;
 
@@ -23,7 +23,7 @@ export function mountRoutes(
     const routeSchemas: RouteSchemas = schemas[name];
     const handle = handlers[name] as AnyHandler;
 
-    const respond = async (http: Http): Promise<Response> => {
+    app.on(route.method, route.path, async (http) => {
       http.set("routeName", name);
       const answer = await handle({
         services,
@@ -39,9 +39,6 @@ export function mountRoutes(
         status: route.status ?? 200,
         headers: { "Content-Type": "application/json" },
       });
-    };
-
-    if (route.method === "GET") app.get(route.path, respond);
-    else app.on(route.method, route.path, limitBody(route), respond);
+    });
   }
 }

@@ -1,31 +1,40 @@
+import { finished } from "node:stream";
+
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import { id, line } from "@fantamates/domain/contract/fields";
 import { parseInput } from "@fantamates/domain/contract/problems";
 import type { Route, RouteSchemas } from "@fantamates/domain/contract/route";
 import { type Language, preferredLanguage } from "@fantamates/domain/rules/languages";
 import { LIMITS } from "@fantamates/domain/rules/limits";
-import type { MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
 
-import type { Http, HttpEnv } from "./handler";
+import type { Http } from "./handler";
 
+const utf8 = new TextDecoder();
 const otherParam = line({ min: 1, max: LIMITS.shortText });
 
-export function limitBody(route: Route): MiddlewareHandler<HttpEnv> {
-  const maxSize = route.sends === "file" ? LIMITS.fileBytes : LIMITS.jsonBytes;
-  const refuse = (): never => {
-    throw route.sends === "file"
-      ? new ApiError("file_too_large", { megabytes: maxSize / 1024 ** 2 })
-      : new ApiError("body_too_large", { kilobytes: maxSize / 1024 });
-  };
-  const limitWhileReading = bodyLimit({ maxSize, onError: refuse });
+function tooLarge({ sends }: Route): ApiError {
+  return sends === "file"
+    ? new ApiError("file_too_large", { megabytes: LIMITS.fileBytes / 1024 ** 2 })
+    : new ApiError("body_too_large", { kilobytes: LIMITS.jsonBytes / 1024 });
+}
 
-  // Hono's limiter wraps the body in a web stream, which a stated length makes needless.
-  return (http, next) => {
-    const length = http.env.incoming.headers["content-length"];
-    if (length === undefined) return limitWhileReading(http, next);
-    return Number(length) > maxSize ? refuse() : next();
-  };
+/** Reads from Node's own stream: building a web Request around it was a tenth of a write's time. */
+function readBytes({ env: { incoming } }: Http, route: Route): Promise<Buffer> {
+  const limit = route.sends === "file" ? LIMITS.fileBytes : LIMITS.jsonBytes;
+  if (Number(incoming.headers["content-length"]) > limit) throw tooLarge(route);
+
+  return new Promise((resolve, reject) => {
+    const chunks: Buffer[] = [];
+    let length = 0;
+    incoming.on("data", (chunk: Buffer) => {
+      length += chunk.length;
+      if (length > limit) reject(tooLarge(route));
+      else chunks.push(chunk);
+    });
+    finished(incoming, (cutShort) =>
+      cutShort ? reject(new ApiError("invalid_input")) : resolve(Buffer.concat(chunks)),
+    );
+  });
 }
 
 export function readParams(http: Http): Record<string, string> {
@@ -47,8 +56,8 @@ function parseJson(text: string): unknown {
 }
 
 export async function readBody(http: Http, route: Route, { body }: RouteSchemas): Promise<unknown> {
-  if (route.sends === "file") return new Uint8Array(await http.req.arrayBuffer());
-  return body && parseInput(body, parseJson(await http.req.text()));
+  if (route.sends === "file") return new Uint8Array(await readBytes(http, route));
+  return body && parseInput(body, parseJson(utf8.decode(await readBytes(http, route))));
 }
 
 export function requestLanguage(http: Http): Language {

@@ -25,14 +25,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       rank smallint,
       unique (event_id, membership_id, carried_over)
     );
-    create index on lineups (membership_id);
+    create index on lineups (membership_id, event_id) include (counts, needs_resave, points, rank);
 
     create table match_sheets (
-      event_id uuid primary key references events on delete cascade,
+      event_id uuid not null references events on delete cascade,
       ratings_version integer not null default 0,
       manager_count smallint not null default 0,
       result jsonb,
-      settings jsonb not null
+      settings jsonb not null,
+      primary key (event_id) include (manager_count, result)
     );
 
     create table match_players (

@@ -2,7 +2,8 @@ import type { ModifierSettings } from "@fantamates/domain/rules/settings";
 import { sql } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
-import { type Placeholders, precompile } from "../../db/precompile";
+import { batched } from "../../db/batched";
+import type { Placeholders } from "../../db/precompile";
 import { asNumber } from "../../db/rows";
 import { savedLineups } from "../lineups/stored-lineups";
 import { matchPeople } from "./match-people";
@@ -14,7 +15,8 @@ const isInMatch = sql<boolean>`(m.active or frozen.role is not null or m.id = an
 const isLockedOrOwnerActive = sql<boolean>`(sheet.event_id is not null or
   (select active from memberships where id = lineups.membership_id))`;
 
-export const selectMatchDetail = precompile(
+export const selectMatchDetail = batched(
+  { teamId: "uuid", matchId: "uuid", memberId: "uuid" },
   (db, given: Placeholders<MatchKey & { memberId: string }>) => {
     const managers = db
       .selectFrom("lineups")

@@ -13,7 +13,7 @@ type Joined = Tables & {
 };
 
 const lineupStatus = sql<LineupStatus>`case
-  when mine.id is null then 'none' when sheet.event_id is null then 'saved' else 'locked' end`;
+  when mine.event_id is null then 'none' when sheet.event_id is null then 'saved' else 'locked' end`;
 
 const points = sql<
   number | null

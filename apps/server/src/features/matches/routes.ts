@@ -4,7 +4,8 @@ import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
 import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
-import { type Placeholders, precompile } from "../../db/precompile";
+import { batched } from "../../db/batched";
+import type { Placeholders } from "../../db/precompile";
 import type { Handlers } from "../../http/handler";
 import { withoutScore } from "../lineups/stored-lineups";
 import { byName } from "../roster/queries";
@@ -13,7 +14,8 @@ import { selectMatchDetail } from "./match-detail";
 import { matchSummaries } from "./match-summaries";
 import { readMatch, readSettled } from "./read-settled";
 
-const selectSeasonMatches = precompile(
+const selectSeasonMatches = batched(
+  { teamId: "uuid", seasonId: "uuid", memberId: "uuid" },
   (db, given: Placeholders<SeasonKey & { memberId: string }>) =>
     teamSeason(db, given).select(
       jsonArrayFrom(

@@ -5,7 +5,8 @@ import { rankManagers, type Tally } from "@fantamates/domain/rules/ranking";
 import { type Nullable, type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
-import { type Placeholders, precompile } from "../../db/precompile";
+import { batched } from "../../db/batched";
+import type { Placeholders } from "../../db/precompile";
 import type { Database, Tables } from "../../db/tables";
 import type { Id } from "../matches/match-queries";
 import { joinedInTime, type SeasonKey, teamSeason } from "./season";
@@ -40,19 +41,21 @@ export function managerTallies(
     .orderBy("m.joined_at");
 }
 
-const selectLeaderboard = precompile((db, given: Placeholders<SeasonKey>) =>
-  teamSeason(db, given).select(
-    jsonArrayFrom(
-      managerTallies(db, given).select([
-        "m.name",
-        "m.avatar_url as avatarUrl",
-        "m.active",
-        tally("matches").as("matches"),
-        tally("previous_total").as("totalBefore"),
-        tally("previous_best").as("bestBefore"),
-      ]),
-    ).as("managers"),
-  ),
+const selectLeaderboard = batched(
+  { teamId: "uuid", seasonId: "uuid" },
+  (db, given: Placeholders<SeasonKey>) =>
+    teamSeason(db, given).select(
+      jsonArrayFrom(
+        managerTallies(db, given).select([
+          "m.name",
+          "m.avatar_url as avatarUrl",
+          "m.active",
+          tally("matches").as("matches"),
+          tally("previous_total").as("totalBefore"),
+          tally("previous_best").as("bestBefore"),
+        ]),
+      ).as("managers"),
+    ),
 );
 
 export async function readLeaderboard(db: Database, key: SeasonKey): Promise<LeaderboardRow[]> {

@@ -4,7 +4,8 @@ import { averageOf } from "@fantamates/domain/rules/points";
 import { rankManagers } from "@fantamates/domain/rules/ranking";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
-import { type Placeholders, precompile } from "../../db/precompile";
+import { batched } from "../../db/batched";
+import type { Placeholders } from "../../db/precompile";
 import type { Database } from "../../db/tables";
 import { trainingCounts } from "../attendance/training-counts";
 import { MEMBER_COLUMNS } from "../roster/queries";
@@ -14,27 +15,30 @@ import { type SeasonKey, teamSeason } from "./season";
 
 type StatsKey = SeasonKey & { memberId: string };
 
-const selectStats = precompile((db, given: Placeholders<StatsKey>) => {
-  const theirs = memberStandings(db, given).where("m.id", "=", given.memberId);
-  const totals = theirs.select([
-    tally("team_matches").as("teamMatches"),
-    tally("matches").as("lineups"),
-    tally("total").as("points"),
-    tally("matches_played").as("played"),
-    tally("goals").as("goals"),
-    tally("assists").as("assists"),
-    tally("vote_total").as("votes"),
-    tally("score_total").as("scores"),
-    "s.recent_scores as recent",
-  ]);
-  const trainings = trainingCounts(db, given.seasonId).where("trainee.id", "=", given.memberId);
-  return teamSeason(db, given).select([
-    jsonObjectFrom(theirs.select(MEMBER_COLUMNS)).as("member"),
-    jsonObjectFrom(totals).$notNull().as("totals"),
-    jsonObjectFrom(trainings).$notNull().as("trainings"),
-    jsonArrayFrom(managerTallies(db, given)).as("managers"),
-  ]);
-});
+const selectStats = batched(
+  { teamId: "uuid", seasonId: "uuid", memberId: "uuid" },
+  (db, given: Placeholders<StatsKey>) => {
+    const theirs = memberStandings(db, given).where("m.id", "=", given.memberId);
+    const totals = theirs.select([
+      tally("team_matches").as("teamMatches"),
+      tally("matches").as("lineups"),
+      tally("total").as("points"),
+      tally("matches_played").as("played"),
+      tally("goals").as("goals"),
+      tally("assists").as("assists"),
+      tally("vote_total").as("votes"),
+      tally("score_total").as("scores"),
+      "s.recent_scores as recent",
+    ]);
+    const trainings = trainingCounts(db, given.seasonId).where("trainee.id", "=", given.memberId);
+    return teamSeason(db, given).select([
+      jsonObjectFrom(theirs.select(MEMBER_COLUMNS)).as("member"),
+      jsonObjectFrom(totals).$notNull().as("totals"),
+      jsonObjectFrom(trainings).$notNull().as("trainings"),
+      jsonArrayFrom(managerTallies(db, given)).as("managers"),
+    ]);
+  },
+);
 
 export async function readMemberStats(db: Database, key: StatsKey): Promise<MemberStats> {
   const [season] = await selectStats(db, key);
