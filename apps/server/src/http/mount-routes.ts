@@ -16,7 +16,7 @@ type AnyHandler = (call: Record<keyof Call<RouteName>, unknown>) => Promise<unkn
 export function mountRoutes(
   app: Hono<HttpEnv>,
   services: Services,
-  handlers: Partial<Handlers<typeof routes>>,
+  handlers: Handlers<typeof routes>,
 ): void {
   for (const name of Object.keys(routes) as RouteName[]) {
     const route: Route = routes[name];

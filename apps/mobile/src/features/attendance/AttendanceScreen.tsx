@@ -8,12 +8,12 @@ import { useRefresh } from "../../data/refresh";
 import { useTeamAction, useTeamQuery } from "../../data/team-queries";
 import { useErrorText } from "../../i18n/error-text";
 import { useFormat } from "../../i18n/format";
+import { QueryScreen } from "../../shell/QueryScreen";
 import { StackScreen } from "../../shell/StackScreen";
 import { DeleteButton } from "../desk/DeleteButton";
 import { PersonTag } from "../desk/PersonTag";
-import { MemberAvatar } from "../lineups/MemberAvatar";
 import { dotted } from "../matches/match-words";
-import { QueryScreen } from "../matches/QueryScreen";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { RegisterTools } from "./RegisterTools";
 import { type Register, useRegister } from "./use-register";
 

@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useRefresh } from "../../data/refresh";
 import { useFormat } from "../../i18n/format";
 import { PersonTag } from "../desk/PersonTag";
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 
 function Turnout({ trainings }: Pick<SeasonAttendance, "trainings">): ReactNode {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../data/membership";
 import { useErrorText } from "../../i18n/error-text";
-import { MemberAvatar } from "../lineups/MemberAvatar";
-import { RoleBadge } from "../lineups/RoleBadge";
+import { MemberAvatar } from "../roster/MemberAvatar";
+import { RoleBadge } from "../roster/RoleBadge";
 import { AnswerChips } from "./AnswerChips";
 import { UnsentBadge } from "./UnsentBadge";
 import { type AskedEvent, useAnswer } from "./use-answer";

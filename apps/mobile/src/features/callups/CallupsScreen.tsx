@@ -8,10 +8,10 @@ import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../data/team-queries";
 import { useFormat } from "../../i18n/format";
+import { QueryScreen } from "../../shell/QueryScreen";
 import { StackScreen } from "../../shell/StackScreen";
 import { useLatestAnswers } from "../availability/use-answer";
 import { eventTitle } from "../events/event-title";
-import { QueryScreen } from "../matches/QueryScreen";
 import { CallupActions } from "./CallupActions";
 import { CandidateRow } from "./CandidateRow";
 import { useChecklist } from "./use-checklist";

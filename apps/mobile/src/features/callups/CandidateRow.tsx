@@ -5,8 +5,8 @@ import RectangleVertical from "lucide-react-native/icons/rectangle-vertical";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MemberAvatar } from "../lineups/MemberAvatar";
-import { RoleBadge } from "../lineups/RoleBadge";
+import { MemberAvatar } from "../roster/MemberAvatar";
+import { RoleBadge } from "../roster/RoleBadge";
 
 interface CandidateRowProps {
   candidate: Candidate;

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useTeamAction, useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { RosterPlayerRow } from "./RosterPlayerRow";
 import { useLink } from "./use-link";
 

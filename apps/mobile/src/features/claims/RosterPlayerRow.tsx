@@ -3,7 +3,7 @@ import { Avatar, Row, type RowProps, Text } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RoleBadge } from "../lineups/RoleBadge";
+import { RoleBadge } from "../roster/RoleBadge";
 
 interface RosterPlayerRowProps extends Pick<RowProps, "control" | "highlight"> {
   player: Member;

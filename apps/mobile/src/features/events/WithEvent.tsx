@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import type { ComponentType, ReactNode } from "react";
 
 import { useTeamQuery } from "../../data/team-queries";
-import { QueryScreen } from "../matches/QueryScreen";
+import { QueryScreen } from "../../shell/QueryScreen";
 
 interface WithEventProps {
   /** Shown until the event is there. */

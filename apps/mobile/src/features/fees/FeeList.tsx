@@ -11,7 +11,7 @@ import { useTranslation } from "react-i18next";
 import { useRefresh } from "../../data/refresh";
 import { useFormat } from "../../i18n/format";
 import { PersonTag } from "../desk/PersonTag";
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { BalanceCard } from "./BalanceCard";
 import { sumsText } from "./fee-text";
 import { FeeBadge, FeeDetail } from "./FeeStatus";

@@ -8,8 +8,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 
 import { useTeamQuery } from "../../data/team-queries";
 import { newId } from "../../device/ids";
+import { QueryScreen } from "../../shell/QueryScreen";
 import { StackScreen } from "../../shell/StackScreen";
-import { QueryScreen } from "../matches/QueryScreen";
 import { FormationEditor } from "./FormationEditor";
 
 function Formations({ board }: { board: FormationBoard }): ReactNode {

@@ -11,8 +11,8 @@ import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MemberAvatar } from "../lineups/MemberAvatar";
-import { RoleBadge } from "../lineups/RoleBadge";
+import { MemberAvatar } from "../roster/MemberAvatar";
+import { RoleBadge } from "../roster/RoleBadge";
 import type { PlacedPlayer } from "./placed-players";
 
 interface MoveSheetProps {

@@ -12,7 +12,7 @@ import {
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import type { PlacedPlayer } from "./placed-players";
 
 /** Unlike a `Row` it never wraps, since dragging counts on rows of one height. */

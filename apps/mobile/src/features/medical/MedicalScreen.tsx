@@ -11,7 +11,7 @@ import { useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
 import { PersonTag } from "../desk/PersonTag";
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { MedicalBadge, useExpiryText } from "./MedicalStatus";
 
 const GROUPS = ["urgent", "valid", "unwatched"] as const;

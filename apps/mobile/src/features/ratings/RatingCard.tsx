@@ -5,8 +5,8 @@ import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
-import { MemberAvatar } from "../lineups/MemberAvatar";
-import { RoleBadge } from "../lineups/RoleBadge";
+import { MemberAvatar } from "../roster/MemberAvatar";
+import { RoleBadge } from "../roster/RoleBadge";
 import { BonusBadges } from "../scoring/BonusBadges";
 import { Counter } from "./Counter";
 import { MatchEvents } from "./MatchEvents";

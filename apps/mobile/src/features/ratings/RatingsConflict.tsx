@@ -3,8 +3,8 @@ import { Banner, Button, Row, RowGroup, Section } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MemberAvatar } from "../lineups/MemberAvatar";
 import { resultText } from "../matches/match-words";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { ScoreRow } from "../scoring/ScoreRow";
 import type { RatingsEntry } from "./use-ratings-entry";
 

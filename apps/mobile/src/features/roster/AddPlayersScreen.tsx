@@ -12,9 +12,9 @@ import { useApiForm } from "../../forms/api-form";
 import { FormProblem, FormSegmentedField, FormTextField } from "../../forms/fields";
 import { goBack } from "../../shell/navigation";
 import { StackScreen } from "../../shell/StackScreen";
-import { MemberAvatar } from "../lineups/MemberAvatar";
-import { RoleBadge } from "../lineups/RoleBadge";
+import { MemberAvatar } from "./MemberAvatar";
 import { useRoleOptions } from "./role-options";
+import { RoleBadge } from "./RoleBadge";
 
 function JustAdded({ players }: { players: readonly Member[] }): ReactNode {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RoleBadge } from "../lineups/RoleBadge";
+import { RoleBadge } from "./RoleBadge";
 
 export function MemberBadges({ member }: { member: Member | FormerMember }): ReactNode {
   const { t } = useTranslation();

@@ -18,7 +18,7 @@ import { useMembership } from "../../data/membership";
 import { useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "./MemberAvatar";
 import { NoPlayers } from "./NoPlayers";
 import { usePlayerEdits } from "./player-edits";
 import { useRoleOptions } from "./role-options";

@@ -24,8 +24,8 @@ import { useRefresh } from "../../data/refresh";
 import { useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
-import { MemberAvatar } from "../lineups/MemberAvatar";
 import { InviteCodeRow } from "../teams/invites/InviteCodeRow";
+import { MemberAvatar } from "./MemberAvatar";
 import { MemberBadges } from "./MemberBadges";
 
 function MemberRow({ member }: { member: RosterMember | FormerMember }): ReactNode {

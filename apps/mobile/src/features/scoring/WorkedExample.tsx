@@ -7,8 +7,8 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../data/membership";
 import { useFormat } from "../../i18n/format";
-import { MemberAvatar } from "../lineups/MemberAvatar";
 import { shortName } from "../lineups/people";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { ModifierEffectRow } from "./ModifierEffectRow";
 import { ScoreRow } from "./ScoreRow";
 import { TotalRow } from "./TotalRow";

@@ -3,7 +3,7 @@ import { CheckRow, GroupedList, MainAction, Sheet } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RoleBadge } from "../lineups/RoleBadge";
+import { RoleBadge } from "../roster/RoleBadge";
 
 interface PlayersSheetProps {
   players: SidesPlayer[];

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
-import { RoleBadge } from "../lineups/RoleBadge";
+import { RoleBadge } from "../roster/RoleBadge";
 import { SIDE_NAMES, type SideName, type SidesState } from "./use-sides";
 
 const ACROSS = {

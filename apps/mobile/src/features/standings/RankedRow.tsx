@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../data/membership";
 import { useFormat } from "../../i18n/format";
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 
 interface RankedRowProps {
   person: Pick<Member, "id" | "name" | "avatarUrl">;

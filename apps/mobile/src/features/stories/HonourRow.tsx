@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import Users from "lucide-react-native/icons/users";
 import type { ReactNode } from "react";
 
-import { MemberAvatar } from "../lineups/MemberAvatar";
+import { MemberAvatar } from "../roster/MemberAvatar";
 import { Emblem } from "./Emblem";
 import { useHolderNames } from "./holders";
 

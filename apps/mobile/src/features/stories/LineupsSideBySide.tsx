@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
 import { peopleNamed, shortName } from "../lineups/people";
-import { RoleBadge } from "../lineups/RoleBadge";
 import { scoresIn } from "../matches/detail/scores";
+import { RoleBadge } from "../roster/RoleBadge";
 
 type Compared = BestLineup | SavedLineup;
 

@@ -8,7 +8,7 @@ import { type ReactNode, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamMutation } from "../../../data/team-queries";
-import { RoleBadge } from "../../lineups/RoleBadge";
+import { RoleBadge } from "../../roster/RoleBadge";
 import type { FilePreview } from "../file-preview";
 import { type ImportLine, linesToFix, useImportLines } from "../import-lines";
 import { ImportReview } from "../ImportReview";

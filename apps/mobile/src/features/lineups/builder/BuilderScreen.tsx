@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../../data/team-queries";
+import { QueryScreen } from "../../../shell/QueryScreen";
 import { useMatchStatus } from "../../matches/match-status";
-import { QueryScreen } from "../../matches/QueryScreen";
 import { ClosedBuilder } from "./ClosedBuilder";
 import { LineupConflict } from "./LineupConflict";
 import { OpenBuilder } from "./OpenBuilder";

@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
 import { dotted } from "../../matches/match-words";
-import { MemberAvatar } from "../MemberAvatar";
-import { RoleBadge } from "../RoleBadge";
+import { MemberAvatar } from "../../roster/MemberAvatar";
+import { RoleBadge } from "../../roster/RoleBadge";
 import { doubtAbout } from "./builder-words";
 
 export function PlayerFacts({ player }: { player: BuilderPlayer }): ReactNode {

@@ -4,7 +4,7 @@ import { ROLES } from "@fantamates/domain/rules/roles";
 import { Row } from "@fantamates/ui";
 import type { ReactNode } from "react";
 
-import { RoleBadge } from "../../lineups/RoleBadge";
+import { RoleBadge } from "../../roster/RoleBadge";
 import { usePersonRow } from "./person-row";
 
 export function calledUpPeople({ people, callups }: MatchDetail): MatchPerson[] {

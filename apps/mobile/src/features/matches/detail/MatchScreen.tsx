@@ -4,8 +4,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../../data/team-queries";
+import { QueryScreen } from "../../../shell/QueryScreen";
 import { useMatchStatus } from "../match-status";
-import { QueryScreen } from "../QueryScreen";
 import { StartedMatch } from "./StartedMatch";
 import { UnplayedMatch } from "./UnplayedMatch";
 

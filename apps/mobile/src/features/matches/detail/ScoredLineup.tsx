@@ -9,8 +9,8 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
 import { LineupPitch } from "../../lineups/LineupPitch";
-import { MemberAvatar } from "../../lineups/MemberAvatar";
 import { peopleNamed, shortName } from "../../lineups/people";
+import { MemberAvatar } from "../../roster/MemberAvatar";
 import { ModifierEffectRow } from "../../scoring/ModifierEffectRow";
 import { ScoreRow } from "../../scoring/ScoreRow";
 import { TotalRow } from "../../scoring/TotalRow";

@@ -7,8 +7,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../../data/team-queries";
-import { MemberAvatar } from "../../lineups/MemberAvatar";
 import { peopleNamed } from "../../lineups/people";
+import { MemberAvatar } from "../../roster/MemberAvatar";
 import { ScoreRow } from "../../scoring/ScoreRow";
 import { CallupRow, calledUpPeople } from "./CallupRow";
 import { CountedLineup } from "./CountedLineup";

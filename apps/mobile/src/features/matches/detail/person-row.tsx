@@ -3,7 +3,7 @@ import type { RowProps } from "@fantamates/ui";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
-import { MemberAvatar } from "../../lineups/MemberAvatar";
+import { MemberAvatar } from "../../roster/MemberAvatar";
 
 /** A person's face and name for a row, marked when it is the reader's own. */
 export function usePersonRow(person: MatchPerson): RowProps {

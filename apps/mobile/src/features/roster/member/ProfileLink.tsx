@@ -4,7 +4,7 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { MemberAvatar } from "../../lineups/MemberAvatar";
+import { MemberAvatar } from "../MemberAvatar";
 import { MemberBadges } from "../MemberBadges";
 
 export function ProfileLink({ member }: { member: Member }): ReactNode {

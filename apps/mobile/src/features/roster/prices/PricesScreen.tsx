@@ -8,11 +8,11 @@ import { useTeamQuery } from "../../../data/team-queries";
 import { useFormat } from "../../../i18n/format";
 import { QueryView } from "../../../shell/QueryView";
 import { StackScreen } from "../../../shell/StackScreen";
-import { RoleBadge } from "../../lineups/RoleBadge";
 import { LockNotice } from "../../teams/lock/LockNotice";
 import { NumberRow } from "../../teams/NumberRow";
 import { NoPlayers } from "../NoPlayers";
 import { usePlayerEdits } from "../player-edits";
+import { RoleBadge } from "../RoleBadge";
 import { BudgetSummary } from "./BudgetSummary";
 import { SuggestPrices } from "./SuggestPrices";
 

@@ -5,8 +5,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
-import { MemberAvatar } from "../../lineups/MemberAvatar";
-import { RoleBadge } from "../../lineups/RoleBadge";
+import { MemberAvatar } from "../../roster/MemberAvatar";
+import { RoleBadge } from "../../roster/RoleBadge";
 
 export function ProfileHeading({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { Skeleton } from "@fantamates/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 
-import { QueryStatus } from "../../shell/QueryView";
-import { StackScreen } from "../../shell/StackScreen";
+import { QueryStatus } from "./QueryView";
+import { StackScreen } from "./StackScreen";
 
 interface QueryScreenProps<Data> {
   title: string;
