@@ -10,8 +10,10 @@ export interface LocalTime {
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 function clockOf(timeZone: string): Intl.DateTimeFormat {
+  // Zone names ignore case, so an uploaded file could otherwise fill the map without end.
+  const key = timeZone.toLowerCase();
   const clock =
-    clocks.get(timeZone) ??
+    clocks.get(key) ??
     new Intl.DateTimeFormat("en-US", {
       timeZone,
       hourCycle: "h23",
@@ -21,7 +23,7 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
       hour: "numeric",
       minute: "numeric",
     });
-  clocks.set(timeZone, clock);
+  clocks.set(key, clock);
   return clock;
 }
 

@@ -3,6 +3,7 @@ import { timeZone } from "@fantamates/domain/contract/fields";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 import ICAL from "ical.js";
 
+import { refuseImpossibleRepeat } from "./calendar-repeats";
 import { tooManyRows } from "./sheet-rows";
 
 export interface CalendarEntry {
@@ -34,12 +35,17 @@ function ianaZone(tzid: string): string | undefined {
 function startsOf(event: ICAL.Component): ICAL.Time[] {
   const dtstart = event.getFirstPropertyValue("dtstart");
   if (!(dtstart instanceof ICAL.Time)) return [];
-  const rules = event.getAllProperties("rrule").map((rule) => rule.getFirstValue());
+  const rules = event
+    .getAllProperties("rrule")
+    .map((rule) => rule.getFirstValue())
+    .filter((rule) => rule instanceof ICAL.Recur);
   if (rules.length === 0 && !event.hasProperty("rdate")) return [dtstart];
-  if (rules.some((rule) => rule instanceof ICAL.Recur && !rule.isFinite())) {
+  if (rules.some((rule) => !rule.isFinite())) {
     const title = textOf(event, "summary").slice(0, LONGEST_QUOTE);
     throw new ApiError("import_endless_repeat", { title, rows: LIMITS.importRows });
   }
+
+  for (const rule of rules) refuseImpossibleRepeat(rule, dtstart);
 
   const expansion = new ICAL.RecurExpansion({ component: event, dtstart });
   // With dates alone and no rule, the expansion leaves out the first.

@@ -3,16 +3,16 @@ import { runInNewContext } from "node:vm";
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { FixtureField } from "@fantamates/domain/rules/imports/fields";
 import type { SheetRow } from "@fantamates/domain/rules/imports/table";
-import { LIMITS } from "@fantamates/domain/rules/limits";
 import { toInstant } from "@fantamates/domain/rules/zoned-time";
 
 import { calendarEntries, type CalendarEntry, eventsIn } from "./calendar-entries";
+import { unworkableRepeats } from "./calendar-repeats";
 import { collectRow } from "./sheet-rows";
 
 const HEADER: FixtureField[] = ["date", "title", "place", "type", "status"];
 const READING_MS = 2000;
 
-/** ical.js searches for ever for a day that never comes, such as each 30 February. */
+/** A last resort, for slow repeats in great numbers or inside a time zone's description. */
 function entriesInTime(text: string): CalendarEntry[] {
   try {
     const events = eventsIn(text);
@@ -24,9 +24,7 @@ function entriesInTime(text: string): CalendarEntry[] {
   } catch (error) {
     if (error instanceof ApiError) throw error;
     const timedOut = Object(error).code === "ERR_SCRIPT_EXECUTION_TIMEOUT";
-    throw timedOut
-      ? new ApiError("import_calendar_too_slow", { rows: LIMITS.importRows })
-      : new ApiError("import_calendar_unreadable");
+    throw timedOut ? unworkableRepeats() : new ApiError("import_calendar_unreadable");
   }
 }
 
