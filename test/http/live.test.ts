@@ -58,6 +58,21 @@ test("a removed member hears of the removal and nothing after it", async () => {
   expect(removed.changes()).toEqual([{ teamId }]);
 });
 
+test("a deleted team's members hear of it once, and those who had left do not", async () => {
+  const { teamId, code, coach, player } = await createClub(server);
+  const leaver = await joinClub(server, code, "Enzo Riva");
+  await leaver.api.removeMember({ teamId, memberId: leaver.memberId });
+  const [left, member] = [
+    await openStream(server.url, leaver),
+    await openStream(server.url, player),
+  ];
+
+  await coach.api.deleteTeam({ teamId });
+
+  await expect.poll(member.changes).toEqual([{ teamId }]);
+  expect(left.changes()).toEqual([]);
+});
+
 test("after the listening connection is cut, clients are told to refetch", async () => {
   const { teamId, coach } = await createEmptyClub(server);
   const stream = await openStream(server.url, coach);

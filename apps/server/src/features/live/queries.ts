@@ -16,6 +16,17 @@ const liveSessions = (db: Database) =>
     .where("s.expires_at", ">", databaseNow);
 
 export function findAudience(db: Database, change: TeamChange): Promise<Delivery[]> {
+  if (change.userId) {
+    return db
+      .selectFrom("sessions")
+      .select((eb) => [
+        "id as sessionId",
+        eb.cast<string>(eb.val(change.teamId), "uuid").as("teamId"),
+      ])
+      .where("user_id", "=", change.userId)
+      .where("expires_at", ">", databaseNow)
+      .execute();
+  }
   const named = [change.actorId, change.memberId].filter((id) => typeof id === "string");
   return liveSessions(db)
     .where("m.team_id", "=", change.teamId)

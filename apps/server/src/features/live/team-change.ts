@@ -21,6 +21,8 @@ export function adminsAnd(memberId: string): Audience {
 export interface TeamChange extends Audience {
   teamId: string;
   actorId: string | null;
+  /** Told alone. A deleted team has no memberships left to find its people by. */
+  userId?: string;
 }
 
 /** For a change made without the team's lock, which otherwise does this. */

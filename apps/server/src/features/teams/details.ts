@@ -1,6 +1,7 @@
 import type { Body } from "@fantamates/domain/contract/calls";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { announceChange, WHOLE_TEAM } from "../live/team-change";
 import { renameSeason } from "../seasons/service";
 
 export async function updateDetails(write: TeamWrite, change: Body<"updateTeam">): Promise<void> {
@@ -17,6 +18,15 @@ export async function updateDetails(write: TeamWrite, change: Body<"updateTeam">
     await db.updateTable("fees").set({ currency }).where("season_id", "=", team.seasonId).execute();
 }
 
-export async function deleteTeam({ db, team }: TeamWrite): Promise<void> {
+export async function deleteTeam({ db, team, actorId }: TeamWrite): Promise<void> {
+  const members = await db
+    .selectFrom("memberships")
+    .select("user_id as userId")
+    .where("team_id", "=", team.id)
+    .where("active", "=", true)
+    .execute();
+  for (const { userId } of members) {
+    if (userId) await announceChange(db, { teamId: team.id, actorId, userId, ...WHOLE_TEAM });
+  }
   await db.deleteFrom("teams").where("id", "=", team.id).execute();
 }
