@@ -77,6 +77,17 @@ describe("saving", () => {
     expect(body.error.details).toMatchObject({ version: 1, lineup: { picks: game.picks } });
   });
 
+  test("a save's id may be any text", async () => {
+    const { addMatch, save } = await createGame(server);
+    const matchId = await addMatch();
+    const versionOf = async (saveId: string) => (await save(matchId, { saveId })).version;
+    expect([
+      await versionOf("save-1"),
+      await versionOf("save-2"),
+      await versionOf("save-1"),
+    ]).toEqual([1, 2, 1]);
+  });
+
   test("a repeat gets its first answer, after later saves and after kickoff", async () => {
     const game = await createGame(server);
     const matchId = await game.addMatch();

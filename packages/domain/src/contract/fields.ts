@@ -71,8 +71,14 @@ export const memberIds = z
 
 const hasPlausibleYear = (text: string): boolean => text >= "1970" && text < "2200";
 
-export const instant = z.iso
-  .datetime({ offset: true, error: "date_invalid" })
+/** ISO 8601 lets a time leave out its seconds, and some libraries write an offset with no colon. */
+const inFull = (text: string): string =>
+  text.replace(/(T\d\d:\d\d)(?=[Z+-])/, "$1:00").replace(/([+-]\d\d)(\d\d)$/, "$1:$2");
+
+export const instant = z
+  .string()
+  .overwrite(inFull)
+  .check(z.iso.datetime({ offset: true, error: "date_invalid" }))
   .refine(hasPlausibleYear, problem("date_invalid"));
 
 export const calendarDate = z.iso
@@ -105,7 +111,9 @@ export const language = z.enum(LANGUAGES);
 
 /** For writes that a client may repeat, or make over a version that it has not seen. */
 export const versionedSave = {
-  saveId: id.optional(),
+  saveId: line({ min: 1, max: LIMITS.shortText })
+    .optional()
+    .describe("Any text unique to this save, such as a uuid."),
   baseVersion: wholeNumber({ min: 0, max: 2 ** 31 - 1 }).optional(),
 };
 

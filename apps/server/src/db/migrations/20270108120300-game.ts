@@ -69,7 +69,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       event_id uuid not null references events on delete cascade,
       membership_id uuid not null references memberships on delete cascade,
       kind text not null check (kind in ('lineup', 'ratings')),
-      save_id uuid not null,
+      save_id text not null,
       reply json not null,
       primary key (event_id, membership_id, kind, save_id)
     );

@@ -44,6 +44,6 @@ export function rememberReply(
     .columns(["event_id", "membership_id", "kind", "save_id", "reply"])
     .expression(
       sql`select ${given.matchId}, ${given.memberId}, ${kind}, ${given.saveId}, ${given.reply}
-        where ${given.saveId}::uuid is not null`,
+        where ${given.saveId}::text is not null`,
     );
 }
