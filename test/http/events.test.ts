@@ -48,6 +48,17 @@ describe("adding", () => {
     ]);
   });
 
+  test("an instant may leave out its seconds, or its offset's colon, but not its zone", async () => {
+    const { add, tryAdd } = await createCalendar(server);
+    for (const startsAt of [
+      "2100-01-10T13:30Z",
+      "2100-01-10T08:30-05:00",
+      "2100-01-10T14:30:00+0100",
+    ])
+      expect((await add({ type: "match", startsAt })).startsAt).toBe("2100-01-10T13:30:00.000Z");
+    expect((await tryAdd({ type: "match", startsAt: "2100-01-10T13:30" })).status).toBe(400);
+  });
+
   test("a weekly training keeps its local time across a clock change, its last date included", async () => {
     const { add, events } = await createCalendar(server);
     const first = await add({
@@ -161,6 +172,26 @@ describe("a weekly series", () => {
       { kind: "event_restored", count: 1 },
       { kind: "event_deleted", count: 1 },
     ]);
+  });
+
+  test("is restored without the weeks that were cancelled on their own", async () => {
+    const { first, second, change, events } = await withTuesdays();
+    await change(second, { status: "cancelled" });
+    await change(first, { status: "cancelled", scope: "following" });
+    await change(first, { status: "scheduled", scope: "following" });
+    expect((await events()).filter(({ status }) => status === "cancelled")).toMatchObject([
+      { id: second },
+    ]);
+  });
+
+  test("is not added again from a week that stayed in the last season", async () => {
+    const { teamId, coach, first, change, tryChange, events } = await withTuesdays();
+    await change(first, { startsAt: inHours(-1) });
+    await coach.api.startSeason({ teamId, body: { label: "2027/28" } });
+
+    const repeatWeeklyUntil = inHours(30 * 24).slice(0, 10);
+    expect((await tryChange(first, { repeatWeeklyUntil })).code).toBe("past_season_in_future");
+    expect(await events()).toHaveLength(3);
   });
 
   test("is extended once however often that is asked, and never shortened", async () => {

@@ -15,6 +15,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       opponent text,
       note text,
       series_id uuid,
+      cancelled_alone boolean not null default false,
       sequence integer not null default 0,
       locked_at timestamptz,
       created_at timestamptz not null default clock_timestamp(),

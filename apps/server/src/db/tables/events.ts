@@ -15,6 +15,8 @@ export interface EventsTables {
     opponent: string | null;
     note: string | null;
     series_id: string | null;
+    /** Its latest cancellation was of this week only, so restoring its series passes it by. */
+    cancelled_alone: Generated<boolean>;
     sequence: Generated<number>;
     locked_at: Date | null;
     created_at: Generated<Date>;

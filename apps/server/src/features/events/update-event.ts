@@ -6,6 +6,7 @@ import { dateIn } from "@fantamates/domain/rules/zoned-time";
 
 import type { TeamWrite } from "../../team-lock/team-write";
 import { addEvents, startsUntil } from "./add-events";
+import { cancelledAlone, noteCancellations } from "./cancelled-weeks";
 import { changeEvents } from "./change-events";
 import { countRecords } from "./records";
 import { followingEvents, requireEvent, type StoredEvent } from "./stored-event";
@@ -46,6 +47,8 @@ async function extendSeries(write: TeamWrite, eventId: string, until: string): P
     throw new ApiError("repeat_already_longer");
   const starts = startsUntil(last.startsAt, until, team.timeZone);
   if (starts.length === 0) return;
+  // Its later weeks went to the new season, where they would be added a second time.
+  if (last.seasonId !== team.seasonId) throw new ApiError("past_season_in_future");
 
   const seriesId = last.seriesId ?? id;
   await db.updateTable("events").set({ series_id: seriesId }).where("id", "=", id).execute();
@@ -63,12 +66,14 @@ export async function updateEvent(
   const { db, team } = write;
   const named = await requireEvent(db, team.id, eventId);
   const following = await followingEvents(db, team.id, named, scope);
+  const stayCancelled = await cancelledAlone(db, following);
   const changes = [
     { before: named, after: withEdit(named, edit) },
-    ...following.map((before) => ({
-      before,
-      after: withEdit(before, carriedTo(before, named, edit, team.timeZone)),
-    })),
+    ...following.map((before) => {
+      const carried = carriedTo(before, named, edit, team.timeZone);
+      const status = stayCancelled.has(before.id) ? "cancelled" : edit.status;
+      return { before, after: withEdit(before, { ...carried, status }) };
+    }),
   ];
 
   const retyped = changes.filter(({ before, after }) => before.type !== after.type);
@@ -77,6 +82,7 @@ export async function updateEvent(
     retyped.map(({ before }) => before),
   );
   await changeEvents(write, changes);
+  await noteCancellations(db, changes, scope);
   if (repeatWeeklyUntil) await extendSeries(write, eventId, repeatWeeklyUntil);
   return requireEvent(db, team.id, eventId);
 }
