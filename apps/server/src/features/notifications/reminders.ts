@@ -1,6 +1,7 @@
 import type { Notice } from "@fantamates/domain/contract/notifications/notice";
 import { type Expression, sql, type SqlBool } from "kysely";
 
+import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { Job } from "../../jobs/job";
 import { adminsAnd, announceChange, type Audience, WHOLE_TEAM } from "../live/team-change";
@@ -62,26 +63,40 @@ async function dueForMatches(db: Database, kind: keyof typeof IS_DUE): Promise<R
   }));
 }
 
+async function dueForMedicals(db: Database): Promise<Reminder[]> {
+  const expiring = await expiringMedicals(db);
+  // A check is expiring for a month: without this, every run would open a transaction for each.
+  const sent = await db
+    .selectFrom("memberships as m")
+    .innerJoin("notifications as n", (join) =>
+      join.onRef("n.team_id", "=", "m.team_id").onRef("n.user_id", "=", "m.user_id"),
+    )
+    .select(["m.id", "n.once_key"])
+    .where("m.id", "=", anyOf(expiring.map(({ memberId }) => memberId)))
+    .where("n.once_key", "like", "medical_expiring:%")
+    .execute();
+  const told = new Set(sent.map(({ id, once_key }) => `${id} ${once_key}`));
+
+  return expiring.flatMap(({ teamId, memberId, expiresOn }) => {
+    const onceKey = `medical_expiring:${expiresOn}`;
+    if (told.has(`${memberId} ${onceKey}`)) return [];
+    const notice: Notice = { kind: "medical_expiring", expiresOn };
+    return { teamId, memberIds: [memberId], notice, onceKey, audience: adminsAnd(memberId) };
+  });
+}
+
 async function dueReminders(db: Database): Promise<Reminder[]> {
   const lineups = await dueForMatches(db, "lineup_missing");
   const playable = await playableTeams(
     db,
     lineups.map(({ teamId }) => teamId),
   );
-  const medicals = (await expiringMedicals(db)).map(
-    ({ teamId, memberId, expiresOn }): Reminder => ({
-      teamId,
-      memberIds: [memberId],
-      notice: { kind: "medical_expiring", expiresOn },
-      onceKey: `medical_expiring:${expiresOn}`,
-      audience: adminsAnd(memberId),
-    }),
-  );
+
   return [
     ...lineups.filter(({ teamId }) => playable.has(teamId)),
     ...(await dueForMatches(db, "answer_missing")),
     ...(await dueForMatches(db, "ratings_waiting")),
-    ...medicals,
+    ...(await dueForMedicals(db)),
   ];
 }
 
