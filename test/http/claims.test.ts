@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { describe, expect, test } from "vitest";
 
 import { type Club, createClub, inHours, joinClub, type Person } from "../support/club";
+import { aPayment, deskOf } from "../support/desk";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -280,5 +281,61 @@ describe("once confirmed", () => {
     expect(invitees.filter(({ calledUp }) => calledUp)).toMatchObject([
       { id: playerId, answer: "in" },
     ]);
+  });
+});
+
+describe("what still names the joiner afterwards", () => {
+  test("attendance, a payment and a check that were on their way are the player's", async () => {
+    const club = await tomJoins();
+    const { teamId, coach, tom, playerId, link } = club;
+    const { addTraining, examine } = deskOf(club);
+    const eventId = await addTraining(-1);
+    const repeated = { teamId, memberId: tom.memberId, body: aPayment("20.00") };
+    await coach.api.addPayment(repeated);
+    await link();
+
+    const entries = [
+      { memberId: tom.memberId, present: true },
+      { memberId: playerId, present: false },
+    ];
+    await coach.api.saveAttendance({ teamId, eventId, body: { entries } });
+    await coach.api.addPayment(repeated);
+    await coach.api.addPayment({ ...repeated, body: aPayment("5.00") });
+    await examine(tom.memberId, 100);
+
+    const own = { teamId, memberId: playerId };
+    expect((await tom.api.getMemberStats(own)).trainingsAttended).toBe(1);
+    expect(await tom.api.getPaperwork(own)).toMatchObject({
+      fee: { amountPaid: "25.00" },
+      medical: { status: "valid" },
+    });
+  });
+
+  test("their red card and last call-up show on the next sheet", async () => {
+    const { teamId, coach, tom, playerId, addMatch, link } = await tomJoins();
+    const ratings = [{ memberId: tom.memberId, played: true, vote: 5, red: true }];
+    await coach.api.publishRatings({
+      teamId,
+      matchId: await addMatch(inHours(-1)),
+      body: { ratings },
+    });
+    await link();
+
+    const { candidates } = await coach.api.getCallupSheet({ teamId, matchId: await addMatch() });
+    expect(candidates.filter(({ sentOff }) => sentOff)).toMatchObject([
+      { id: playerId, calledUpLast: true },
+    ]);
+  });
+
+  test("a locked match that is postponed calls up the player, and nobody who has left", async () => {
+    const { teamId, coach, player, tom, playerId, addMatch, link } = await tomJoins();
+    const matchId = await addMatch(inHours(-1));
+    const memberIds = [tom.memberId, player.memberId];
+    await coach.api.setCallups({ teamId, matchId, body: { memberIds } });
+    await link();
+    await coach.api.removeMember({ teamId, memberId: player.memberId });
+
+    await coach.api.updateEvent({ teamId, eventId: matchId, body: { startsAt: inHours(48) } });
+    expect((await tom.api.getMatch({ teamId, matchId })).callups).toEqual([playerId]);
   });
 });

@@ -88,6 +88,23 @@ describe("a payment", () => {
     expect(replies.map(({ amountPaid }) => amountPaid)).toEqual(["20.00", "20.00", "20.00"]);
   });
 
+  test("sent again after a correction, a new season or its deletion succeeds and changes nothing", async () => {
+    const { api, teamId, team, luca } = await setUp();
+    const body = aPayment("20.00");
+    const paidAfterRepeat = async () => [
+      (await api.addPayment({ ...luca, body })).amountPaid,
+      (await api.getFee({ ...luca, query: { seasonId: team.seasonId } })).amountPaid,
+    ];
+    await api.addPayment({ ...luca, body });
+
+    await api.correctPayment({ ...luca, paymentId: body.id, body: { ...body, amount: "25.00" } });
+    expect(await paidAfterRepeat()).toEqual(["25.00", "25.00"]);
+    await api.startSeason({ teamId, body: { label: "2027/28" } });
+    expect(await paidAfterRepeat()).toEqual(["0.00", "25.00"]);
+    await api.deletePayment({ ...luca, paymentId: body.id });
+    expect(await paidAfterRepeat()).toEqual(["0.00", "0.00"]);
+  });
+
   test("with a used id and other details does not pass as saved", async () => {
     const { api, attempt, teamId, luca, picks } = await setUp();
     const body = aPayment("20.00");

@@ -72,6 +72,14 @@ test("a check sent twice is recorded once, keeps its dates, and can be corrected
   expect((await api.getMedical(luca)).status).toBe("missing");
 });
 
+test("a check that arrives again after its deletion stays deleted", async () => {
+  const { api, luca } = await setUp();
+  const body = { id: randomUUID(), ...DATES };
+  await api.addMedicalCheck({ ...luca, body });
+  await api.deleteMedicalCheck({ ...luca, checkId: body.id });
+  expect((await api.addMedicalCheck({ ...luca, body })).checks).toEqual([]);
+});
+
 test("an expiry before its check is refused beside that field", async () => {
   const { api, attempt, luca } = await setUp();
   const { status, body } = await attempt("addMedicalCheck", {

@@ -40,6 +40,13 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     create index on medical_checks (membership_id, expires_on);
     create index on medical_checks (expires_on);
 
+    create table desk_receipts (
+      id uuid primary key,
+      membership_id uuid not null references memberships on delete cascade,
+      digest bytea
+    );
+    create index on desk_receipts (membership_id);
+
     create table exemptions (
       membership_id uuid primary key references memberships on delete cascade,
       fees boolean not null default false,

@@ -35,6 +35,12 @@ export interface ClubTables {
     expires_on: string;
     note: string | null;
   };
+  /** Of each payment and medical check as first sent. It outlasts their correction or deletion. */
+  desk_receipts: {
+    id: string;
+    membership_id: string;
+    digest: Buffer | null;
+  };
   exemptions: {
     membership_id: string;
     fees: Generated<boolean>;

@@ -1,7 +1,9 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body } from "@fantamates/domain/contract/calls";
 
+import { excluded } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { currentIds } from "../claims/merges";
 import { requireMembers } from "../roster/queries";
 import { requireTraining } from "./queries";
 
@@ -17,19 +19,21 @@ export async function saveAttendance(
   const named = entries.map(({ memberId }) => memberId);
   await requireMembers(db, team.id, named, { former: true });
 
+  // A list ticked offline may name someone by both of the ids that a claim has since made one.
+  const currentId = await currentIds(db, named);
+  const came = new Set(
+    entries.filter(({ present }) => present).map(({ memberId }) => currentId(memberId)),
+  );
+  const rows = [...new Set(named.map(currentId))].map((memberId) => ({
+    event_id: eventId,
+    membership_id: memberId,
+    present: came.has(memberId),
+  }));
   await db
     .insertInto("attendance")
-    .values(
-      entries.map(({ memberId, present }) => ({
-        event_id: eventId,
-        membership_id: memberId,
-        present,
-      })),
-    )
+    .values(rows)
     .onConflict((conflict) =>
-      conflict
-        .columns(["event_id", "membership_id"])
-        .doUpdateSet((eb) => ({ present: eb.ref("excluded.present") })),
+      conflict.columns(["event_id", "membership_id"]).doUpdateSet(excluded(["present"])),
     )
     .execute();
 }

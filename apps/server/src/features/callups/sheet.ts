@@ -5,6 +5,7 @@ import { arrayOf } from "../../db/rows";
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
 import { listInvitees } from "../availability/invitees";
+import { currentIds } from "../claims/merges";
 import { presentEvent, requireEvent, type StoredEvent } from "../events/stored-event";
 import { medicalWarnings } from "../medical/standing";
 
@@ -46,8 +47,9 @@ export async function readCallupSheet(
     readMemberLists(db, caller.teamId, match),
     medicalWarnings(db, { ...caller, now: match.startsAt }),
   ]);
-  const calledUpLast = new Set(lists.calledUpLast);
-  const sentOff = new Set(lists.sentOff);
+  const currentId = await currentIds(db, [...lists.calledUpLast, ...lists.sentOff]);
+  const calledUpLast = new Set(lists.calledUpLast.map(currentId));
+  const sentOff = new Set(lists.sentOff.map(currentId));
   const expired = new Set(
     warnings.filter(({ status }) => status === "expired").map(({ id }) => id),
   );

@@ -3,19 +3,16 @@ import type { Member } from "@fantamates/domain/contract/roster/member";
 
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { alignCallupsWithRoster } from "../callups/follow-roster";
 import { mergeClubRecords } from "../desk/merge-records";
 import { notify } from "../notifications/notify";
 import { requireMember } from "../roster/queries";
 import { mergeGameRecords } from "../standings/merge";
 import { requireUnclaimed, setClaim, turnDown } from "./answers";
-
-interface Link {
-  joinerId: string;
-  playerId: string;
-}
+import { type Merge, moveEventRows } from "./merges";
 
 /** The joiner's row stays behind, inactive, because locked matches still name it. */
-async function handOverAccount(db: Database, { joinerId, playerId }: Link): Promise<void> {
+async function handOverAccount(db: Database, { joinerId, playerId }: Merge): Promise<void> {
   const { joined_at: joinedAt, ...account } = await db
     .selectFrom("memberships")
     .select(["user_id", "name", "avatar_url", "is_admin", "joined_at"])
@@ -33,42 +30,7 @@ async function handOverAccount(db: Database, { joinerId, playerId }: Link): Prom
     .execute();
 }
 
-/** Where both answered, the person's own word beats what an admin entered for them. */
-async function moveAnswers(db: Database, { joinerId, playerId }: Link): Promise<void> {
-  const answered = db
-    .selectFrom("availability")
-    .select("event_id")
-    .where("membership_id", "=", joinerId);
-  await db
-    .deleteFrom("availability")
-    .where("membership_id", "=", playerId)
-    .where("event_id", "in", answered)
-    .execute();
-  await db
-    .updateTable("availability")
-    .set({ membership_id: playerId })
-    .where("membership_id", "=", joinerId)
-    .execute();
-}
-
-async function moveOpenCallups(db: Database, { joinerId, playerId }: Link): Promise<void> {
-  const moved = await db
-    .deleteFrom("callups")
-    .using("events")
-    .whereRef("events.id", "=", "callups.event_id")
-    .where("callups.membership_id", "=", joinerId)
-    .where("events.locked_at", "is", null)
-    .returning("callups.event_id")
-    .execute();
-  if (moved.length === 0) return;
-  await db
-    .insertInto("callups")
-    .values(moved.map((callup) => ({ ...callup, membership_id: playerId })))
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
-
-async function merge(write: TeamWrite, link: Link): Promise<void> {
+async function merge(write: TeamWrite, link: Merge): Promise<void> {
   const { db, team } = write;
   const { joinerId, playerId } = link;
   const { hasAccount, name } = await requireMember(db, team.id, joinerId);
@@ -76,10 +38,10 @@ async function merge(write: TeamWrite, link: Link): Promise<void> {
   await requireUnclaimed(write, playerId);
 
   await handOverAccount(db, link);
-  await moveAnswers(db, link);
-  await moveOpenCallups(db, link);
-  await mergeClubRecords(write, { from: joinerId, into: playerId });
-  await mergeGameRecords(write, { mergedId: joinerId, keptId: playerId });
+  await moveEventRows(db, "availability", link);
+  await mergeClubRecords(write, link);
+  await mergeGameRecords(write, link);
+  await alignCallupsWithRoster(write);
 
   await db.deleteFrom("claims").where("membership_id", "=", joinerId).execute();
   await setClaim(write, playerId, null);
@@ -88,7 +50,7 @@ async function merge(write: TeamWrite, link: Link): Promise<void> {
 }
 
 /** A repeat, or a second admin confirming the same claim, changes nothing and succeeds. */
-export async function linkMember(write: TeamWrite, link: Link): Promise<Member> {
+export async function linkMember(write: TeamWrite, link: Merge): Promise<Member> {
   const done = await write.db
     .selectFrom("member_merges")
     .select("kept_id")

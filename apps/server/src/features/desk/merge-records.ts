@@ -1,21 +1,19 @@
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
+import type { Merge } from "../claims/merges";
 import { fromStored, toStored } from "../formations/stored-items";
 import { setExemptions } from "./exemptions";
 
-interface Merge {
-  /** The joiner's membership. */
-  from: string;
-  /** The roster player's. */
-  into: string;
-}
-
-async function mergeFees(db: Database, { from, into }: Merge): Promise<void> {
-  const fees = await db.selectFrom("fees").selectAll().where("membership_id", "=", from).execute();
+async function mergeFees(db: Database, { joinerId, playerId }: Merge): Promise<void> {
+  const fees = await db
+    .selectFrom("fees")
+    .selectAll()
+    .where("membership_id", "=", joinerId)
+    .execute();
   for (const { id, ...fee } of fees) {
     const kept = await db
       .insertInto("fees")
-      .values({ ...fee, membership_id: into })
+      .values({ ...fee, membership_id: playerId })
       .onConflict((conflict) =>
         conflict.columns(["membership_id", "season_id"]).doUpdateSet((eb) => ({
           amount_due: eb.fn.coalesce("fees.amount_due", "excluded.amount_due"),
@@ -29,19 +27,19 @@ async function mergeFees(db: Database, { from, into }: Merge): Promise<void> {
       .where("fee_id", "=", id)
       .execute();
   }
-  await db.deleteFrom("fees").where("membership_id", "=", from).execute();
+  await db.deleteFrom("fees").where("membership_id", "=", joinerId).execute();
 }
 
-async function mergeAttendance(db: Database, { from, into }: Merge): Promise<void> {
+async function mergeAttendance(db: Database, { joinerId, playerId }: Merge): Promise<void> {
   const records = await db
     .deleteFrom("attendance")
-    .where("membership_id", "=", from)
+    .where("membership_id", "=", joinerId)
     .returningAll()
     .execute();
   if (records.length === 0) return;
   await db
     .insertInto("attendance")
-    .values(records.map((record) => ({ ...record, membership_id: into })))
+    .values(records.map((record) => ({ ...record, membership_id: playerId })))
     .onConflict((conflict) =>
       conflict
         .columns(["event_id", "membership_id"])
@@ -51,17 +49,20 @@ async function mergeAttendance(db: Database, { from, into }: Merge): Promise<voi
     .execute();
 }
 
-async function mergeExemptions(write: TeamWrite, { from, into }: Merge): Promise<void> {
+async function mergeExemptions(write: TeamWrite, { joinerId, playerId }: Merge): Promise<void> {
   const moved = await write.db
     .deleteFrom("exemptions")
-    .where("membership_id", "=", from)
+    .where("membership_id", "=", joinerId)
     .returningAll()
     .executeTakeFirst();
-  if (moved?.fees) await setExemptions(write, into, { fees: true });
-  if (moved?.medical) await setExemptions(write, into, { medical: true });
+  if (moved?.fees) await setExemptions(write, playerId, { fees: true });
+  if (moved?.medical) await setExemptions(write, playerId, { medical: true });
 }
 
-async function mergeFormations({ db, team }: TeamWrite, { from, into }: Merge): Promise<void> {
+async function mergeFormations(
+  { db, team }: TeamWrite,
+  { joinerId, playerId }: Merge,
+): Promise<void> {
   const formations = await db
     .selectFrom("trial_formations as f")
     .innerJoin("events", "events.id", "f.event_id")
@@ -73,13 +74,13 @@ async function mergeFormations({ db, team }: TeamWrite, { from, into }: Merge): 
 
   for (const { id, items } of formations) {
     const placings = fromStored(items);
-    const joiner = placings.find(({ memberId }) => memberId === from);
-    const player = placings.find(({ memberId }) => memberId === into);
+    const joiner = placings.find(({ memberId }) => memberId === joinerId);
+    const player = placings.find(({ memberId }) => memberId === playerId);
     if (!joiner) continue;
     const dropped = player && player.position !== "SUB" ? joiner : player;
     const merged = placings
       .filter((placing) => placing !== dropped)
-      .map((placing) => (placing === joiner ? { ...placing, memberId: into } : placing));
+      .map((placing) => (placing === joiner ? { ...placing, memberId: playerId } : placing));
     await db
       .updateTable("trial_formations")
       .set({ items: toStored(merged) })
@@ -94,9 +95,11 @@ export async function mergeClubRecords(write: TeamWrite, merge: Merge): Promise<
   await mergeAttendance(write.db, merge);
   await mergeExemptions(write, merge);
   await mergeFormations(write, merge);
-  await write.db
-    .updateTable("medical_checks")
-    .set({ membership_id: merge.into })
-    .where("membership_id", "=", merge.from)
-    .execute();
+  for (const table of ["medical_checks", "desk_receipts"] as const) {
+    await write.db
+      .updateTable(table)
+      .set({ membership_id: merge.playerId })
+      .where("membership_id", "=", merge.joinerId)
+      .execute();
+  }
 }

@@ -16,5 +16,5 @@ export const deskHandlers: Handlers<typeof deskRoutes> = {
   }),
 
   setExemptions: (call) =>
-    writePrivately(call, (write) => setExemptions(write, call.params.memberId, call.body)),
+    writePrivately(call, (write, params) => setExemptions(write, params.memberId, call.body)),
 };

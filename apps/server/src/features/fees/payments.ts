@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body, Params } from "@fantamates/domain/contract/calls";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { acceptOnce } from "../desk/receipts";
 import type { FeeKey } from "./ledger";
 import { putFee } from "./service";
 
@@ -14,19 +15,12 @@ export async function addPayment(
   key: FeeKey,
   payment: Body<"addPayment">,
 ): Promise<void> {
-  const { db } = write;
-  const row = { id: payment.id, fee_id: await putFee(write, key), ...columnsOf(payment) };
-  await db
-    .insertInto("fee_payments")
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  // A repeat succeeds, but other details under the same id must not pass as saved.
-  await db
-    .selectFrom("fee_payments")
-    .select("id")
-    .where((eb) => eb.and(row))
-    .executeTakeFirstOrThrow(() => new ApiError("payment_already_recorded"));
+  const columns = columnsOf(payment);
+  const entry = { id: payment.id, memberId: key.memberId, details: [key.seasonId, columns] };
+  if (!(await acceptOnce(write.db, entry, "payment_already_recorded"))) return;
+
+  const row = { id: payment.id, fee_id: await putFee(write, key), ...columns };
+  await write.db.insertInto("fee_payments").values(row).execute();
 }
 
 type PaymentKey = Params<"deletePayment">;

@@ -16,21 +16,21 @@ export const feesHandlers: Handlers<typeof feesRoutes> = {
     readFee(services.db, caller, { ...params, ...query }),
 
   setFee: (call) =>
-    writePrivately(call, async (write) => {
-      const key = { ...call.params, ...call.query };
+    writePrivately(call, async (write, params) => {
+      const key = { ...params, ...call.query };
       await putFee(write, key, call.body.amountDue);
       return readFee(write.db, call.caller, { seasonId: write.team.seasonId, ...key });
     }),
 
   addPayment: (call) =>
-    writePrivately(call, async (write) => {
-      const key = { ...call.params, ...call.query };
+    writePrivately(call, async (write, params) => {
+      const key = { ...params, ...call.query };
       await addPayment(write, key, call.body);
       return readFee(write.db, call.caller, { seasonId: write.team.seasonId, ...key });
     }),
 
   correctPayment: (call) =>
-    writePrivately(call, (write) => correctPayment(write, call.params, call.body)),
+    writePrivately(call, (write, params) => correctPayment(write, params, call.body)),
 
-  deletePayment: (call) => writePrivately(call, (write) => deletePayment(write, call.params)),
+  deletePayment: (call) => writePrivately(call, (write, params) => deletePayment(write, params)),
 };

@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 
 import { anyOf } from "../../db/expressions";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { alignCallupsWithRoster } from "../callups/follow-roster";
 import { reviewLineups } from "../lineups/review";
 import { notify } from "../notifications/notify";
 import { rebuildStandings } from "../standings/rebuild";
@@ -35,6 +36,7 @@ export async function reconcileMatches(
     .execute();
 
   const reopened: string[] = [];
+  const rescoredSeasons = new Set<string>();
   for (const { seasonId, version, status, ...match } of onceLocked) {
     const isScored = version > 0;
     const isAhead = new Date(match.startsAt) > now;
@@ -49,13 +51,15 @@ export async function reconcileMatches(
         .where("id", "=", match.id)
         .execute();
     }
-    if (isScored) await rebuildStandings(write, seasonId);
+    if (isScored) rescoredSeasons.add(seasonId);
     if (isAhead && status === "locked") {
       await notify(write, "team", { kind: "match_reopened", event: { ...match, type: "match" } });
       reopened.push(match.id);
     }
   }
 
+  for (const seasonId of rescoredSeasons) await rebuildStandings(write, seasonId);
+  await alignCallupsWithRoster(write);
   await settleMatches(write);
   await reviewLineups(write);
   return reopened;

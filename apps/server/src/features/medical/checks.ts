@@ -4,6 +4,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body, Params } from "@fantamates/domain/contract/calls";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { acceptOnce } from "../desk/receipts";
 import { requireMember } from "../roster/queries";
 
 function columnsOf({ checkDate, expiresOn, note }: Body<"correctMedicalCheck">) {
@@ -16,18 +17,11 @@ export async function addCheck(
   check: Body<"addMedicalCheck">,
 ): Promise<void> {
   await requireMember(db, team.id, memberId, { former: true });
-  const row = { id: check.id ?? randomUUID(), membership_id: memberId, ...columnsOf(check) };
-  await db
-    .insertInto("medical_checks")
-    .values(row)
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-  // A repeat succeeds, but other details under the same id must not pass as saved.
-  await db
-    .selectFrom("medical_checks")
-    .select("id")
-    .where((eb) => eb.and(row))
-    .executeTakeFirstOrThrow(() => new ApiError("medical_check_already_recorded"));
+  const entry = { id: check.id ?? randomUUID(), memberId, details: columnsOf(check) };
+  if (!(await acceptOnce(db, entry, "medical_check_already_recorded"))) return;
+
+  const row = { id: entry.id, membership_id: memberId, ...entry.details };
+  await db.insertInto("medical_checks").values(row).execute();
 }
 
 type CheckKey = Params<"deleteMedicalCheck">;

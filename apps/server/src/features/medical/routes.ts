@@ -13,13 +13,13 @@ export const medicalHandlers: Handlers<typeof medicalRoutes> = {
   getMedical: ({ services, caller, params }) => readMedical(services.db, caller, params.memberId),
 
   addMedicalCheck: (call) =>
-    writePrivately(call, async (write) => {
-      await addCheck(write, call.params.memberId, call.body);
-      return readMedical(write.db, call.caller, call.params.memberId);
+    writePrivately(call, async (write, params) => {
+      await addCheck(write, params.memberId, call.body);
+      return readMedical(write.db, call.caller, params.memberId);
     }),
 
   correctMedicalCheck: (call) =>
-    writePrivately(call, (write) => correctCheck(write, call.params, call.body)),
+    writePrivately(call, (write, params) => correctCheck(write, params, call.body)),
 
-  deleteMedicalCheck: (call) => writePrivately(call, (write) => deleteCheck(write, call.params)),
+  deleteMedicalCheck: (call) => writePrivately(call, (write, params) => deleteCheck(write, params)),
 };

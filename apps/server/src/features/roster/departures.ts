@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Member } from "@fantamates/domain/contract/roster/member";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { alignCallupsWithRoster } from "../callups/follow-roster";
 import { revokeFeed } from "../exports/feed-tokens";
 import { reviewLineups } from "../lineups/review";
 import { requireRoomForTeam, requireRoomInTeam } from "./limits";
@@ -27,7 +28,7 @@ export async function endMembership(
   memberId: string,
   how: "left" | "removed",
 ): Promise<void> {
-  const { db, team, now } = write;
+  const { db, team } = write;
   await requireSuccessor(write, await requireMember(db, team.id, memberId));
   const { userId } = await db
     .updateTable("memberships")
@@ -36,13 +37,7 @@ export async function endMembership(
     .returning("user_id as userId")
     .executeTakeFirstOrThrow();
   if (userId) await revokeFeed(db, { teamId: team.id, userId });
-  await db
-    .deleteFrom("callups")
-    .using("events")
-    .whereRef("events.id", "=", "callups.event_id")
-    .where("callups.membership_id", "=", memberId)
-    .where("events.starts_at", ">", now)
-    .execute();
+  await alignCallupsWithRoster(write);
   await reviewLineups(write);
 }
 
