@@ -3,6 +3,8 @@ import { once } from "node:events";
 import { type AddressInfo, createServer } from "node:net";
 import { setTimeout as pause } from "node:timers/promises";
 
+import manifest from "../../package.json";
+
 async function freePort() {
   const probe = createServer().listen(0, "127.0.0.1");
   await once(probe, "listening");
@@ -20,7 +22,7 @@ interface Launch {
 /** The built server as a process of its own, run as `npm start` runs it. */
 export async function spawnServer(
   environment: Record<string, string>,
-  { command = ["apps/server/dist/main.js"], stdout = "pipe" }: Launch = {},
+  { command = manifest.scripts.start.split(" ").slice(1), stdout = "pipe" }: Launch = {},
 ) {
   const PORT = await freePort();
   const url = `http://127.0.0.1:${PORT}`;

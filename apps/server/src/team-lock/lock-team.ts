@@ -14,42 +14,36 @@ import type { MemberCaller } from "../http/handler";
 import type { Services } from "../services";
 import { SETTINGS_COLUMNS, type TeamWrite } from "./team-write";
 
-const takeLock = precompile((db, given: Placeholders<{ teamId: string }>) =>
-  db
-    .selectFrom("teams")
-    .select([
-      "id",
-      "name",
-      "season_id as seasonId",
-      "time_zone as timeZone",
-      "currency",
-      ...SETTINGS_COLUMNS,
-    ])
-    .where("id", "=", given.teamId)
-    .forNoKeyUpdate(),
-);
-
-// A statement of its own, so that it sees all that was committed while we waited for the lock.
-const readUnderLock = precompile(
+// The update takes the row's FOR NO KEY UPDATE lock, and what it returns is computed after that.
+const takeLock = precompile(
   (db, given: Placeholders<{ teamId: string; actorId: string | null; change: string }>) =>
-    db.selectNoFrom((eb) => [
-      sql<Date>`clock_timestamp()`.as("now"),
-      eb
-        .selectFrom("events")
-        .select((events) => events.fn.min("starts_at").as("first"))
-        .where("team_id", "=", given.teamId)
-        .where("type", "=", sql.lit("match"))
-        .where("status", "=", sql.lit("scheduled"))
-        .as("nextKickoff"),
-      eb
-        .selectFrom("memberships")
-        .select("is_admin")
-        .where("id", "=", given.actorId)
-        .where("active", "=", sql.lit(true))
-        .as("actorIsAdmin"),
-      // PostgreSQL sends this only if the transaction commits.
-      sql`pg_notify(${CHANGE_CHANNEL}, ${given.change})`.as("announced"),
-    ]),
+    db
+      .updateTable("teams")
+      .set((eb) => ({ revision: eb("revision", "+", sql.lit(1)) }))
+      .where("id", "=", given.teamId)
+      .returning(["id", "name", "season_id as seasonId", "time_zone as timeZone", "currency"])
+      .returning(SETTINGS_COLUMNS)
+      .returning((eb) => [
+        sql<Date>`clock_timestamp()`.as("now"),
+        sql<boolean>`revision - 1 = (select revision from teams where id = ${given.teamId})`.as(
+          "sawEveryWrite",
+        ),
+        eb
+          .selectFrom("events")
+          .select((events) => events.fn.min("starts_at").as("first"))
+          .where("team_id", "=", given.teamId)
+          .where("type", "=", sql.lit("match"))
+          .where("status", "=", sql.lit("scheduled"))
+          .as("nextKickoff"),
+        eb
+          .selectFrom("memberships")
+          .select("is_admin")
+          .where("id", "=", given.actorId)
+          .where("active", "=", sql.lit(true))
+          .as("actorIsAdmin"),
+        // PostgreSQL sends this only if the transaction commits.
+        sql`pg_notify(${CHANGE_CHANNEL}, ${given.change})`.as("announced"),
+      ]),
 );
 
 interface LockOptions {
@@ -63,17 +57,19 @@ export async function lockTeam(
   teamId: string,
   { actor, audience = WHOLE_TEAM }: LockOptions = {},
 ): Promise<TeamWrite> {
-  const [team] = await takeLock(db, { teamId });
   const actorId = actor?.memberId ?? null;
   const change = JSON.stringify({ teamId, actorId, ...audience } satisfies TeamChange);
-  const [state] = await readUnderLock(db, { teamId, actorId, change });
+  const [row] = await takeLock(db, { teamId, actorId, change });
+  if (!row) throw new ApiError("team_not_found");
 
-  if (!team || !state || (actor && state.actorIsAdmin === null))
-    throw new ApiError("team_not_found");
-  if (actor?.isAdmin && !state.actorIsAdmin) throw new ApiError("forbidden");
+  const { sawEveryWrite, now, nextKickoff, actorIsAdmin, announced: _announced, ...team } = row;
+  // A statement that waited for the lock reads other tables as they were before the wait.
+  if (!sawEveryWrite) return lockTeam(db, teamId, { actor, audience });
+  if (actor && actorIsAdmin === null) throw new ApiError("team_not_found");
+  if (actor?.isAdmin && !actorIsAdmin) throw new ApiError("forbidden");
 
-  const write = { db, team, now: state.now, actorId };
-  if (state.nextKickoff && state.nextKickoff <= state.now) await settleMatches(write);
+  const write = { db, team, now, actorId };
+  if (nextKickoff && nextKickoff <= now) await settleMatches(write);
   return write;
 }
 

@@ -16,8 +16,9 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       scoring jsonb not null,
       modifiers jsonb not null,
       house_rules jsonb not null,
+      revision integer not null default 0,
       created_at timestamptz not null default clock_timestamp()
-    );
+    ) with (fillfactor = 70);
     create index on teams (season_id);
 
     create table seasons (

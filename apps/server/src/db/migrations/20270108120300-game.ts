@@ -63,7 +63,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       fanta_score numeric(6, 1) not null,
       primary key (event_id, membership_id)
     );
-    create index on ratings (membership_id);
+    create index on ratings (membership_id)
+      include (event_id, vote, goals, assists, fanta_score, played);
 
     create table accepted_saves (
       event_id uuid not null references events on delete cascade,

@@ -22,6 +22,8 @@ export interface TeamsTables {
     scoring: Scoring;
     modifiers: ModifierSettings;
     house_rules: HouseRules;
+    /** Rises each time the team's lock is taken. */
+    revision: Generated<number>;
     created_at: Generated<Date>;
   };
   seasons: {

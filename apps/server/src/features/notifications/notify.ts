@@ -1,4 +1,5 @@
 import type { Notice } from "@fantamates/domain/contract/notifications/notice";
+import { mailTopicOf } from "@fantamates/domain/rules/notices/mail-topics";
 import { sql } from "kysely";
 
 import { type Placeholders, precompile } from "../../db/precompile";
@@ -46,7 +47,18 @@ const insertNotices = precompile((db, given: Placeholders<NewNotices>) =>
         .where(sql<boolean>`coalesce(id = any(${given.memberIds}::uuid[]), true)`),
     )
     .onConflict((conflict) => conflict.doNothing())
-    .returning(["id", "read"]),
+    .returning((eb) => [
+      "id",
+      "read",
+      eb
+        .exists(
+          eb
+            .selectFrom("push_tokens as p")
+            .select("p.token")
+            .whereRef("p.user_id", "=", "notifications.user_id"),
+        )
+        .as("hasDevice"),
+    ]),
 );
 
 /**
@@ -69,7 +81,10 @@ export async function notify(
     // Whoever made a change knows of it, but may not see that it broke their own lineup.
     knownTo: notice.kind === "lineup_needs_resave" ? null : actorId,
   });
-  const ids = made.filter(({ read }) => !read).map(({ id }) => id);
+  const isMailed = mailTopicOf(notice, new Date()) !== null;
+  const ids = made
+    .filter(({ read, hasDevice }) => !read && (isMailed || hasDevice))
+    .map(({ id }) => id);
   if (ids.length > 0) await queueJob(db, sendNoticesJob, { ids, notice });
   return made.length;
 }

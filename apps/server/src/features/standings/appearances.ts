@@ -1,6 +1,8 @@
-import type { AliasableExpression } from "kysely";
+import type { Nullable, SelectQueryBuilder } from "kysely";
 
-import type { Database } from "../../db/tables";
+import type { Database, Tables } from "../../db/tables";
+
+type Joined = Tables & { r: Tables["ratings"]; merge: Nullable<Tables["member_merges"]> };
 
 interface Appearance {
   event_id: string;
@@ -15,7 +17,7 @@ interface Appearance {
  * The ratings that count in a player's stats. After a claim one person can have two in a match:
  * the one that says played counts, and the roster player's if both do.
  */
-export function appearances(db: Database): AliasableExpression<Appearance> {
+export function appearances(db: Database): SelectQueryBuilder<Joined, "r" | "merge", Appearance> {
   return db
     .selectFrom("ratings as r")
     .leftJoin("member_merges as merge", "merge.merged_id", "r.membership_id")

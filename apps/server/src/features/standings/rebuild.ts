@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { type Expression, sql } from "kysely";
 
 import { type Placeholders, precompile } from "../../db/precompile";
 import { excluded } from "../../db/rows";
@@ -23,6 +23,9 @@ const TALLIES = [
 ] as const;
 const COLUMNS = [...TALLIES, "form", "recent_scores", "team_matches"] as const;
 
+const anyMemberOf = (teamId: Expression<string>): Expression<string> =>
+  sql`any(array(select id from memberships where team_id = ${teamId}))`;
+
 const rebuild = precompile((db, given: Placeholders<SeasonKey>) =>
   db
     .with("scored", (cte) =>
@@ -33,10 +36,24 @@ const rebuild = precompile((db, given: Placeholders<SeasonKey>) =>
         .where("type", "=", sql.lit("match"))
         .where("status", "=", sql.lit("scored")),
     )
+    // Read by member, a team's history is a few index pages. Read by match, it is hundreds.
+    .with(
+      (cte) => cte("fielded").materialized(),
+      () =>
+        db
+          .selectFrom("lineups")
+          .select(["event_id", "membership_id", "points"])
+          .where("membership_id", "=", anyMemberOf(given.teamId))
+          .where((eb) => eb.ref("counts")),
+    )
+    .with(
+      (cte) => cte("appeared").materialized(),
+      () => appearances(db).where("r.membership_id", "=", anyMemberOf(given.teamId)),
+    )
     .with("managed", (cte) =>
       cte
         .selectFrom("scored")
-        .innerJoin("lineups as l", "l.event_id", "scored.id")
+        .innerJoin("fielded as l", "l.event_id", "scored.id")
         .select(({ fn }) => [
           "l.membership_id",
           fn.countAll().as("matches"),
@@ -45,13 +62,12 @@ const rebuild = precompile((db, given: Placeholders<SeasonKey>) =>
           fn.sum("points").filterWhere("ago", ">", sql.lit(1)).as("previous_total"),
           fn.max("points").filterWhere("ago", ">", sql.lit(1)).as("previous_best"),
         ])
-        .where((eb) => eb.ref("l.counts"))
         .groupBy("l.membership_id"),
     )
     .with("played", (cte) =>
       cte
         .selectFrom("scored")
-        .innerJoin(appearances(db).as("a"), "a.event_id", "scored.id")
+        .innerJoin("appeared as a", "a.event_id", "scored.id")
         .select(({ fn }) => {
           const lately = fn.avg("fanta_score").filterWhere("ago", "<=", sql.lit(FORM_MATCHES));
           return [
