@@ -42,7 +42,7 @@ function sampleBodies(club: FurnishedClub): { [Name in RouteName]?: BodyInput<Na
     addMember: { name: "Nina Neri" },
     updateMember: { role: "DEF" },
     updatePlayers: { changes: [{ memberId, cost: 12 }] },
-    createEvent: { id: club.ids.eventId, type: "training", startsAt: inHours(96) },
+    createEvent: { id: club.ids.eventId, type: "training", startsAt: club.training.startsAt },
     updateEvent: { place: "Campo Lambrate" },
     setAvailability: { answer: "out" },
     setCallups: { memberIds: picks },
