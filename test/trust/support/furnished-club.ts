@@ -33,11 +33,27 @@ export async function furnishClub(server: { url: string }, existing?: Club) {
   await api.setCallups({ teamId, matchId, body: { memberIds: picks } });
   await api.saveFormation({ teamId, matchId, formationId, body: formation });
   await api.setFee({ teamId, memberId, body: { amountDue: "50.00" } });
-  await api.addPayment({ teamId, memberId, query: { seasonId: club.team.seasonId }, body: payment });
+  await api.addPayment({
+    teamId,
+    memberId,
+    query: { seasonId: club.team.seasonId },
+    body: payment,
+  });
   await api.addMedicalCheck({ teamId, memberId, body: check });
 
   const ids = { teamId, memberId, matchId, eventId: training.id, paymentId, checkId, formationId };
-  return { ...club, teammate, removed, ids, scoredId, training, ratings, formation, payment, check };
+  return {
+    ...club,
+    teammate,
+    removed,
+    ids,
+    scoredId,
+    training,
+    ratings,
+    formation,
+    payment,
+    check,
+  };
 }
 
 export type FurnishedClub = Awaited<ReturnType<typeof furnishClub>>;
