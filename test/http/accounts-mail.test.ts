@@ -1,7 +1,12 @@
 import { forgetExpiredTokens } from "@fantamates/server/features/accounts/jobs";
 import { describe, expect, test } from "vitest";
 
-import { newAddress, nextConfirmation, nextMagicLink } from "../support/account-mail";
+import {
+  confirmAddress,
+  newAddress,
+  nextConfirmation,
+  nextMagicLink,
+} from "../support/account-mail";
 import { createEmptyClub, PASSWORD, signUp } from "../support/club";
 import { httpClient } from "../support/http";
 import { PUBLIC_URL, startTestServer } from "../support/server";
@@ -21,8 +26,7 @@ async function linkFor(email: string) {
 
 async function confirmedPerson() {
   const person = await signUp(server);
-  const { token } = await nextConfirmation(mailbox, person.email);
-  await person.api.confirmEmail({ body: { token } });
+  await confirmAddress(mailbox, person);
   return person;
 }
 

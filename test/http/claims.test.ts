@@ -1,8 +1,6 @@
-import { randomUUID } from "node:crypto";
-
 import { describe, expect, test } from "vitest";
 
-import { type Club, createClub, inHours, joinClub, type Person } from "../support/club";
+import { createClub, inHours, joinClub, type Person } from "../support/club";
 import { aPayment, deskOf } from "../support/desk";
 import { startTestServer } from "../support/server";
 
@@ -25,11 +23,6 @@ async function tomJoins() {
 
 async function noticesOf({ api }: Pick<Person, "api">) {
   return (await api.listNotifications()).notifications.map(({ notice }) => notice.kind);
-}
-
-function pay({ coach, teamId }: Club, memberId: string, amount: string) {
-  const body = { id: randomUUID(), amount, paidOn: "2026-10-01" };
-  return coach.api.addPayment({ teamId, memberId, body });
 }
 
 describe("until an admin confirms", () => {
@@ -137,7 +130,7 @@ describe("once confirmed", () => {
       if (playersDue)
         await coach.api.setFee({ teamId, memberId: playerId, body: { amountDue: playersDue } });
       for (const memberId of [tom.memberId, playerId]) {
-        await pay(club, memberId, "20.10");
+        await deskOf(club).pay(memberId, "20.10");
         await coach.api.addMedicalCheck({
           teamId,
           memberId,

@@ -4,8 +4,9 @@ import { sendNoticesJob } from "@fantamates/server/features/notifications/send-n
 import { startServer } from "@fantamates/server/server";
 import { describe, expect, onTestFinished, test } from "vitest";
 
-import { nextConfirmation } from "../support/account-mail";
+import { confirmAddress } from "../support/account-mail";
 import { createClub, createEmptyClub, inHours, type Person } from "../support/club";
+import { inDays } from "../support/desk";
 import { jobsDone } from "../support/jobs";
 import { PUBLIC_URL, startTestServer } from "../support/server";
 
@@ -13,13 +14,6 @@ const pushed: { token: string; title: string; path: string }[] = [];
 const pushGateway = { send: async (token, message) => void pushed.push({ token, ...message }) };
 const server = await startTestServer({ pushGateway });
 const { mailbox } = server;
-
-const inDays = (days: number) => inHours(days * 24).slice(0, 10);
-
-async function confirm(person: Person) {
-  const { token } = await nextConfirmation(mailbox, person.email);
-  await person.api.confirmEmail({ body: { token } });
-}
 
 async function unreadOf(person: Person) {
   const { notifications } = await person.api.listNotifications();
@@ -60,7 +54,7 @@ describe("the inbox", () => {
 
   test("one change to many events is one notice and one mail", async () => {
     const { teamId, coach, player } = await createClub(server);
-    await confirm(player);
+    await confirmAddress(mailbox, player);
     const first = await coach.api.createEvent({
       teamId,
       body: { type: "training", startsAt: inHours(48), repeatWeeklyUntil: inDays(33) },
@@ -129,7 +123,7 @@ describe("team mail", () => {
     await callUp("Old Boys");
     expect(await teamMailTo(player)).toEqual([]);
 
-    await confirm(player);
+    await confirmAddress(mailbox, player);
     const matchId = await callUp("<b>Dog</b> & $t(errors.internal) {{when}}");
 
     const mail = await mailbox.nextTo(player.email, /called up/);
@@ -140,7 +134,7 @@ describe("team mail", () => {
 
   test("tells of a move only when the event was or is in the coming week", async () => {
     const { teamId, coach, player, addMatch } = await createClub(server);
-    await confirm(player);
+    await confirmAddress(mailbox, player);
     const move = async (fromDays: number, toDays: number) =>
       coach.api.updateEvent({
         teamId,
@@ -157,7 +151,7 @@ describe("team mail", () => {
 
   test("obeys each switch, and one click turns all of them off", async () => {
     const { teamId, coach, player, addMatch } = await createClub(server);
-    await confirm(player);
+    await confirmAddress(mailbox, player);
     await player.api.setMailSwitches({ body: { callUps: false } });
     const matchId = await addMatch();
     await coach.api.setCallups({ teamId, matchId, body: { memberIds: [player.memberId] } });
@@ -192,7 +186,7 @@ describe("reminders", () => {
     });
     onTestFinished(other.stop);
     const { teamId, coach, player, addMatch } = await createClub(server);
-    await confirm(player);
+    await confirmAddress(mailbox, player);
     await addMatch(inHours(20));
     await addMatch(inHours(-3));
     await coach.api.addMedicalCheck({

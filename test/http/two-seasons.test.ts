@@ -1,9 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import type { BodyInput } from "@fantamates/domain/contract/calls";
 import { expect, test } from "vitest";
 
 import { createClub, inHours, joinClub, PASSWORD, type Person } from "../support/club";
+import { aPayment } from "../support/desk";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -50,7 +49,7 @@ async function train(present: string[], absent: string[]) {
 }
 
 function pay(memberId: string, amount: string, seasonId?: string) {
-  const body = { id: randomUUID(), amount, paidOn: "2026-10-01" };
+  const body = aPayment(amount);
   return coach.api.addPayment({ teamId, memberId, query: { seasonId }, body });
 }
 

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import type { Person } from "./club";
 import type { Mailbox } from "./mailbox";
 
 type Inbox = Pick<Mailbox, "nextTo">;
@@ -19,4 +20,12 @@ export async function nextMagicLink(mailbox: Inbox, email: string) {
 
 export function nextConfirmation(mailbox: Inbox, email: string) {
   return nextLink(mailbox, email, /^Confirm/);
+}
+
+export async function confirmAddress(
+  mailbox: Inbox,
+  { api, email }: Pick<Person, "api" | "email">,
+) {
+  const { token } = await nextConfirmation(mailbox, email);
+  await api.confirmEmail({ body: { token } });
 }

@@ -6,7 +6,7 @@ import * as it from "@fantamates/locales/it";
 import type { Locale } from "date-fns";
 import type { TFunction } from "i18next";
 
-export interface Translator {
+interface Translator {
   t: TFunction;
   dateLocale: Locale;
 }

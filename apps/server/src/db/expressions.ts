@@ -4,7 +4,7 @@ import { type Expression, type RawBuilder, sql } from "kysely";
 export const databaseNow = sql<Date>`statement_timestamp()`;
 
 /** For `.where("id", "=", anyOf(ids))`: one statement for any number of ids, none included. */
-export function anyOf(ids: readonly string[]): RawBuilder<string> {
+export function anyOf(ids: readonly string[] | Expression<string[]>): RawBuilder<string> {
   return sql`any(${ids}::uuid[])`;
 }
 
@@ -14,3 +14,6 @@ export function isoInstant<Value extends Date | null>(
 ): RawBuilder<Value extends null ? null : string> {
   return sql`to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
 }
+
+/** pg hands over a plain `count(*)` as text. */
+export const rowCount = sql<number>`count(*)::int`.as("count");

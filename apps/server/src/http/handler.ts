@@ -53,7 +53,7 @@ export interface Call<Name extends RouteName> {
   http: Http;
 }
 
-export type Answer<Name extends RouteName> = Promise<
+type Answer<Name extends RouteName> = Promise<
   ReturnsJson<Name> extends false ? Response : Reply<Name> extends undefined ? void : Reply<Name>
 >;
 

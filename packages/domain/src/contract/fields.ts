@@ -42,7 +42,7 @@ export function steppedNumber({ min, max, step }: Range & { step: number }): z.Z
   return z.number().min(min).max(max).multipleOf(step);
 }
 
-export function hasNoRepeats(values: readonly string[]): boolean {
+function hasNoRepeats(values: readonly string[]): boolean {
   return new Set(values).size === values.length;
 }
 
@@ -68,6 +68,20 @@ export const memberIds = z
   .array(id)
   .max(LIMITS.activeMembers)
   .refine(hasNoRepeats, problem("list_has_repeats"));
+
+/** A list in which no member has two entries. */
+export function onePerMember<Entry extends z.ZodType<{ memberId: string }>>(
+  entry: Entry,
+  max: number,
+): z.ZodArray<Entry> {
+  return z
+    .array(entry)
+    .max(max)
+    .refine(
+      (entries) => hasNoRepeats(entries.map(({ memberId }) => memberId)),
+      problem("list_has_repeats"),
+    );
+}
 
 const hasPlausibleYear = (text: string): boolean => text >= "1970" && text < "2200";
 

@@ -32,7 +32,7 @@ export interface RouteSchemas {
 
 export type SchemasFor<Table extends RouteTable> = Record<keyof Table, RouteSchemas>;
 
-export type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 412 | 413 | 422 | 429 | 500 | 503;
+type ErrorStatus = 400 | 401 | 403 | 404 | 409 | 412 | 413 | 422 | 429 | 500 | 503;
 
 /** Error codes with their HTTP status. Each code has a message under `errors` in the locales. */
 export type ErrorTable = Record<string, ErrorStatus>;

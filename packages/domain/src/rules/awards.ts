@@ -11,7 +11,7 @@ export const AWARD_KINDS = [
   "attendance",
 ] as const;
 
-export type AwardKind = (typeof AWARD_KINDS)[number];
+type AwardKind = (typeof AWARD_KINDS)[number];
 
 /** Something that one member did once: a match's points, its goals, a vote won. */
 export interface Feat {
@@ -19,7 +19,7 @@ export interface Feat {
   value: number;
 }
 
-export interface Leaders {
+interface Leaders {
   /** Everyone level at the top. */
   memberIds: string[];
   value: number;

@@ -2,7 +2,7 @@ export const LANGUAGES = ["en", "it", "es"] as const;
 
 export type Language = (typeof LANGUAGES)[number];
 
-export const DEFAULT_LANGUAGE: Language = "en";
+const DEFAULT_LANGUAGE: Language = "en";
 
 /** The first of these BCP 47 tags that we speak. */
 export function preferredLanguage(tags: readonly string[]): Language {

@@ -2,7 +2,7 @@ import type { EventStatus } from "./event-status";
 
 export const VOTE_PHASES = ["none", "open", "closed"] as const;
 
-export type VotePhase = (typeof VOTE_PHASES)[number];
+type VotePhase = (typeof VOTE_PHASES)[number];
 
 const VOTE_OPEN_MS = 2 * 24 * 60 * 60 * 1000;
 

@@ -15,7 +15,7 @@ export const BONUS_KINDS = [
   "red",
 ] as const satisfies readonly (keyof Scoring)[];
 
-export type BonusKind = (typeof BONUS_KINDS)[number];
+type BonusKind = (typeof BONUS_KINDS)[number];
 
 /** What an admin enters for one player in one match. */
 export interface Performance {

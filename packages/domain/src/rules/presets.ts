@@ -8,7 +8,7 @@ import {
 export const PRESET_NAMES = ["classic", "league", "kickabout"] as const;
 
 export type PresetName = (typeof PRESET_NAMES)[number];
-export type Preset = Pick<GameSettings, "scoring" | "modifiers" | "houseRules">;
+type Preset = Pick<GameSettings, "scoring" | "modifiers" | "houseRules">;
 
 const classic: Preset = {
   scoring: DEFAULT_SCORING,

@@ -20,7 +20,7 @@ export interface CostedLineup extends Lineup {
   newCosts: Costs;
 }
 
-export interface LineupReview {
+interface LineupReview {
   needsResave: boolean;
   wrongSize: boolean;
   /** It misses the size, the slots or the budget. A pick who left does not by itself break it. */

@@ -1,10 +1,10 @@
-import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { SeasonAttendance } from "@fantamates/domain/contract/attendance/schemas";
 
 import { isoInstant } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import { PERSON_COLUMNS } from "../desk/people";
 import { byName } from "../roster/queries";
+import { requireSeason } from "../standings/season";
 import { isTraining, trainingCounts, wasHeld } from "./training-counts";
 
 type Trainee = SeasonAttendance["members"][number];
@@ -16,11 +16,7 @@ export async function readSeasonAttendance(
   teamId: string,
   seasonId: string,
 ): Promise<SeasonAttendance> {
-  await db
-    .selectFrom("seasons")
-    .select("id")
-    .where((eb) => eb.and({ id: seasonId, team_id: teamId }))
-    .executeTakeFirstOrThrow(() => new ApiError("not_found"));
+  await requireSeason(db, { teamId, seasonId });
 
   const members = await db
     .selectFrom("memberships as m")

@@ -6,7 +6,7 @@ import {
   sql,
 } from "kysely";
 
-import { databaseNow } from "../../db/expressions";
+import { databaseNow, rowCount } from "../../db/expressions";
 import type { Database, Tables } from "../../db/tables";
 
 type Aliased = Tables & { training: Tables["events"]; trainee: Tables["memberships"] };
@@ -51,7 +51,7 @@ export function trainingCounts(
     .leftJoin("attendance as own", (join) =>
       join.onRef("own.event_id", "=", "training.id").onRef("own.membership_id", "=", "trainee.id"),
     )
-    .select((eb) => eb.cast<number>(eb.fn.countAll(), "integer").as("count"))
+    .select(rowCount)
     .whereRef("training.team_id", "=", "trainee.team_id")
     .where("training.season_id", "=", seasonId)
     .where(isTraining);

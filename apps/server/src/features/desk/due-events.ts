@@ -1,9 +1,9 @@
 import type { Todos } from "@fantamates/domain/contract/desk/schemas";
 import { addDays } from "date-fns/addDays";
 
-import { isoInstant } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
+import { listUnratedMatches, pendingEvents } from "../events/pending-events";
 
 const CALLUP_DAYS_AHEAD = 7;
 // Past this, nobody remembers who came.
@@ -15,13 +15,7 @@ export async function findDueEvents(
   db: Database,
   { teamId, now }: MemberCaller,
 ): Promise<DueEvents> {
-  const open = db
-    .selectFrom("events as e")
-    .select((eb) => ["e.id", "e.opponent", isoInstant(eb.ref("e.starts_at")).as("startsAt")])
-    .where("e.team_id", "=", teamId)
-    .where("e.status", "in", ["scheduled", "locked"])
-    .orderBy("e.starts_at");
-  const matches = open.where("e.type", "=", "match");
+  const open = pendingEvents(db, teamId);
   const attendanceTaken = db
     .selectFrom("attendance")
     .innerJoin("events", "events.id", "attendance.event_id")
@@ -29,8 +23,9 @@ export async function findDueEvents(
     .where("events.team_id", "=", teamId);
 
   return {
-    matchesToRate: await matches.where("e.starts_at", "<=", now).execute(),
-    callupsToSend: await matches
+    matchesToRate: await listUnratedMatches(db, teamId, now),
+    callupsToSend: await open
+      .where("e.type", "=", "match")
       .leftJoin("callups", "callups.event_id", "e.id")
       .where("callups.event_id", "is", null)
       .where("e.starts_at", ">", now)

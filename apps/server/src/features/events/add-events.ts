@@ -4,6 +4,7 @@ import { LIMITS } from "@fantamates/domain/rules/limits";
 import { repeatCount, weeklyRepeats } from "@fantamates/domain/rules/weekly-repeats";
 import { dateIn } from "@fantamates/domain/rules/zoned-time";
 
+import { rowCount } from "../../db/expressions";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { settleMatches } from "../matches/settle";
 import { type EventDetails, toColumns } from "./event-columns";
@@ -28,12 +29,12 @@ function refusePastLimit(count: number): void {
 export async function addEvents(write: TeamWrite, events: readonly NewEvent[]): Promise<void> {
   if (events.length === 0) return;
   const { db, team, now } = write;
-  const { held } = await db
+  const { count } = await db
     .selectFrom("events")
-    .select((eb) => eb.fn.countAll().as("held"))
+    .select(rowCount)
     .where("season_id", "=", team.seasonId)
     .executeTakeFirstOrThrow();
-  refusePastLimit(Number(held) + events.length);
+  refusePastLimit(count + events.length);
 
   const rows = events.map((event) => ({
     ...toColumns({ ...UNSTATED, ...event }),

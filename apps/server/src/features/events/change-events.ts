@@ -65,7 +65,7 @@ export async function changeEvents(write: TeamWrite, edits: readonly EventChange
   );
 }
 
-export interface EventMove {
+interface EventMove {
   id: string;
   startsAt: Date;
   /** Left out, the place stays. */

@@ -2,11 +2,11 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { CalendarEntry, EventDetail } from "@fantamates/domain/contract/events/schemas";
 import { sql } from "kysely";
 
+import { rowCount } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
 import { listInvitees } from "../availability/invitees";
-import { teamSeason } from "../standings/season";
-import { rowCount } from "./records";
+import { requireSeason } from "../standings/season";
 import { presentEvent, selectEvents } from "./stored-event";
 
 export async function listCalendar(
@@ -41,11 +41,7 @@ export async function listCalendar(
     .orderBy("starts_at")
     .orderBy("id")
     .execute();
-  if (rows.length === 0) {
-    await teamSeason(db, { teamId, seasonId })
-      .select("id")
-      .executeTakeFirstOrThrow(() => new ApiError("not_found"));
-  }
+  if (rows.length === 0) await requireSeason(db, { teamId, seasonId });
 
   return rows.map(({ answer, calledUp, inCount, ...event }) => ({
     ...presentEvent(event, now),

@@ -1,10 +1,8 @@
 import type { EventRecords } from "@fantamates/domain/contract/events/schemas";
 import { sql } from "kysely";
 
-import { anyOf } from "../../db/expressions";
+import { anyOf, rowCount } from "../../db/expressions";
 import type { Database } from "../../db/tables";
-
-export const rowCount = sql<number>`count(*)::int`.as("count");
 
 type RecordTable =
   | "lineups"

@@ -1,7 +1,8 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
+import { endOf } from "@fantamates/domain/rules/event-times";
 import type { Language } from "@fantamates/domain/rules/languages";
+import { eventScreen } from "@fantamates/domain/rules/notices/screens";
 import { toLocal } from "@fantamates/domain/rules/zoned-time";
-import { addMinutes } from "date-fns/addMinutes";
 import type { TFunction } from "i18next";
 import ical, { type ICalEventData, ICalEventStatus } from "ical-generator";
 import { sql } from "kysely";
@@ -30,7 +31,7 @@ function entryOf(
   return {
     id: `${id}@fantamates`,
     start: startsAt,
-    end: addMinutes(startsAt, event.lengthMinutes),
+    end: endOf(event),
     summary: t(`exports.calendar.${opponent ? "versus" : type}`, { team: team.name, opponent }),
     location: place,
     description: [meeting, note].filter(Boolean).join("\n") || null,
@@ -70,7 +71,7 @@ export async function writeCalendar(
       ...entryOf(event, team, translators[language].t),
       sequence: event.sequence,
       stamp: event.updatedAt,
-      url: `${settings.publicUrl}/${event.type === "match" ? "match" : "event"}/${event.id}?team=${teamId}`,
+      url: `${settings.publicUrl}${eventScreen(event)}?team=${teamId}`,
     })),
   });
   return `${calendar.toString()}\r\n`;

@@ -1,10 +1,9 @@
-import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { exportsRoutes } from "@fantamates/domain/contract/exports/routes";
 
 import type { Call, Handlers } from "../../http/handler";
 import { requestLanguage } from "../../http/request-input";
 import { translators } from "../../translate";
-import { seasonAsked, teamSeason } from "../standings/season";
+import { requireSeason, seasonAsked } from "../standings/season";
 import { writeCalendar } from "./calendar-file";
 import { attendanceSheet, feesSheet, medicalSheet, paymentsSheet } from "./club-sheets";
 import { type Spreadsheet, writeCsv } from "./csv";
@@ -20,10 +19,14 @@ function asCsv(build: (source: SheetSource) => Promise<Spreadsheet>) {
     http,
   }: Call<"exportRoster"> | Call<"exportEvents">): Promise<Response> => {
     const language = requestLanguage(http);
-    const { seasonId } = await teamSeason(services.db, seasonAsked({ caller, query }))
-      .select("season.id as seasonId")
-      .executeTakeFirstOrThrow(() => new ApiError("not_found"));
-    const sheet = await build({ ...caller, seasonId, db: services.db, t: translators[language].t });
+    const season = seasonAsked({ caller, query });
+    await requireSeason(services.db, season);
+    const sheet = await build({
+      ...caller,
+      ...season,
+      db: services.db,
+      t: translators[language].t,
+    });
     return new Response(writeCsv(sheet, language), {
       headers: { "Content-Type": "text/csv; charset=utf-8", "Content-Disposition": "attachment" },
     });

@@ -1,5 +1,5 @@
 import type { importsRoutes } from "@fantamates/domain/contract/imports/routes";
-import type { ImportProblem } from "@fantamates/domain/rules/imports/problems";
+import { type ImportProblem, LONGEST_QUOTE } from "@fantamates/domain/rules/imports/problems";
 
 import type { Handlers, Http } from "../../http/handler";
 import { requestLanguage } from "../../http/request-input";
@@ -11,7 +11,6 @@ import { importRoster, previewRoster } from "./roster";
 
 /** Generous, since each correction to a preview sends the file again. */
 const PREVIEWS: RateLimit = { name: "import", tries: 200, minutes: 10 };
-const LONGEST_QUOTE = 60;
 
 function worded<Draft>(
   problems: ImportProblem<Draft>[],

@@ -2,14 +2,14 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body, Reply } from "@fantamates/domain/contract/calls";
 import { type Lineup, playersNamed, totalCost } from "@fantamates/domain/rules/lineup";
 import { lineupProblems } from "@fantamates/domain/rules/lineup-validity";
-import { sql } from "kysely";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
+import { anyOf } from "../../db/expressions";
 import { type Placeholders, precompile } from "../../db/precompile";
 import { excluded } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { earlierReply, rememberReply, type SaveKey } from "../matches/accepted-saves";
-import { isPickable, type MatchKey, teamMatches } from "../matches/match-queries";
+import { type MatchKey, pickablePlayers, teamMatches } from "../matches/match-queries";
 import { savedLineups } from "./stored-lineups";
 
 type Saved = Reply<"saveLineup">;
@@ -23,14 +23,9 @@ const selectSaveState = precompile(
         jsonObjectFrom(
           savedLineups(db, given.matchId).where("l.membership_id", "=", given.memberId),
         ).as("stored"),
-        jsonArrayFrom(
-          db
-            .selectFrom("memberships as m")
-            .select(["m.id", "m.role", "m.cost"])
-            .where("m.team_id", "=", given.teamId)
-            .where("m.id", "=", sql<string>`any(${given.named}::uuid[])`)
-            .where(isPickable),
-        ).as("pickable"),
+        jsonArrayFrom(pickablePlayers(db, given.teamId).where("m.id", "=", anyOf(given.named))).as(
+          "pickable",
+        ),
       ])
       .where("e.id", "=", given.matchId),
 );

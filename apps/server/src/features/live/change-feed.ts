@@ -7,7 +7,7 @@ import { listen } from "./listen";
 import { type Delivery, findAudience, findStillSignedIn, findTeamsOf } from "./queries";
 import { CHANGE_CHANNEL, type TeamChange } from "./team-change";
 
-export interface Subscriber {
+interface Subscriber {
   send(change: LiveChange): void;
   keepAlive(): void;
   end(): void;

@@ -1,12 +1,20 @@
 import type { EventStatus } from "@fantamates/domain/rules/event-status";
+import type { PricedPlayer } from "@fantamates/domain/rules/lineup";
 import type { RosterPlayer } from "@fantamates/domain/rules/saved-lineup";
 import type { GameSettings } from "@fantamates/domain/rules/settings";
-import { type Expression, type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
+import {
+  type Expression,
+  expressionBuilder,
+  type RawBuilder,
+  type SelectQueryBuilder,
+  sql,
+} from "kysely";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import { isoInstant } from "../../db/expressions";
 import { arrayOf } from "../../db/rows";
 import type { Database, Tables } from "../../db/tables";
+import { SETTINGS_COLUMNS } from "../../team-lock/team-write";
 
 /** An id, or a placeholder or column that holds one. */
 export type Id = string | Expression<string>;
@@ -43,10 +51,22 @@ export function teamMatches(
 }
 
 export function settingsOf(teamId: Id): RawBuilder<GameSettings> {
-  return sql`(
-    select jsonb_build_object('budget', budget, 'lineupSize', lineup_size, 'roleSlots', role_slots,
-      'scoring', scoring, 'modifiers', modifiers, 'houseRules', house_rules)
-    from teams where id = ${teamId})`;
+  const settings = expressionBuilder<Tables>()
+    .selectFrom("teams")
+    .select(SETTINGS_COLUMNS)
+    .where("id", "=", teamId);
+  return sql`(select to_jsonb(team_settings) from ${settings} as team_settings)`;
+}
+
+export function pickablePlayers(
+  db: Database,
+  teamId: Id,
+): SelectQueryBuilder<Tables & { m: Tables["memberships"] }, "m", PricedPlayer> {
+  return db
+    .selectFrom("memberships as m")
+    .select(["m.id", "m.role", "m.cost"])
+    .where("m.team_id", "=", teamId)
+    .where(isPickable);
 }
 
 export function rosterOf(db: Database, teamId: Id): RawBuilder<RosterPlayer[]> {

@@ -4,6 +4,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import { SETTINGS_COLUMNS } from "../../team-lock/team-write";
+import { pickablePlayers } from "../matches/match-queries";
 
 /** Those of these teams in which a lineup can be saved. Nobody is reminded to do the impossible. */
 export async function playableTeams(
@@ -15,14 +16,7 @@ export async function playableTeams(
     .select((eb) => [
       "id",
       ...SETTINGS_COLUMNS,
-      jsonArrayFrom(
-        eb
-          .selectFrom("memberships as m")
-          .select(["m.id", "m.role", "m.cost"])
-          .whereRef("m.team_id", "=", "teams.id")
-          .where("m.active", "=", true)
-          .where("m.is_staff", "=", false),
-      ).as("players"),
+      jsonArrayFrom(pickablePlayers(db, eb.ref("teams.id"))).as("players"),
     ])
     .where("id", "=", anyOf(teamIds))
     .execute();

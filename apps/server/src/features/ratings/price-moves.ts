@@ -4,16 +4,13 @@ import { rowsOf } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { chargeNewCosts } from "../lineups/new-costs";
 import { reviewLineups } from "../lineups/review";
-import { isPickable, teamMatches } from "../matches/match-queries";
+import { pickablePlayers, teamMatches } from "../matches/match-queries";
 import { formOf } from "../standings/form";
 
 export async function movePricesAfterMatch(write: TeamWrite): Promise<void> {
   const { db, team } = write;
-  const players = await db
-    .selectFrom("memberships as m")
-    .select((eb) => ["m.id", "m.role", "m.cost", formOf(eb.ref("m.id")).as("form")])
-    .where("m.team_id", "=", team.id)
-    .where(isPickable)
+  const players = await pickablePlayers(db, team.id)
+    .select((eb) => formOf(eb.ref("m.id")).as("form"))
     .orderBy("m.joined_at")
     .execute();
   const costs = movePrices(players, team);

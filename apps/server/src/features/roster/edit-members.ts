@@ -5,8 +5,8 @@ import type { Body } from "@fantamates/domain/contract/calls";
 import type { Member } from "@fantamates/domain/contract/roster/member";
 import type { NewPlayer, PlayerChange } from "@fantamates/domain/contract/roster/schemas";
 import { DEFAULT_COST, DEFAULT_ROLE } from "@fantamates/domain/rules/roles";
-import { sql } from "kysely";
 
+import { rowsOf } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { reviewLineups } from "../lineups/review";
 import { requireSuccessor } from "./departures";
@@ -67,11 +67,7 @@ export async function updatePlayers(
 
   await write.db
     .updateTable("memberships as m")
-    .from(
-      sql<(typeof rows)[number]>`jsonb_to_recordset(${JSON.stringify(rows)})`.as<"given">(
-        sql`given(id uuid, role text, cost integer)`,
-      ),
-    )
+    .from(rowsOf("memberships", JSON.stringify(rows)).as("given"))
     .set((eb) => ({ role: eb.ref("given.role"), cost: eb.ref("given.cost") }))
     .whereRef("m.id", "=", "given.id")
     .execute();

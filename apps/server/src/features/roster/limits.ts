@@ -1,17 +1,18 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 
+import { rowCount } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
 
 async function countActive(db: Database, of: "team_id" | "user_id", id: string): Promise<number> {
   const { count } = await db
     .selectFrom("memberships")
-    .select((eb) => eb.fn.countAll().as("count"))
+    .select(rowCount)
     .where(of, "=", id)
     .where("active", "=", true)
     .executeTakeFirstOrThrow();
-  return Number(count);
+  return count;
 }
 
 export async function requireRoomInTeam({ db, team }: TeamWrite, arrivals: number): Promise<void> {

@@ -1,3 +1,4 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 
 import type { Database, Tables } from "../../db/tables";
@@ -29,6 +30,12 @@ export function teamSeason(
     .selectFrom("seasons as season")
     .where("season.id", "=", seasonId)
     .where("season.team_id", "=", teamId);
+}
+
+export async function requireSeason(db: Database, key: SeasonKey): Promise<void> {
+  await teamSeason(db, key)
+    .select("id")
+    .executeTakeFirstOrThrow(() => new ApiError("not_found"));
 }
 
 /** When the season after `seasons as season` started; null for the current one. */

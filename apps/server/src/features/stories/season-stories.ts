@@ -7,6 +7,7 @@ import {
   seasonAwards,
 } from "@fantamates/domain/rules/awards";
 import { votePhase } from "@fantamates/domain/rules/match-vote";
+import { monthOf } from "@fantamates/domain/rules/months";
 import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
 import { rankManagers, type Tally } from "@fantamates/domain/rules/ranking";
 import { dateIn } from "@fantamates/domain/rules/zoned-time";
@@ -62,16 +63,15 @@ function monthsOf(
   isSeasonOver: boolean,
   { now, timeZone }: MemberCaller,
 ): SeasonStories["months"] {
-  const monthOf = (instant: string | Date): string =>
-    dateIn(instant, timeZone).slice(0, "YYYY-MM".length);
+  const monthAt = (instant: string | Date): string => monthOf(dateIn(instant, timeZone));
   const byMonth = new Map<string, Match[]>();
   for (const match of scored.toReversed()) {
-    const month = monthOf(match.startsAt);
+    const month = monthAt(match.startsAt);
     byMonth.set(month, [...(byMonth.get(month) ?? []), match]);
   }
   return [...byMonth].map(([month, matches]) => ({
     month,
-    finished: isSeasonOver || month < monthOf(now),
+    finished: isSeasonOver || month < monthAt(now),
     awards: monthlyAwards(periodOf(matches)),
   }));
 }

@@ -9,6 +9,7 @@ import type { Insertable } from "kysely";
 
 import type { Database, Tables } from "../../db/tables";
 import { lockTeam } from "../../team-lock/lock-team";
+import { lockAccount } from "../accounts/account";
 import { resumeMembership } from "../roster/departures";
 import { requireRoomForTeam, requireRoomInTeam } from "../roster/limits";
 import { unusedInviteCode } from "./invite-codes";
@@ -19,13 +20,10 @@ type Newcomer = Omit<Insertable<Tables["memberships"]>, "team_id">;
 
 /** Locks the user's row, so that their name and their number of teams hold until we commit. */
 async function lockNewcomer(db: Database, userId: string): Promise<Newcomer> {
-  const user = await db
-    .selectFrom("users")
-    .select(["id as user_id", "display_name as name", "avatar_url"])
-    .where("id", "=", userId)
-    .forNoKeyUpdate()
-    .executeTakeFirstOrThrow(() => new ApiError("unauthorized"));
-  return { ...user, role: DEFAULT_ROLE, cost: DEFAULT_COST };
+  const account = await lockAccount(db, { id: userId });
+  if (!account) throw new ApiError("unauthorized");
+  const { display_name: name, avatar_url } = account;
+  return { user_id: userId, name, avatar_url, role: DEFAULT_ROLE, cost: DEFAULT_COST };
 }
 
 export async function createTeam(

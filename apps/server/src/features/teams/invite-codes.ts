@@ -9,6 +9,7 @@ import { clientAddress } from "../../http/client-address";
 import type { Call } from "../../http/handler";
 import type { RateLimit } from "../../http/throttle";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { limitFailures } from "../accounts/limits";
 
 type Invitation = Reply<"getInvitation">;
 
@@ -25,8 +26,7 @@ function findInvitation(db: Database, code: string): Promise<Invitation | undefi
     .executeTakeFirst();
 }
 
-/** Each try is counted first and given back if right, so that parallel guesses gain nothing. */
-export async function tryInviteCode(
+export function tryInviteCode(
   call: Call<"getInvitation"> | Call<"joinTeam">,
   code: string,
 ): Promise<Invitation> {
@@ -35,11 +35,11 @@ export async function tryInviteCode(
   // One's own limit comes first, so that one person cannot use up the network's.
   if (call.caller) limits.unshift([WRONG_CODES_BY_USER, call.caller.userId]);
 
-  for (const [limit, key] of limits) await throttle.spend(limit, key);
-  const invitation = await findInvitation(db, code);
-  if (!invitation) throw new ApiError("code_not_found");
-  for (const [limit, key] of limits) await throttle.refund(limit, key);
-  return invitation;
+  return limitFailures(throttle, limits, async () => {
+    const invitation = await findInvitation(db, code);
+    if (!invitation) throw new ApiError("code_not_found");
+    return invitation;
+  });
 }
 
 export async function unusedInviteCode(db: Database): Promise<string> {

@@ -4,6 +4,7 @@ import { jsonBuildObject } from "kysely/helpers/postgres";
 
 import { type Placeholders, precompile } from "../../db/precompile";
 import type { Database } from "../../db/tables";
+import { settingsOf } from "../matches/match-queries";
 import { MEMBER_COLUMNS } from "../roster/queries";
 import { lockingKickoff } from "./settings-lock";
 
@@ -15,6 +16,7 @@ const selectMemberships = precompile((db, given: Placeholders<{ userId: string }
     .select(MEMBER_COLUMNS)
     .select((eb) => [
       "t.invite_code as inviteCode",
+      settingsOf(eb.ref("t.id")).as("settings"),
       jsonBuildObject({
         id: eb.ref("t.id"),
         name: eb.ref("t.name"),
@@ -23,12 +25,7 @@ const selectMemberships = precompile((db, given: Placeholders<{ userId: string }
         season: eb.ref("s.label"),
         timeZone: eb.ref("t.time_zone"),
         currency: eb.ref("t.currency"),
-        budget: eb.ref("t.budget"),
-        lineupSize: eb.ref("t.lineup_size"),
-        roleSlots: eb.ref("t.role_slots"),
-        scoring: eb.ref("t.scoring"),
-        modifiers: eb.ref("t.modifiers"),
-        houseRules: eb.ref("t.house_rules"),
+
         settingsLocked: eb(lockingKickoff(eb.ref("t.id")), "is not", null).$castTo<boolean>(),
       }).as("team"),
     ])
@@ -40,8 +37,8 @@ const selectMemberships = precompile((db, given: Placeholders<{ userId: string }
 /** A user's teams, in the order in which they joined. Only admins get the invite code. */
 export async function listMemberships(db: Database, userId: string): Promise<Membership[]> {
   const rows = await selectMemberships(db, { userId });
-  return rows.map(({ team, inviteCode, ...member }) => ({
-    team: member.isAdmin ? { ...team, inviteCode } : team,
+  return rows.map(({ team, settings, inviteCode, ...member }) => ({
+    team: { ...team, ...settings, ...(member.isAdmin && { inviteCode }) },
     member,
   }));
 }

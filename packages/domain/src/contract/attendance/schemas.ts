@@ -3,7 +3,7 @@ import { z } from "zod";
 import { ANSWERS } from "../../rules/availability";
 import { LIMITS } from "../../rules/limits";
 import { person } from "../desk/person";
-import { hasNoRepeats, id, problem, seasonQuery } from "../fields";
+import { id, onePerMember, seasonQuery } from "../fields";
 import type { SchemasFor } from "../route";
 import type { attendanceRoutes } from "./routes";
 
@@ -44,13 +44,10 @@ export const attendanceSchemas = {
   saveAttendance: {
     summary: "Marks the members named as present or absent, and leaves the others as they are.",
     body: z.object({
-      entries: z
-        .array(z.object({ memberId: id, present: z.boolean() }))
-        .max(2 * LIMITS.activeMembers)
-        .refine(
-          (entries) => hasNoRepeats(entries.map(({ memberId }) => memberId)),
-          problem("list_has_repeats"),
-        ),
+      entries: onePerMember(
+        z.object({ memberId: id, present: z.boolean() }),
+        2 * LIMITS.activeMembers,
+      ),
     }),
   },
   clearAttendance: { summary: "Takes a training back to having no attendance recorded." },

@@ -1,17 +1,16 @@
 import { z } from "zod";
 
+import { eventBrief } from "../events/event";
 import { memberFee, money } from "../fees/schemas";
-import { id, seasonQuery } from "../fields";
+import { seasonQuery } from "../fields";
 import { memberMedical } from "../medical/schemas";
 import type { SchemasFor } from "../route";
 import type { deskRoutes } from "./routes";
 
-const dueEvent = z.object({ id, startsAt: z.string(), opponent: z.string().nullable() });
-
 const todos = z.object({
-  matchesToRate: z.array(dueEvent),
-  callupsToSend: z.array(dueEvent).describe("Matches of the coming week with nobody called up."),
-  trainingsToRecord: z.array(dueEvent).describe("Of the last two weeks, with no attendance."),
+  matchesToRate: z.array(eventBrief),
+  callupsToSend: z.array(eventBrief).describe("Matches of the coming week with nobody called up."),
+  trainingsToRecord: z.array(eventBrief).describe("Of the last two weeks, with no attendance."),
   medicals: z.object({ expired: z.number(), expiring: z.number(), missing: z.number() }),
   fees: z.object({ debtors: z.number(), owed: z.array(money) }).describe("Over all seasons."),
   pendingClaims: z.number(),

@@ -16,3 +16,6 @@ export const teamEvent = z.object({
   seriesId: id.nullable().describe("Shared by the events of one weekly repeat."),
 });
 export type TeamEvent = z.infer<typeof teamEvent>;
+
+export const eventBrief = teamEvent.pick({ id: true, startsAt: true, opponent: true });
+export type EventBrief = z.infer<typeof eventBrief>;

@@ -2,27 +2,24 @@ import { z } from "zod";
 
 import { POSITIONS } from "../../rules/formation";
 import { LIMITS } from "../../rules/limits";
-import { hasNoRepeats, id, line, problem } from "../fields";
-import { matchHeader, matchPerson } from "../matches/match";
+import { eventBrief } from "../events/event";
+import { id, line, onePerMember } from "../fields";
+import { matchPerson } from "../matches/match";
 import type { SchemasFor } from "../route";
 import type { formationsRoutes } from "./routes";
 
 const formationDetails = z.object({
   name: line({ min: 1, max: 40 }),
-  items: z
-    .array(z.object({ memberId: id, position: z.enum(POSITIONS) }))
-    .max(LIMITS.activeMembers)
-    .refine(
-      (items) => hasNoRepeats(items.map(({ memberId }) => memberId)),
-      problem("list_has_repeats"),
-    )
-    .describe("From left to right within each position."),
+  items: onePerMember(
+    z.object({ memberId: id, position: z.enum(POSITIONS) }),
+    LIMITS.activeMembers,
+  ).describe("From left to right within each position."),
 });
 
 const trialFormation = formationDetails.extend({ id, updatedAt: z.string() });
 
 const formationBoard = z.object({
-  match: matchHeader.omit({ status: true }),
+  match: eventBrief,
   players: z.array(matchPerson).describe("Those called up."),
   formations: z.array(trialFormation).describe("Each holds exactly those now called up."),
 });

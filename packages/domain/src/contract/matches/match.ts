@@ -1,7 +1,8 @@
 import { z } from "zod";
 
 import { EVENT_STATUSES } from "../../rules/event-status";
-import { id, wholeNumber } from "../fields";
+import { eventBrief } from "../events/event";
+import { wholeNumber } from "../fields";
 import { member } from "../roster/member";
 
 const goals = wholeNumber({ min: 0, max: 99 });
@@ -9,12 +10,7 @@ const goals = wholeNumber({ min: 0, max: 99 });
 export const matchResult = z.object({ goalsFor: goals, goalsAgainst: goals });
 export type MatchResult = z.infer<typeof matchResult>;
 
-export const matchHeader = z.object({
-  id,
-  status: z.enum(EVENT_STATUSES),
-  startsAt: z.string(),
-  opponent: z.string().nullable(),
-});
+export const matchHeader = eventBrief.extend({ status: z.enum(EVENT_STATUSES) });
 export type MatchHeader = z.infer<typeof matchHeader>;
 
 /** From kickoff on, `role` is the one that the match is scored by. */

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { ANSWERS } from "../../rules/availability";
 import { LINEUP_STATUSES } from "../../rules/lineup";
 import { BONUS_KINDS } from "../../rules/player-score";
 import { id, seasonQuery } from "../fields";
@@ -14,7 +15,7 @@ const matchSummary = matchHeader.extend({
   meetAt: z.string().nullable(),
   result: matchResult.nullable(),
   calledUp: z.boolean().nullable().describe("Null until there is a call-up, and after kickoff."),
-  answer: z.enum(["in", "out"]).nullable().describe("The caller's availability, before kickoff."),
+  answer: z.enum(ANSWERS).nullable().describe("The caller's availability, before kickoff."),
   lineupStatus: z.enum(LINEUP_STATUSES),
   needsResave: z.boolean(),
   points: z.number().nullable().describe("Null until scored; then 0 with no lineup."),
@@ -30,14 +31,12 @@ const scoredRating = z.object({
   bonuses: z.array(z.object({ kind: z.enum(BONUS_KINDS), count: z.number(), points: z.number() })),
   fantaScore: z.number(),
 });
-export type ScoredRating = z.infer<typeof scoredRating>;
 
 const matchManager = z.object({
   memberId: id,
   points: z.number().nullable(),
   rank: z.number().nullable(),
 });
-export type MatchManager = z.infer<typeof matchManager>;
 
 const matchDetail = matchSummary.extend({
   people: z.array(matchPerson).describe("Everyone whom the match's ids name, by name."),

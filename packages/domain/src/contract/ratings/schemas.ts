@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { LIMITS } from "../../rules/limits";
-import { hasNoRepeats, id, problem, steppedNumber, versionedSave, wholeNumber } from "../fields";
+import { id, onePerMember, steppedNumber, versionedSave, wholeNumber } from "../fields";
 import { matchHeader, matchPerson, matchResult } from "../matches/match";
 import type { SchemasFor } from "../route";
 import { gameSettings } from "../teams/team";
@@ -42,13 +42,7 @@ export const ratingsSchemas = {
   publishRatings: {
     summary: "Publishes or corrects a match's ratings. Anyone who played is also called up.",
     body: z.object({
-      ratings: z
-        .array(rating)
-        .max(2 * LIMITS.activeMembers)
-        .refine(
-          (ratings) => hasNoRepeats(ratings.map(({ memberId }) => memberId)),
-          problem("list_has_repeats"),
-        ),
+      ratings: onePerMember(rating, 2 * LIMITS.activeMembers),
       result: matchResult.nullish().describe("Null clears it; left out, it stays."),
       ...versionedSave,
     }),

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { LIMITS } from "../../rules/limits";
-import { cost, hasNoRepeats, id, personName, problem, role } from "../fields";
+import { cost, id, onePerMember, personName, role } from "../fields";
 import type { SchemasFor } from "../route";
 import { member } from "./member";
 import type { rosterRoutes } from "./routes";
@@ -39,13 +39,7 @@ export const rosterSchemas = {
   updatePlayers: {
     summary: "Set the roles or costs of many players, all or none.",
     body: z.object({
-      changes: z
-        .array(playerChange)
-        .max(LIMITS.activeMembers)
-        .refine(
-          (changes) => hasNoRepeats(changes.map((change) => change.memberId)),
-          problem("list_has_repeats"),
-        ),
+      changes: onePerMember(playerChange, LIMITS.activeMembers),
     }),
   },
   updateMember: {

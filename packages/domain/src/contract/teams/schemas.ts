@@ -3,7 +3,8 @@ import { z } from "zod";
 import { readInviteCode } from "../../rules/invite-code";
 import { LIMITS } from "../../rules/limits";
 import { FORMATS } from "../../rules/settings";
-import { id, instant, line, problem, timeZone } from "../fields";
+import { eventBrief } from "../events/event";
+import { line, problem, timeZone } from "../fields";
 import { member } from "../roster/member";
 import type { SchemasFor } from "../route";
 import type { teamsRoutes } from "./routes";
@@ -29,9 +30,6 @@ const currency = z
 
 const { scoring, modifiers, houseRules } = gameSettings.shape;
 
-const unratedMatch = z.object({ id, startsAt: instant, opponent: z.string().nullable() });
-export type UnratedMatch = z.infer<typeof unratedMatch>;
-
 const teamSetup = z.object({
   players: z
     .array(member.pick({ id: true, role: true, cost: true }))
@@ -39,7 +37,7 @@ const teamSetup = z.object({
   hasMatch: z.boolean().describe("Whether the season has a match that is not cancelled."),
   upcomingEvents: z.number().describe("How many events a new season would take with it."),
   unratedMatches: z
-    .array(unratedMatch)
+    .array(eventBrief)
     .describe("These stand in the way of a transfer window or a new season."),
 });
 export type TeamSetup = z.infer<typeof teamSetup>;

@@ -17,7 +17,7 @@ interface Fixture {
   place: string | null;
 }
 
-export interface FixtureRow extends Fixture {
+interface FixtureRow extends Fixture {
   row: number;
   startsAt: string;
 }

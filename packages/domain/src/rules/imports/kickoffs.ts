@@ -17,7 +17,7 @@ export interface KickoffOptions {
   defaultTime?: string;
 }
 
-export interface Kickoff {
+interface Kickoff {
   /** The local date and time; each is empty if it could not be read. */
   date: string;
   time: string;

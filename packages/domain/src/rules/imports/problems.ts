@@ -21,6 +21,9 @@ export const IMPORT_PROBLEMS = [
   "textTooLong",
 ] as const;
 
+/** How much of a file's text a message repeats. */
+export const LONGEST_QUOTE = 60;
+
 export interface Cause {
   code: (typeof IMPORT_PROBLEMS)[number];
   /** The text at fault. */

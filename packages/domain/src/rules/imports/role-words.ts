@@ -2,8 +2,8 @@ import { type Role, ROLES } from "../roles";
 import { keyOf, vocabulary, wordsOf } from "./text";
 
 /** `any` is a word such as "Player", which apps put under Role and which names no position. */
-export type RoleWord = Role | "staff" | "any";
-export type RoleReader = (text: string) => RoleWord | undefined;
+type RoleWord = Role | "staff" | "any";
+type RoleReader = (text: string) => RoleWord | undefined;
 
 const LONGEST_ROLE = 80;
 const MEANINGS = [...ROLES, "staff", "any"] as const;

@@ -1,3 +1,4 @@
+import { DAY_MS } from "../calendar-dates";
 import { fold } from "./text";
 
 export interface WrittenDate {
@@ -11,7 +12,7 @@ export interface WrittenDate {
 }
 
 const LONGEST_DATE = 80;
-const MS_A_DAY = 86_400_000;
+
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
 
 function namesOf(part: "month" | "weekday", dates: Date[]): string[][] {
@@ -58,7 +59,7 @@ function restOf(text: string, date: string): string {
 function readSerial(text: string): WrittenDate | null {
   const [, days, fraction] = /^([3-7]\d{4})(?:[.,](\d+))?$/.exec(text) ?? [];
   if (!days) return null;
-  const date = new Date(SPREADSHEET_EPOCH + Number(days) * MS_A_DAY);
+  const date = new Date(SPREADSHEET_EPOCH + Number(days) * DAY_MS);
   return {
     year: date.getUTCFullYear(),
     month: date.getUTCMonth() + 1,

@@ -1,4 +1,4 @@
-import type { UnratedMatch } from "@fantamates/domain/contract/teams/schemas";
+import type { EventBrief } from "@fantamates/domain/contract/events/event";
 import { Button, Row, RowGroup, Section, useConfirm, Wrap } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
@@ -9,12 +9,12 @@ import { useFormat } from "../../../i18n/format";
 import { matchTitle } from "../../matches/match-words";
 
 interface UnratedMatchesProps {
-  matches: readonly UnratedMatch[];
+  matches: readonly EventBrief[];
   /** Called before another screen opens. */
   onLeave?: () => void;
 }
 
-function MatchRow({ match, onLeave }: { match: UnratedMatch; onLeave?: () => void }): ReactNode {
+function MatchRow({ match, onLeave }: { match: EventBrief; onLeave?: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirm();

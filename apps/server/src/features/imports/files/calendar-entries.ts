@@ -1,5 +1,6 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import { timeZone } from "@fantamates/domain/contract/fields";
+import { LONGEST_QUOTE } from "@fantamates/domain/rules/imports/problems";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 import ICAL from "ical.js";
 
@@ -17,7 +18,6 @@ export interface CalendarEntry {
   status: string;
 }
 
-const LONGEST_QUOTE = 60;
 /** Longer than any text that can be imported. A repeat would multiply the rest. */
 const LONGEST_TEXT = 500;
 

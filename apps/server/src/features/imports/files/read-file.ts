@@ -5,7 +5,7 @@ import { readCalendar } from "./calendar";
 import { readDelimited } from "./delimited";
 import { readWorkbook } from "./workbook";
 
-export interface ImportedFile {
+interface ImportedFile {
   format: "workbook" | "calendar" | "text";
   sheets: Sheet[];
 }
