@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactNod
 
 import { LanguageProvider } from "./i18n/LanguageProvider";
 import type { Services } from "./ports/services";
-import { loadFirstScreen } from "./shell/first-screen";
+import { loadEverydayScreensSoon, loadFirstScreen } from "./shell/screen-files";
 import { RuntimeContext, type Runtime } from "./state/runtime";
 import { startRuntime } from "./state/start-runtime";
 
@@ -25,6 +25,7 @@ export function Root({ routes, services, location }: RootProps): ReactNode {
   const show = useEffectEvent(async (started: Runtime) => {
     await loadFirstScreen(started, routes);
     setRuntime(started);
+    loadEverydayScreensSoon(routes);
   });
   useEffect(() => void startRuntime(services).then((started) => show(started)), [services]);
 

@@ -35,7 +35,8 @@ function createHttp(
   { baseUrl, timeoutMs = TIMEOUT_MS, onClockOffset }: ClientOptions,
   currentHeaders: () => Promise<Record<string, string>>,
 ): AxiosInstance {
-  const http = axios.create({ baseURL: baseUrl, timeout: timeoutMs });
+  // We set no cookies, and axios would read them all before each request.
+  const http = axios.create({ baseURL: baseUrl, timeout: timeoutMs, withXSRFToken: false });
 
   function readClock(response: AxiosResponse): AxiosResponse {
     const serverTime = Number(response.headers["x-server-time"]);

@@ -1,6 +1,7 @@
 import { preferredLanguage, type Language } from "@fantamates/domain/rules/languages";
 import type { LanguagePack } from "@fantamates/locales";
-import { getLocales } from "expo-localization";
+
+import { deviceLanguages } from "../device/languages";
 
 export const loadLanguage: Record<Language, () => Promise<LanguagePack>> = {
   en: () => import("@fantamates/locales/en"),
@@ -9,5 +10,5 @@ export const loadLanguage: Record<Language, () => Promise<LanguagePack>> = {
 };
 
 export function shownLanguage(choice: Language | null): Language {
-  return choice ?? preferredLanguage(getLocales().map(({ languageTag }) => languageTag));
+  return choice ?? preferredLanguage(deviceLanguages());
 }

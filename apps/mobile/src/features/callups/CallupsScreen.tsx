@@ -58,7 +58,6 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
         }
         sections={[{ key: "candidates", data: candidates }]}
         keyOf={({ id }) => id}
-        extraData={ticked}
         renderItem={(candidate) => (
           <CandidateRow
             candidate={candidate}

@@ -51,7 +51,6 @@ function UnclaimedPlayers({ players, claimedId }: Reply<"getOwnClaim">): ReactNo
       sections={[{ key: "players", data: players }]}
       keyOf={({ id }) => id}
       renderItem={row}
-      extraData={claimedId}
       empty={
         <EmptyState
           icon={UserCheck}

@@ -53,7 +53,6 @@ export function SuggestPrices({ players, onSuggest }: SuggestPricesProps): React
           above={<Text variant="caption">{t("roster.stars.hint")}</Text>}
           sections={[{ key: "unproven", data: unproven }]}
           keyOf={(player) => player.id}
-          extraData={stars}
           renderItem={({ id, name }) => (
             <StarsRow
               name={name}
