@@ -27,7 +27,12 @@ export function refuseImpossibleRepeat(rule: ICAL.Recur, dtstart: ICAL.Time): vo
   oneCycle.until = dtstart.clone();
   oneCycle.until.year += CALENDAR_CYCLE_YEARS;
   const search = new ShortSearch({ rule: oneCycle, dtstart });
-  if (!search.next()) throw unworkableRepeats();
-  // The first may be the start itself, which is never held against the rule.
-  search.next();
+  // Two, since the first may be the start itself, which is never held against the rule.
+  const found = [search.next()?.clone(), search.next()];
+  // In a yearly or monthly rule, ical.js lets such a day spill into another month.
+  const hasSpilled = (start?: ICAL.Time | null): boolean =>
+    start
+      ? start.compare(dtstart) !== 0 && rule.parts.BYMONTH?.includes(start.month) === false
+      : false;
+  if (!found[0] || found.some(hasSpilled)) throw unworkableRepeats();
 }
