@@ -2,10 +2,8 @@ import { accountsErrors } from "./accounts/routes";
 import { attendanceErrors } from "./attendance/routes";
 import { availabilityErrors } from "./availability/routes";
 import { avatarsErrors } from "./avatars/routes";
-import { callupsErrors } from "./callups/routes";
 import { claimsErrors } from "./claims/routes";
 import { commonErrors } from "./common-errors";
-import { deskErrors } from "./desk/routes";
 import { eventsErrors } from "./events/routes";
 import { exportsErrors } from "./exports/routes";
 import { feesErrors } from "./fees/routes";
@@ -18,8 +16,6 @@ import { notificationsErrors } from "./notifications/routes";
 import { ratingsErrors } from "./ratings/routes";
 import { rosterErrors } from "./roster/routes";
 import { seasonsErrors } from "./seasons/routes";
-import { standingsErrors } from "./standings/routes";
-import { storiesErrors } from "./stories/routes";
 import { teamsErrors } from "./teams/routes";
 import { votesErrors } from "./votes/routes";
 
@@ -29,9 +25,7 @@ export const errorStatuses = {
   ...attendanceErrors,
   ...availabilityErrors,
   ...avatarsErrors,
-  ...callupsErrors,
   ...claimsErrors,
-  ...deskErrors,
   ...eventsErrors,
   ...exportsErrors,
   ...feesErrors,
@@ -44,8 +38,7 @@ export const errorStatuses = {
   ...ratingsErrors,
   ...rosterErrors,
   ...seasonsErrors,
-  ...standingsErrors,
-  ...storiesErrors,
+
   ...teamsErrors,
   ...votesErrors,
 } as const;

@@ -4,7 +4,7 @@ import { isoInstant } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import { PERSON_COLUMNS } from "../desk/people";
 import { byName } from "../roster/queries";
-import { requireSeason } from "../standings/season";
+import { requireSeason } from "../seasons/season-scope";
 import { isTraining, trainingCounts, wasHeld } from "./training-counts";
 
 type Trainee = SeasonAttendance["members"][number];

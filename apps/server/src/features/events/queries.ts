@@ -6,7 +6,7 @@ import { rowCount } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
 import { listInvitees } from "../availability/invitees";
-import { requireSeason } from "../standings/season";
+import { requireSeason } from "../seasons/season-scope";
 import { presentEvent, selectEvents } from "./stored-event";
 
 export async function listCalendar(

@@ -3,7 +3,7 @@ import type { exportsRoutes } from "@fantamates/domain/contract/exports/routes";
 import type { Call, Handlers } from "../../http/handler";
 import { requestLanguage } from "../../http/request-input";
 import { translators } from "../../translate";
-import { requireSeason, seasonAsked } from "../standings/season";
+import { requireSeason, seasonAsked } from "../seasons/season-scope";
 import { writeCalendar } from "./calendar-file";
 import { attendanceSheet, feesSheet, medicalSheet, paymentsSheet } from "./club-sheets";
 import { type Spreadsheet, writeCsv } from "./csv";

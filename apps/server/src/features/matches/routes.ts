@@ -9,7 +9,7 @@ import type { Placeholders } from "../../db/precompile";
 import type { Handlers } from "../../http/handler";
 import { withoutScore } from "../lineups/stored-lineups";
 import { byName } from "../roster/queries";
-import { seasonAsked, type SeasonKey, teamSeason } from "../standings/season";
+import { seasonAsked, type SeasonKey, teamSeason } from "../seasons/season-scope";
 import { selectMatchDetail } from "./match-detail";
 import { matchSummaries } from "./match-summaries";
 import { readMatch, readSettled } from "./read-settled";

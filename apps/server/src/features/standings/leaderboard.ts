@@ -9,7 +9,7 @@ import { batched } from "../../db/batched";
 import type { Placeholders } from "../../db/precompile";
 import type { Database, Tables } from "../../db/tables";
 import type { Id } from "../matches/match-queries";
-import { joinedInTime, type SeasonKey, teamSeason } from "./season";
+import { joinedInTime, type SeasonKey, teamSeason } from "../seasons/season-scope";
 
 type Joined = Tables & { m: Tables["memberships"]; s: Nullable<Tables["standings"]> };
 

@@ -9,9 +9,9 @@ import type { Placeholders } from "../../db/precompile";
 import type { Database } from "../../db/tables";
 import { trainingCounts } from "../attendance/training-counts";
 import { MEMBER_COLUMNS } from "../roster/queries";
+import { type SeasonKey, teamSeason } from "../seasons/season-scope";
 import { managerTallies, memberStandings, tally } from "./leaderboard";
 import { RECENT_MATCHES } from "./rebuild";
-import { type SeasonKey, teamSeason } from "./season";
 
 type StatsKey = SeasonKey & { memberId: string };
 

@@ -3,8 +3,8 @@ import { type Expression, sql } from "kysely";
 import { type Placeholders, precompile } from "../../db/precompile";
 import { excluded } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
+import type { SeasonKey } from "../seasons/season-scope";
 import { appearances } from "./appearances";
-import type { SeasonKey } from "./season";
 
 export const RECENT_MATCHES = 10;
 const FORM_MATCHES = 5;

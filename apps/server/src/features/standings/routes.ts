@@ -1,9 +1,9 @@
 import type { standingsRoutes } from "@fantamates/domain/contract/standings/routes";
 
 import type { Handlers } from "../../http/handler";
+import { seasonAsked } from "../seasons/season-scope";
 import { readLeaderboard } from "./leaderboard";
 import { readMemberStats } from "./member-stats";
-import { seasonAsked } from "./season";
 
 export const standingsHandlers: Handlers<typeof standingsRoutes> = {
   getLeaderboard: async (call) => ({

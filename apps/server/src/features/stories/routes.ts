@@ -2,7 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { storiesRoutes } from "@fantamates/domain/contract/stories/routes";
 
 import type { Handlers } from "../../http/handler";
-import { seasonAsked } from "../standings/season";
+import { seasonAsked } from "../seasons/season-scope";
 import { readMatchStories } from "./match-stories";
 import { selectSeasonHistory } from "./season-history";
 import { tellSeason } from "./season-stories";

@@ -1,4 +1,4 @@
-import type { ErrorTable, RouteTable } from "../route";
+import type { RouteTable } from "../route";
 
 export const callupsRoutes = {
   getCallupSheet: {
@@ -8,5 +8,3 @@ export const callupsRoutes = {
   },
   setCallups: { method: "PUT", path: "/teams/:teamId/matches/:matchId/callups", access: "admin" },
 } as const satisfies RouteTable;
-
-export const callupsErrors = {} as const satisfies ErrorTable;

@@ -1,4 +1,4 @@
-import type { ErrorTable, RouteTable } from "../route";
+import type { RouteTable } from "../route";
 
 export const deskRoutes = {
   getTodos: { method: "GET", path: "/teams/:teamId/todos", access: "admin" },
@@ -13,5 +13,3 @@ export const deskRoutes = {
     access: "admin",
   },
 } as const satisfies RouteTable;
-
-export const deskErrors = {} as const satisfies ErrorTable;

@@ -1,4 +1,4 @@
-import type { ErrorTable, RouteTable } from "../route";
+import type { RouteTable } from "../route";
 
 export const standingsRoutes = {
   getLeaderboard: { method: "GET", path: "/teams/:teamId/leaderboard", access: "member" },
@@ -8,5 +8,3 @@ export const standingsRoutes = {
     access: "member",
   },
 } as const satisfies RouteTable;
-
-export const standingsErrors = {} as const satisfies ErrorTable;

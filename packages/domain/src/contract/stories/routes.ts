@@ -1,4 +1,4 @@
-import type { ErrorTable, RouteTable } from "../route";
+import type { RouteTable } from "../route";
 
 export const storiesRoutes = {
   getMatchStories: {
@@ -8,5 +8,3 @@ export const storiesRoutes = {
   },
   getSeasonStories: { method: "GET", path: "/teams/:teamId/stories", access: "member" },
 } as const satisfies RouteTable;
-
-export const storiesErrors = {} as const satisfies ErrorTable;
