@@ -16,6 +16,8 @@ export async function furnishClub(server: { url: string }, existing?: Club) {
   ];
   await api.removeMember({ teamId, memberId: removed.memberId });
 
+  const guest = await api.addMember({ teamId, body: { name: "Gino Ospite" } });
+
   const [matchId, scoredId] = [await club.addMatch(), await club.addMatch()];
   const ratings = picks.map((id) => ({ memberId: id, played: true, vote: 6.5 }));
   await player.api.saveLineup({ teamId, matchId: scoredId, body: { picks, modifier: "none" } });
@@ -46,6 +48,7 @@ export async function furnishClub(server: { url: string }, existing?: Club) {
     ...club,
     teammate,
     removed,
+    guest,
     ids,
     scoredId,
     training,
