@@ -39,6 +39,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     version,
     orientation: "portrait",
     userInterfaceStyle: "automatic",
+    primaryColor: GREEN,
     icon: "./assets/icon.png",
     locales: { en: permissionTexts(en), it: permissionTexts(it), es: permissionTexts(es) },
     ios: {
@@ -46,11 +47,16 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       supportsTablet: true,
       associatedDomains: linkedHosts.map((host) => `applinks:${host}`),
       googleServicesFile: iosFirebase,
+      infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
       config: { usesNonExemptEncryption: false },
     },
     android: {
       package: IDENTIFIER,
-      adaptiveIcon: { foregroundImage: "./assets/adaptive-icon.png", backgroundColor: GREEN },
+      adaptiveIcon: {
+        foregroundImage: "./assets/adaptive-icon.png",
+        monochromeImage: "./assets/monochrome-icon.png",
+        backgroundColor: GREEN,
+      },
       googleServicesFile: androidFirebase,
       // Stored medical dates and fees stay on the phone, where signing out can wipe them.
       allowBackup: false,
@@ -98,6 +104,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
           microphonePermission: false,
         },
       ],
+      ["expo-notifications", { icon: "./assets/notification-icon.png", color: GREEN }],
       ["expo-secure-store", { faceIDPermission: false }],
       ["expo-localization", { supportedLocales: ["en", "it", "es"] }],
       // Firebase's pods are linked with or without its files, and install only as frameworks.
