@@ -2,6 +2,7 @@ import { Header, Screen, type HeaderProps, type ScreenProps } from "@fantamates/
 import type { ReactNode } from "react";
 
 import { useDocumentTitle } from "./document-title";
+import { useHardwareBack } from "./hardware-back";
 import { goBack } from "./navigation";
 import { OfflineNote } from "./notes/OfflineNote";
 import { BareBodyContext } from "./QueryView";
@@ -14,6 +15,7 @@ interface StackScreenProps extends Omit<ScreenProps, "header">, Omit<HeaderProps
 export function StackScreen(props: StackScreenProps): ReactNode {
   const { title, subtitle, action, backTo, ...screen } = props;
   useDocumentTitle(title);
+  useHardwareBack(backTo);
   const header = (
     <>
       <Header title={title} subtitle={subtitle} action={action} onBack={() => goBack(backTo)} />
