@@ -1,4 +1,4 @@
-import { Button, ChoiceField, DateField, Sheet, TimeField, useConfirm } from "@fantamates/ui";
+import { Button, ChoiceField, DateField, Sheet, Text, TimeField, useConfirm } from "@fantamates/ui";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import type { ComponentType } from "react";
@@ -60,7 +60,7 @@ test("a long choice is searched without minding accents or case", async () => {
   expect(onChange).toHaveBeenCalledWith("Niccolò");
 });
 
-test("a question asked from a sheet opens inside it, and the back button declines", async () => {
+test("a question asked from a sheet opens inside it, and the system's way back declines", async () => {
   const answered = jest.fn();
   await show(function Asker() {
     const confirm = useConfirm();
@@ -76,6 +76,21 @@ test("a question asked from a sheet opens inside it, and the back button decline
   await press("Delete");
   const [sheet, dialog] = screen.UNSAFE_getAllByType(Modal);
   expect(within(sheet!).getByText("Sure?")).toBeOnTheScreen();
-  fireEvent(dialog!, "requestClose");
+  if (Platform.OS === "ios") {
+    // A second modal could not be closed together with the sheet.
+    expect(dialog).toBeUndefined();
+    fireEvent(screen.getByText("Sure?"), "accessibilityEscape");
+  } else fireEvent(dialog!, "requestClose");
   await waitFor(() => expect(answered).toHaveBeenCalledWith(false));
+});
+
+test("body text follows the phone's text size all the way, and a title part of it", async () => {
+  await show(() => (
+    <>
+      <Text variant="title">Title</Text>
+      <Text>Body</Text>
+    </>
+  ));
+  expect(await screen.findByText("Title")).toHaveProp("maxFontSizeMultiplier", 1.4);
+  expect(screen.getByText("Body")).not.toHaveProp("maxFontSizeMultiplier");
 });

@@ -1,5 +1,10 @@
 import { Text as BaseText, styled } from "@tamagui/core";
 
+import { CONFINED_TEXT_SCALE } from "../theme/measures";
+
+// Text that is large already would break within its words if it doubled.
+const LARGE = { fontFamily: "$bold", maxFontSizeMultiplier: CONFINED_TEXT_SCALE } as const;
+
 export const Text = styled(BaseText, {
   color: "$text",
   flexShrink: 1,
@@ -9,8 +14,8 @@ export const Text = styled(BaseText, {
 
   variants: {
     variant: {
-      display: { fontFamily: "$bold", fontSize: 36, lineHeight: 42 },
-      title: { fontFamily: "$bold", fontSize: 23, lineHeight: 28 },
+      display: { ...LARGE, fontSize: 36, lineHeight: 42 },
+      title: { ...LARGE, fontSize: 23, lineHeight: 28 },
       heading: { fontFamily: "$bold", fontSize: 18, lineHeight: 22 },
       strong: { fontFamily: "$semibold", fontSize: 14, lineHeight: 19 },
       body: { fontFamily: "$body", fontSize: 14, lineHeight: 20 },

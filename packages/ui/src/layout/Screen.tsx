@@ -1,10 +1,11 @@
 import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "../theme/measures";
 import { useColors } from "../theme/ui-context";
+import { KeyboardRoom } from "./KeyboardRoom";
 import { useGutter } from "./use-gutter";
 import { type Refresh, useRefreshControl } from "./use-refresh-control";
 
@@ -29,7 +30,7 @@ export function Screen(props: ScreenProps): ReactNode {
   const refreshControl = useRefreshControl(props.onRefresh);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useColors().page }}>
+    <KeyboardRoom style={{ backgroundColor: useColors().page }}>
       <YStack
         role="main"
         flex={1}
@@ -77,6 +78,6 @@ export function Screen(props: ScreenProps): ReactNode {
           </YStack>
         ) : null}
       </YStack>
-    </KeyboardAvoidingView>
+    </KeyboardRoom>
   );
 }

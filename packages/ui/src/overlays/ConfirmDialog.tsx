@@ -1,12 +1,13 @@
 import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { Modal, ScrollView } from "react-native";
+import { ScrollView } from "react-native";
 
 import { Text } from "../basics/Text";
 import { Button } from "../controls/Button";
 import { Surface } from "../layout/Card";
 import { radius, space } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
+import { DialogLayer } from "./DialogLayer";
 import type { OpenQuestion } from "./OverlayProvider";
 import { Scrim } from "./Scrim";
 
@@ -16,14 +17,7 @@ export function ConfirmDialog(question: OpenQuestion): ReactNode {
   const cancel = (): void => answer(false);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={cancel}
-    >
+    <DialogLayer title={title} onClose={cancel}>
       <YStack flex={1} alignItems="center" justifyContent="center" padding={space.page}>
         <Scrim onPress={cancel} />
         <Surface
@@ -52,6 +46,6 @@ export function ConfirmDialog(question: OpenQuestion): ReactNode {
           </YStack>
         </Surface>
       </YStack>
-    </Modal>
+    </DialogLayer>
   );
 }

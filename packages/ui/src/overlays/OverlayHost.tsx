@@ -4,10 +4,7 @@ import { ConfirmDialog } from "./ConfirmDialog";
 import { OverlaysContext } from "./OverlayProvider";
 import { Toast } from "./Toast";
 
-/**
- * The root and every sheet hold a host, and the topmost one draws: iOS presents a modal only
- * from inside the modal that is already showing.
- */
+/** The root and every sheet hold a host. The topmost one draws, since a sheet covers the root. */
 export function OverlayHost({ sheet }: { sheet?: string }): ReactNode {
   const { question, notice, topSheet } = use(OverlaysContext);
   if (sheet !== topSheet) return null;

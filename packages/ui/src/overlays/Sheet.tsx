@@ -1,14 +1,16 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
 import { type ReactNode, useEffect, useId } from "react";
-import { KeyboardAvoidingView, Modal, ScrollView } from "react-native";
+import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
+import { KeyboardRoom } from "../layout/KeyboardRoom";
 import { InColumnContext } from "../layout/use-gutter";
 import { COLUMN_WIDTH, radius, space, TAP } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
+import { ModalLayer } from "./ModalLayer";
 import { OverlayHost } from "./OverlayHost";
 import { useOverlayActions } from "./OverlayProvider";
 import { Scrim } from "./Scrim";
@@ -23,6 +25,9 @@ interface SheetProps {
   children: ReactNode;
 }
 
+const SHEET_WIDTH = COLUMN_WIDTH + 2 * space.page;
+
+/** Rests on the bottom edge of a phone, and floats in the middle of a wider window. */
 export function Sheet({
   open,
   title,
@@ -34,27 +39,20 @@ export function Sheet({
   const { labels } = useUi();
   const { raiseSheet } = useOverlayActions();
   const insets = useSafeAreaInsets();
+  const floats = useWindowDimensions().width > SHEET_WIDTH;
   const id = useId();
   useEffect(() => (open ? raiseSheet(id) : undefined), [open, id, raiseSheet]);
   if (!open) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={{ flex: 1, justifyContent: "flex-end", paddingTop: insets.top + TAP }}
+    <ModalLayer title={title} onClose={onClose}>
+      <KeyboardRoom
+        style={{ justifyContent: floats ? "center" : "flex-end", paddingTop: insets.top + TAP }}
       >
         <Scrim onPress={onClose} />
         <YStack
           width="100%"
-          maxWidth={COLUMN_WIDTH + 2 * space.page}
+          maxWidth={SHEET_WIDTH}
           alignSelf="center"
           flexShrink={1}
           flexGrow={scroll ? 0 : 1}
@@ -64,6 +62,13 @@ export function Sheet({
           borderTopWidth={1}
           borderColor="$line"
           backgroundColor="$page"
+          {...(floats && {
+            marginBottom: insets.bottom + TAP,
+            paddingBottom: 0,
+            borderWidth: 1,
+            borderBottomLeftRadius: radius.feature,
+            borderBottomRightRadius: radius.feature,
+          })}
         >
           <XStack
             alignItems="center"
@@ -83,7 +88,7 @@ export function Sheet({
               contentContainerStyle={{
                 gap: space.md,
                 paddingHorizontal: space.page,
-                paddingBottom: space.page,
+                paddingBottom: footer ? space.sm : space.page,
               }}
             >
               {children}
@@ -94,13 +99,13 @@ export function Sheet({
             </YStack>
           )}
           {footer ? (
-            <YStack gap={space.sm} paddingHorizontal={space.page} paddingBottom={space.lg}>
+            <YStack gap={space.sm} paddingHorizontal={space.page} paddingVertical={space.lg}>
               {footer}
             </YStack>
           ) : null}
         </YStack>
-      </KeyboardAvoidingView>
+      </KeyboardRoom>
       <OverlayHost sheet={id} />
-    </Modal>
+    </ModalLayer>
   );
 }
