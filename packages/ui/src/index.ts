@@ -4,7 +4,14 @@ export type { LucideIcon } from "lucide-react-native";
 export { UiProvider } from "./UiProvider";
 export { type ColorName, roleTones, themes, type Tone } from "./theme/colors";
 export { fontFamily } from "./theme/config";
-export { COLUMN_WIDTH, radius, ROW_HEIGHT, space, TAP } from "./theme/measures";
+export {
+  COLUMN_WIDTH,
+  CONFINED_TEXT_SCALE,
+  radius,
+  ROW_HEIGHT,
+  space,
+  TAP,
+} from "./theme/measures";
 export { type UiLabels, useColors } from "./theme/ui-context";
 
 export { Avatar, type Person } from "./basics/Avatar";
@@ -19,6 +26,7 @@ export { Header, type HeaderProps } from "./layout/Header";
 export { LargeHeader, Overline } from "./layout/LargeHeader";
 export { Screen, type ScreenProps } from "./layout/Screen";
 export { Section } from "./layout/Section";
+export { useGutter } from "./layout/use-gutter";
 export { useIsCramped } from "./layout/use-is-cramped";
 export { Wrap } from "./layout/Wrap";
 

@@ -1,5 +1,5 @@
 import { isTemporary, NoAnswerError } from "@fantamates/client";
-import { COLUMN_WIDTH, ErrorState, Skeleton, space, YStack } from "@fantamates/ui";
+import { ErrorState, Skeleton, useGutter, YStack } from "@fantamates/ui";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { createContext, use, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -42,13 +42,12 @@ interface QueryViewProps<Data> extends QueryStatusProps {
 export function QueryView<Data>({ children, ...status }: QueryViewProps<Data>): ReactNode {
   const { data, error } = status.query;
   const isBare = use(BareBodyContext);
+  const gutter = useGutter();
   if (data !== undefined && isTemporary(error)) return children(data);
   if (!isBare) return <QueryStatus {...status} />;
   return (
-    <YStack alignItems="center" paddingHorizontal={space.page}>
-      <YStack width="100%" maxWidth={COLUMN_WIDTH}>
-        <QueryStatus {...status} />
-      </YStack>
+    <YStack paddingHorizontal={gutter}>
+      <QueryStatus {...status} />
     </YStack>
   );
 }

@@ -6,7 +6,7 @@ import { Icon } from "../basics/Icon";
 import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import type { ColorName } from "../theme/colors";
-import { CONTROL_HEIGHT, radius, space, TAP } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, CONTROL_HEIGHT, radius, space, TAP } from "../theme/measures";
 import { useColors } from "../theme/ui-context";
 
 interface Paint {
@@ -73,6 +73,7 @@ export function Button(props: ButtonProps): ReactNode {
         fontFamily="$bold"
         color={`$${ink}`}
         textAlign="center"
+        maxFontSizeMultiplier={compact ? CONFINED_TEXT_SCALE : undefined}
       >
         {label}
       </Text>

@@ -15,17 +15,19 @@ export function Skeleton({ rows = 5, feature }: { rows?: number; feature?: boole
   return (
     <View accessible role="progressbar" aria-label={labels.loading} style={{ gap: space.md }}>
       {feature && <Bone height={180} borderRadius={radius.feature} />}
-      <RowGroup>
-        {Array.from({ length: rows }, (_, index) => (
-          <View key={index} style={rowStyle}>
-            <Bone width={36} height={36} borderRadius={18} />
-            <YStack flex={1} gap={space.sm}>
-              <Bone height={12} width={index % 2 ? "45%" : "60%"} />
-              <Bone height={10} width="30%" />
-            </YStack>
-          </View>
-        ))}
-      </RowGroup>
+      {rows > 0 && (
+        <RowGroup>
+          {Array.from({ length: rows }, (_, index) => (
+            <View key={index} style={rowStyle}>
+              <Bone width={36} height={36} borderRadius={18} />
+              <YStack flex={1} gap={space.sm}>
+                <Bone height={12} width={index % 2 ? "45%" : "60%"} />
+                <Bone height={10} width="30%" />
+              </YStack>
+            </View>
+          ))}
+        </RowGroup>
+      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import { Children, type ReactNode } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Text } from "../basics/Text";
 import { space } from "../theme/measures";
@@ -36,11 +37,12 @@ export function Field({ label, hint, error, noteId, children }: FieldFrameProps)
 }
 
 export function FieldRow({ children }: { children: ReactNode }): ReactNode {
+  const { fontScale } = useWindowDimensions();
   return (
     <XStack flexWrap="wrap" gap={space.md}>
       {Children.map(children, (field) =>
         field ? (
-          <YStack flexGrow={1} flexBasis={150}>
+          <YStack flexGrow={1} flexBasis={150 * fontScale}>
             {field}
           </YStack>
         ) : null,

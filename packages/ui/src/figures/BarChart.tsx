@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "../basics/Text";
-import { space } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, space } from "../theme/measures";
 
 interface BarChartProps {
   /** Says in words what the bars show. */
@@ -21,7 +21,12 @@ export function BarChart({ label, bars }: BarChartProps): ReactNode {
       <XStack alignItems="flex-end" marginHorizontal={-3}>
         {bars.map(({ key, value, text, highlight }) => (
           <YStack key={key} flex={1} maxWidth={52} gap={3}>
-            <Text variant="tag" textAlign="center" marginHorizontal={-space.xs}>
+            <Text
+              variant="tag"
+              textAlign="center"
+              marginHorizontal={-space.xs}
+              maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+            >
               {text}
             </Text>
             <YStack

@@ -89,7 +89,13 @@ const Face = memo(function Face(props: FaceProps): ReactNode {
           {label}
         </Text>
         {value ? (
-          <Text variant="tag" fontFamily="$bold" color="$onNavy" flexShrink={0}>
+          <Text
+            variant="tag"
+            fontFamily="$bold"
+            color="$onNavy"
+            flexShrink={0}
+            maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+          >
             {value}
           </Text>
         ) : null}

@@ -6,7 +6,7 @@ import type { ViewStyle } from "react-native";
 import { Icon } from "../basics/Icon";
 import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
-import { space, TAP } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, space, TAP } from "../theme/measures";
 
 interface LargeHeaderProps {
   title: string;
@@ -46,7 +46,7 @@ const overlineTarget: ViewStyle = {
 export function Overline({ text, label, onPress }: Action & { text: string }): ReactNode {
   return (
     <Tappable label={label} onPress={onPress} style={overlineTarget}>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={CONFINED_TEXT_SCALE}>
         {text}
       </Text>
       <Icon icon={ChevronDown} size={14} color="muted" />

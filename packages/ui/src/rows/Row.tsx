@@ -41,7 +41,8 @@ export const rowStyle: ViewStyle = {
   gap: space.md,
   minHeight: ROW_HEIGHT,
   paddingHorizontal: space.lg,
-  paddingVertical: space.sm,
+  // Two lines of text still make a row of the least height.
+  paddingVertical: 9,
 };
 
 export function RowContent(props: RowContentProps): ReactNode {

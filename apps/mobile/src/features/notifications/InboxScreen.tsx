@@ -46,7 +46,7 @@ function Notices({ entries }: { entries: InboxEntry[] }): ReactNode {
         { key: "new", title: t("notifications.inbox.new"), data: entries.filter(isNew) },
         {
           key: "earlier",
-          title: t("notifications.inbox.earlier"),
+          title: entries.some(isNew) ? t("notifications.inbox.earlier") : undefined,
           data: entries.filter((entry) => !isNew(entry)),
         },
       ]}

@@ -1,3 +1,4 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
 import { Banner, EmptyState, MainAction } from "@fantamates/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import MailCheck from "lucide-react-native/icons/mail-check";
@@ -17,12 +18,30 @@ export function UnsubscribeScreen(): ReactNode {
   const { mutate, isPending, isSuccess, error } = useApiMutation("unsubscribe");
   const stage = isSuccess ? "done" : "ask";
 
+  const choose = {
+    label: t("notifications.unsubscribe.choose"),
+    onPress: () => router.replace("/reminders"),
+  };
+
+  if (!key || (error instanceof ApiError && error.code === "unsubscribe_link_unknown")) {
+    return (
+      <StackScreen title={t("notifications.unsubscribe.title")}>
+        <EmptyState
+          icon={MailX}
+          tone="warning"
+          title={t("notifications.unsubscribe.ask.title")}
+          message={t("errors.unsubscribe_link_unknown")}
+          action={choose}
+        />
+      </StackScreen>
+    );
+  }
+
   const footer = !isSuccess && (
     <MainAction
       label={t("notifications.unsubscribe.action")}
       busy={isPending}
-      blockedBy={key ? null : t("errors.unsubscribe_link_unknown")}
-      onPress={() => key && mutate({ token: key })}
+      onPress={() => mutate({ token: key })}
     />
   );
   return (
@@ -32,14 +51,7 @@ export function UnsubscribeScreen(): ReactNode {
         icon={isSuccess ? MailCheck : MailX}
         title={t(`notifications.unsubscribe.${stage}.title`)}
         message={t(`notifications.unsubscribe.${stage}.message`)}
-        action={
-          isSuccess
-            ? {
-                label: t("notifications.unsubscribe.choose"),
-                onPress: () => router.replace("/reminders"),
-              }
-            : undefined
-        }
+        action={isSuccess ? choose : undefined}
       />
     </StackScreen>
   );

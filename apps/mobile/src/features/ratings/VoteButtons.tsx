@@ -4,6 +4,7 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 
 import { useFormat } from "../../i18n/format";
 
@@ -14,19 +15,23 @@ interface VoteButtonsProps {
 
 const { min, max, step } = LIMITS.vote;
 const USUAL = { lowest: 5.5, highest: 7.5 };
+// Seven buttons would each be narrower than a thumb.
+const USUAL_WHEN_NARROW = { lowest: 5.5, highest: 7 };
+const ROOM_FOR_SEVEN = 360;
 
 /** The usual votes, slid along just far enough to show an unusual one. */
-function votesAround(vote: number): number[] {
-  const shift = Math.min(0, vote - USUAL.lowest) + Math.max(0, vote - USUAL.highest);
-  const length = (USUAL.highest - USUAL.lowest) / step + 1;
-  return Array.from({ length }, (_, index) => USUAL.lowest + shift + index * step);
+function votesAround(vote: number, { lowest, highest }: typeof USUAL): number[] {
+  const shift = Math.min(0, vote - lowest) + Math.max(0, vote - highest);
+  const length = (highest - lowest) / step + 1;
+  return Array.from({ length }, (_, index) => lowest + shift + index * step);
 }
 
 export function VoteButtons({ vote, onVote }: VoteButtonsProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const lower = (vote ?? USUAL.lowest) - step;
-  const higher = (vote ?? USUAL.highest) + step;
+  const usual = useWindowDimensions().width < ROOM_FOR_SEVEN ? USUAL_WHEN_NARROW : USUAL;
+  const lower = (vote ?? usual.lowest) - step;
+  const higher = (vote ?? usual.highest) + step;
 
   return (
     <XStack gap={space.xs}>
@@ -38,7 +43,7 @@ export function VoteButtons({ vote, onVote }: VoteButtonsProps): ReactNode {
         disabled={lower < min}
         onPress={() => onVote(lower)}
       />
-      {votesAround(vote ?? USUAL.lowest).map((offered) => (
+      {votesAround(vote ?? usual.lowest, usual).map((offered) => (
         <Chip
           key={offered}
           grow

@@ -1,5 +1,6 @@
-import { Banner, Button, MainAction, Section, useToast } from "@fantamates/ui";
+import { Banner, Button, EmptyState, MainAction, Section, useToast } from "@fantamates/ui";
 import Mail from "lucide-react-native/icons/mail";
+import MailCheck from "lucide-react-native/icons/mail-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -31,8 +32,8 @@ export function AddressScreen(): ReactNode {
   if (emailConfirmed) {
     return (
       <StackScreen title={t("accounts.address.title")} backTo="/account">
-        <Banner
-          tone="good"
+        <EmptyState
+          icon={MailCheck}
           title={t("accounts.confirm.doneTitle")}
           message={t("accounts.confirm.done", { email })}
         />

@@ -29,7 +29,6 @@ export function CalendarScreen(): ReactNode {
       action={
         canAdd && (
           <IconButton
-            variant="filled"
             icon={Plus}
             label={t("events.calendar.add")}
             onPress={() => router.push("/event/new")}

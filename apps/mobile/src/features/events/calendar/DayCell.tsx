@@ -1,6 +1,7 @@
 import type { CalendarEntry } from "@fantamates/domain/contract/events/schemas";
 import {
   type ColorName,
+  CONFINED_TEXT_SCALE,
   Icon,
   radius,
   TAP,
@@ -92,7 +93,12 @@ export function DayCell({
           borderRadius={radius.card}
           backgroundColor={isToday ? "$action" : undefined}
         >
-          <Text variant="strong" textAlign="center" color={isToday ? "$onAction" : `$${ink}`}>
+          <Text
+            variant="strong"
+            maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+            textAlign="center"
+            color={isToday ? "$onAction" : `$${ink}`}
+          >
             {Number(date.slice(8))}
           </Text>
         </YStack>

@@ -1,6 +1,7 @@
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
 import {
   Banner,
+  EmptyState,
   FeatureCard,
   GroupedList,
   MainAction,
@@ -8,6 +9,7 @@ import {
   Text,
   YStack,
 } from "@fantamates/ui";
+import CalendarX from "lucide-react-native/icons/calendar-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -88,8 +90,9 @@ export function UnplayedMatch({ match }: { match: MatchDetail }): ReactNode {
             {isOn ? (
               <CountdownCard match={match} />
             ) : (
-              <Banner
-                tone="warning"
+              <EmptyState
+                icon={CalendarX}
+                tone="bad"
                 title={t("matches.cancelled.title")}
                 message={t("matches.cancelled.message")}
               />
