@@ -73,6 +73,16 @@ describe("Manage", () => {
   });
 });
 
+test("Fees shows what is collected and who still owes, and a row opens that fee", async () => {
+  const { member, currency, payments: _payments, ...standing } = FEE;
+  const totals = { collected: "20.00", outstanding: "30.00", currency };
+  const listFees = { ...totals, season, seasons: [season], members: [{ ...member, ...standing }] };
+  await openApp("/manage/fees", { script: { listFees, getFee: FEE } });
+  expect(await screen.findByText("€30.00")).toBeOnTheScreen();
+  await tap(new RegExp(PLAYER.name));
+  expect(await screen.findByRole("button", { name: "Add payment" })).toBeOnTheScreen();
+});
+
 describe("a member's fee", () => {
   const address = `/manage/fees/${PLAYER.id}`;
 

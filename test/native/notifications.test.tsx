@@ -1,3 +1,4 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
 import { createReminderScheduler } from "@fantamates/mobile/src/device/reminders";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Notifications from "expo-notifications";
@@ -5,6 +6,7 @@ import { Platform } from "react-native";
 
 import { inHours, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
+import { tap } from "./support/tap";
 
 const mockPhone = { permission: {}, answer: {}, scheduled: [] };
 
@@ -95,7 +97,8 @@ test("reminders follow a saved lineup and a moved match, and go with the account
   await waitFor(() => expect(scheduledTitles()).toEqual(["ASD Aurora: Coming up"]));
   expect((mockPhone.scheduled[0].trigger.date - Date.now()) / 3_600_000).toBeCloseTo(50, 1);
 
-  fireEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await tap("Sign out");
+  await screen.findByRole("button", { name: "Sign in" });
   await waitFor(() => expect(mockPhone.scheduled).toEqual([]));
 });
 
@@ -118,4 +121,26 @@ test("with permission denied the badge still counts, and nothing is scheduled or
   expect(await screen.findByRole("button", { name: "Open phone settings" })).toBeOnTheScreen();
   expect(mockPhone.scheduled).toEqual([]);
   expect(pushGateway.register).not.toHaveBeenCalled();
+});
+
+describe("an unsubscribe link", () => {
+  test("works signed out, and only once it is tapped", async () => {
+    const app = await openApp("/unsubscribe?key=mailed", {
+      as: null,
+      script: { unsubscribe: undefined },
+    });
+    await screen.findByText("Stop all team emails?");
+    expect(app.callsTo("unsubscribe")).toEqual([]);
+    await tap("Unsubscribe");
+    expect(await screen.findByText("You are unsubscribed")).toBeOnTheScreen();
+    expect(app.callsTo("unsubscribe")).toEqual([{ token: "mailed" }]);
+  });
+
+  test("that no longer works leads to the switches", async () => {
+    const unsubscribe = () => Promise.reject(new ApiError("unsubscribe_link_unknown"));
+    await openApp("/unsubscribe?key=old", { script: { unsubscribe } });
+    await tap("Unsubscribe");
+    await tap("Choose which emails I get");
+    expect(await screen.findByRole("heading", { name: "Reminders" })).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
 import type { Member } from "@fantamates/domain/contract/roster/member";
@@ -9,22 +8,18 @@ import { writeCredentials } from "@fantamates/mobile/src/state/credentials";
 import { act, render } from "@testing-library/react-native";
 import type { ComponentType } from "react";
 
+import { ROUTE_FILES, ROUTE_FOLDER } from "../../support/route-files";
 import { COACH, TEAM, USER } from "./fixtures";
 import { scriptedBackend, type Script } from "./scripted-backend";
 
-const ROUTE_FOLDER = join(__dirname, "../../../apps/mobile/app");
-
 /** The app's own route files. Each screen is loaded only when it is opened, which saves seconds. */
 function appRoutes(extra: Record<string, ComponentType>) {
-  const files = readdirSync(ROUTE_FOLDER, { recursive: true, encoding: "utf8" })
-    .filter((file) => file.endsWith(".tsx"))
-    .map((file) => `./${file}`);
   const screenOf = (file: string) => () => {
     const Screen = extra[file] ?? require(join(ROUTE_FOLDER, file)).default;
     return <Screen />;
   };
   const modules = new Map(
-    [...files, ...Object.keys(extra)].map((file) => [file, { default: screenOf(file) }]),
+    [...ROUTE_FILES, ...Object.keys(extra)].map((file) => [file, { default: screenOf(file) }]),
   );
   return Object.assign((file: string) => modules.get(file), {
     keys: () => [...modules.keys()],
