@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
+import { memoControl } from "../basics/memo-control";
 import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import type { ColorName, Tone } from "../theme/colors";
@@ -27,7 +28,7 @@ function paint({ selected, tone }: ChipProps): Record<"ink" | "fill" | "edge", C
   return { ink: "onAction", fill: "action", edge: "action" };
 }
 
-export function Chip(props: ChipProps): ReactNode {
+export const Chip = memoControl(function Chip(props: ChipProps): ReactNode {
   const { label, onPress, selected, icon, iconOnly, grow, disabled } = props;
   const colors = useColors();
   const { ink, fill, edge } = paint(props);
@@ -70,4 +71,4 @@ export function Chip(props: ChipProps): ReactNode {
       )}
     </Tappable>
   );
-}
+});

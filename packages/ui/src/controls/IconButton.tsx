@@ -5,6 +5,7 @@ import type { ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
 import { Mark } from "../basics/Mark";
+import { memoControl } from "../basics/memo-control";
 import { type Action, Tappable } from "../basics/Tappable";
 import type { ColorName } from "../theme/colors";
 import { TAP } from "../theme/measures";
@@ -54,7 +55,7 @@ export const IconDisc = memo(function IconDisc({
   );
 });
 
-export function IconButton({
+export const IconButton = memoControl(function IconButton({
   label,
   onPress,
   count = 0,
@@ -79,4 +80,4 @@ export function IconButton({
       )}
     </Tappable>
   );
-}
+});

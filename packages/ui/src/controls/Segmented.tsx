@@ -1,8 +1,9 @@
 import { XStack, YStack } from "@tamagui/stacks";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import type { ViewStyle } from "react-native";
 
-import { Tappable } from "../basics/Tappable";
+import { memoControl } from "../basics/memo-control";
+import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import { radius, TAP } from "../theme/measures";
 
@@ -22,25 +23,44 @@ export interface SegmentedProps<Value> {
   disabled?: boolean;
 }
 
-interface PillProps {
-  label: string;
+interface SegmentProps extends Action {
+  /** How many segments share the line. */
+  among: number;
+  isTab: boolean;
   chosen: boolean;
   disabled?: boolean;
 }
 
-const Pill = memo(function Pill({ label, chosen, disabled }: PillProps): ReactNode {
+const Segment = memoControl(function Segment(props: SegmentProps): ReactNode {
+  const { label, onPress, among, isTab, chosen, disabled } = props;
+  // Nearly equal shares, which give way to a long word and wrap before they clip it.
+  const segment: ViewStyle = {
+    flexGrow: 1,
+    minWidth: `${84 / among}%`,
+    minHeight: TAP,
+    padding: 3,
+    borderRadius: radius.control,
+  };
   return (
-    <YStack
-      flexGrow={1}
-      justifyContent="center"
-      paddingHorizontal={3}
-      borderRadius={radius.control - 2}
-      backgroundColor={chosen ? "$page" : "transparent"}
+    <Tappable
+      label={label}
+      disabled={disabled}
+      onPress={onPress}
+      style={segment}
+      {...(isTab ? { role: "tab", selected: chosen } : { role: "radio", checked: chosen })}
     >
-      <Text variant="control" textAlign="center" color={chosen && !disabled ? "$text" : "$muted"}>
-        {label}
-      </Text>
-    </YStack>
+      <YStack
+        flexGrow={1}
+        justifyContent="center"
+        paddingHorizontal={3}
+        borderRadius={radius.control - 2}
+        backgroundColor={chosen ? "$page" : "transparent"}
+      >
+        <Text variant="control" textAlign="center" color={chosen && !disabled ? "$text" : "$muted"}>
+          {label}
+        </Text>
+      </YStack>
+    </Tappable>
   );
 });
 
@@ -49,14 +69,6 @@ export function Segmented<const Value extends string | number>(
 ): ReactNode {
   const { label, options, value, onChange, disabled } = props;
   const tabs = props.kind === "tabs";
-  // Nearly equal shares, which give way to a long word and wrap before they clip it.
-  const segment: ViewStyle = {
-    flexGrow: 1,
-    minWidth: `${84 / options.length}%`,
-    minHeight: TAP,
-    padding: 3,
-    borderRadius: radius.control,
-  };
 
   return (
     <XStack
@@ -66,21 +78,17 @@ export function Segmented<const Value extends string | number>(
       borderRadius={radius.control}
       backgroundColor="$track"
     >
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Tappable
-            key={option.value}
-            label={option.label}
-            disabled={disabled}
-            onPress={() => onChange(option.value)}
-            style={segment}
-            {...(tabs ? { role: "tab", selected: chosen } : { role: "radio", checked: chosen })}
-          >
-            <Pill label={option.label} chosen={chosen} disabled={disabled} />
-          </Tappable>
-        );
-      })}
+      {options.map((option) => (
+        <Segment
+          key={option.value}
+          label={option.label}
+          among={options.length}
+          isTab={tabs}
+          chosen={option.value === value}
+          disabled={disabled}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </XStack>
   );
 }
