@@ -10,7 +10,7 @@ interface RenewalOptions {
 }
 
 /** Runs an attempt, and once more with a refreshed session if the server refused the token. */
-export type WithRenewal = <Result>(attempt: () => Promise<Result>) => Promise<Result>;
+type WithRenewal = <Result>(attempt: () => Promise<Result>) => Promise<Result>;
 
 export function createRenewal({ store, refresh, onSessionEnded }: RenewalOptions): WithRenewal {
   let running: Promise<boolean> | undefined;

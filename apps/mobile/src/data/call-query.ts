@@ -6,7 +6,7 @@ import { use } from "react";
 import { callRoute } from "./call-route";
 import type { CallKey } from "./query-keys";
 
-export interface QueryChoices {
+interface QueryChoices {
   enabled?: boolean;
   /** Goes on showing the last reply while one for a changed input loads. */
   keepPrevious?: boolean;

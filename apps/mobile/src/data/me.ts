@@ -7,7 +7,7 @@ import { useStore } from "zustand";
 import { useAccount, useOptionalAccount } from "../state/runtime";
 import { useApiQuery } from "./account-queries";
 
-export type Me = Reply<"getMe">;
+type Me = Reply<"getMe">;
 
 // Every screen asks for it, and the live stream says when it has changed.
 const FRESH_FOR_MS = 60_000;

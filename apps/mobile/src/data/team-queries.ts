@@ -21,7 +21,7 @@ export type TeamRouteName = {
   [Name in RouteName]: "teamId" extends keyof Params<Name> ? Name : never;
 }[RouteName];
 
-export type TeamInput<Name extends RouteName> = Omit<CallInput<Name>, "teamId">;
+type TeamInput<Name extends RouteName> = Omit<CallInput<Name>, "teamId">;
 
 export function teamQuery<Name extends TeamRouteName>(
   { account, membership }: { account: Account; membership: Membership },

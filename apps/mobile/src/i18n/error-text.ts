@@ -5,7 +5,7 @@ import type { TFunction } from "i18next";
 import { useCallback } from "react";
 import { useTranslation } from "react-i18next";
 
-export function codeText(t: TFunction, code: ErrorCode, values: object = {}): string {
+function codeText(t: TFunction, code: ErrorCode, values: object = {}): string {
   // `replace` keeps a value named like one of i18next's options from being read as one.
   return t(`errors.${code}`, { replace: values, count: (values as MessageValues).count });
 }

@@ -3,7 +3,7 @@ import type { Tokens, TokenStore } from "@fantamates/client";
 import { secretStorage } from "../device/secret-storage";
 import { createStorageLock } from "../device/storage-lock";
 
-export interface Credentials extends Tokens {
+interface Credentials extends Tokens {
   accountId: string;
 }
 

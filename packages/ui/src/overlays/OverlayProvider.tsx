@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import type { Tone } from "../theme/colors";
 
-export interface Question {
+interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -1,4 +1,4 @@
-export type FontWeight = "medium" | "semibold" | "bold";
+type FontWeight = "medium" | "semibold" | "bold";
 
 export interface FontSource {
   /** One family a weight, since Android cannot choose a weight within a loaded family. */

@@ -64,7 +64,7 @@ function WayBack({ eventId, register }: { eventId: string; register: Register })
   );
 }
 
-function RegisterScreen({ sheet }: { sheet: AttendanceSheet }): ReactNode {
+function LoadedAttendance({ sheet }: { sheet: AttendanceSheet }): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
   const { training, members } = sheet;
@@ -110,7 +110,7 @@ export function AttendanceScreen(): ReactNode {
   const query = useTeamQuery("getAttendance", { eventId });
   return (
     <QueryScreen title={t("attendance.title")} query={query}>
-      {(sheet) => <RegisterScreen sheet={sheet} />}
+      {(sheet) => <LoadedAttendance sheet={sheet} />}
     </QueryScreen>
   );
 }

@@ -14,7 +14,7 @@ interface Answerer {
   answer: Answer | null;
 }
 
-export interface MemberAnswer extends QueuedWrite<"setAvailability"> {
+interface MemberAnswer extends QueuedWrite<"setAvailability"> {
   answer: Answer | null;
   /** Tells this event from the others on a screen. */
   eventName: string;

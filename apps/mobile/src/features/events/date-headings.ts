@@ -1,6 +1,7 @@
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
+import { capitalised } from "../../i18n/phrases";
 
 interface DateHeadings {
   /** Sunday 10 January, from `2027-01-10` */
@@ -8,9 +9,6 @@ interface DateHeadings {
   /** January 2027, from `2027-01` */
   month: (month: string) => string;
 }
-
-// Italian and Spanish write days and months in lower case, except at the start of a heading.
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function useDateHeadings(): DateHeadings {
   const { t } = useTranslation();

@@ -13,6 +13,7 @@ import Pencil from "lucide-react-native/icons/pencil";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { dotted } from "../../i18n/phrases";
 import type { ImportLine } from "./import-lines";
 
 export interface LineView {
@@ -82,7 +83,7 @@ export function ProblemRow({
   const { row, problems } = line;
   return (
     <Row
-      title={[t("imports.rowNumber", { row }), title].filter(Boolean).join(" · ")}
+      title={dotted(t("imports.rowNumber", { row }), title)}
       subtitle={problems.map(({ code, value }) => (
         <Text key={`${code} ${value}`} variant="caption" color="$bad" flexShrink={1}>
           {t(`imports.problems.${code}`, { value })}

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useDraft } from "../../state/drafts";
 import { useLineupWrite } from "./lineup-write";
 
-export type LineupState = "none" | "draft" | "unsent" | "invalid" | "saved";
+type LineupState = "none" | "draft" | "unsent" | "invalid" | "saved";
 
 export function useLineupDraft(matchId: string): ReturnType<typeof useDraft<Lineup>> {
   return useDraft<Lineup>(`lineup:${matchId}`);

@@ -20,6 +20,7 @@ import { useTranslation } from "react-i18next";
 import { useTeamQuery } from "../../data/team-queries";
 import { useSharing } from "../../device/sharing/use-sharing";
 import { useFormat } from "../../i18n/format";
+import { dotted } from "../../i18n/phrases";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
 import { PlayersSheet } from "./PlayersSheet";
@@ -71,7 +72,7 @@ export function SidesScreen(): ReactNode {
   const [isChoosing, setChoosing] = useState(false);
 
   const playing = [...state.sides.bibs, ...state.sides.shirts];
-  const occasion = [startsAt && format.dayAndTime(startsAt), place].filter(Boolean).join(" · ");
+  const occasion = dotted(startsAt && format.dayAndTime(startsAt), place);
   const choosePlayers = { label: t("sides.choosePlayers"), onPress: () => setChoosing(true) };
 
   function shareSides(): Promise<unknown> {

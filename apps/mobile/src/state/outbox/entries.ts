@@ -5,7 +5,7 @@ import type { ErrorCode } from "@fantamates/domain/contract/errors";
 /** A body that names its `baseVersion` is a versioned save. */
 export type QueuedBody = object & { baseVersion?: number };
 
-export interface Write {
+interface Write {
   /** Also the `saveId` of a versioned save. */
   id: string;
   route: RouteName;
@@ -16,7 +16,7 @@ export interface Write {
   screen: string;
 }
 
-export interface Refusal {
+interface Refusal {
   code: ErrorCode;
   details?: ErrorDetails;
 }

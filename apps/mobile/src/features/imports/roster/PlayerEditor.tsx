@@ -1,18 +1,15 @@
 import type { PlayerDraft } from "@fantamates/domain/rules/imports/roster";
-import { DEFAULT_COST, ROLES } from "@fantamates/domain/rules/roles";
-import { Button, RowGroup, Sheet } from "@fantamates/ui";
+import { DEFAULT_COST } from "@fantamates/domain/rules/roles";
+import { RowGroup } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiForm } from "../../../forms/api-form";
-import {
-  FormProblem,
-  FormSegmentedField,
-  FormSwitchRow,
-  FormTextField,
-} from "../../../forms/fields";
+import { FormSegmentedField, FormSwitchRow, FormTextField } from "../../../forms/fields";
 import { typedNumber } from "../../../forms/typed-number";
+import { useRoleOptions } from "../../roster/role-options";
 import type { LineEditorProps } from "../ImportReview";
+import { LineSheet } from "../LineSheet";
 
 type Typed = Omit<PlayerDraft, "cost"> & { cost: string };
 
@@ -27,6 +24,7 @@ export function PlayerEditor({
   onClose,
 }: LineEditorProps<PlayerDraft>): ReactNode {
   const { t } = useTranslation();
+  const roleOptions = useRoleOptions();
   const form = useApiForm("importRoster", {
     defaultValues: { ...values, cost: String(values.cost ?? "") },
     toBody: (typed) => ({ rows: [playerOf(typed)] }),
@@ -38,13 +36,7 @@ export function PlayerEditor({
   const { control } = form;
 
   return (
-    <Sheet
-      open
-      title={title}
-      onClose={onClose}
-      footer={<Button label={t("common.done")} onPress={form.submit} />}
-    >
-      <FormProblem form={form} />
+    <LineSheet title={title} form={form} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -55,7 +47,7 @@ export function PlayerEditor({
         control={control}
         name="role"
         label={t("imports.fields.role")}
-        options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+        options={roleOptions}
       />
       <FormTextField
         control={control}
@@ -72,6 +64,6 @@ export function PlayerEditor({
           subtitle={t("imports.roster.staffHint")}
         />
       </RowGroup>
-    </Sheet>
+    </LineSheet>
   );
 }

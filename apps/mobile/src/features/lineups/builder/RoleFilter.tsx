@@ -1,7 +1,9 @@
-import { type Role, ROLES } from "@fantamates/domain/rules/roles";
+import type { Role } from "@fantamates/domain/rules/roles";
 import { Segmented } from "@fantamates/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+
+import { useRoleOptions } from "../../roster/role-options";
 
 interface RoleFilterProps {
   value: Role | "all";
@@ -13,15 +15,13 @@ export const RoleFilter = memo(function RoleFilter({
   onChange,
 }: RoleFilterProps): ReactNode {
   const { t } = useTranslation();
+  const roleOptions = useRoleOptions();
   return (
     <Segmented
       label={t("lineups.filter")}
       value={value}
       onChange={onChange}
-      options={[
-        { value: "all", label: t("common.all") },
-        ...ROLES.map((role) => ({ value: role, label: t(`common.roles.${role}`) })),
-      ]}
+      options={[{ value: "all", label: t("common.all") }, ...roleOptions]}
     />
   );
 });

@@ -7,11 +7,9 @@ import { useTranslation } from "react-i18next";
 
 import { useRefresh } from "../../../data/refresh";
 import { useFormat } from "../../../i18n/format";
+import { capitalised } from "../../../i18n/phrases";
 import { peopleNamed } from "../../lineups/people";
 import { HonourRow } from "../HonourRow";
-
-/** Italian and Spanish write months in lower case, even where one starts a heading. */
-const capitalised = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
 export function Awards({ awards, months, finished, people }: SeasonStories): ReactNode {
   const { t } = useTranslation();
