@@ -23,7 +23,7 @@ function oneOf<Item>(items: readonly Item[], random: Random): Item | undefined {
   return items[Math.floor(random() * items.length)];
 }
 
-async function saveLineups(
+export async function saveLineups(
   { coach }: DemoTeam,
   managers: readonly DemoManager[],
   match: Match,
@@ -46,7 +46,7 @@ async function saveLineups(
 }
 
 /** Dearer players tend to do better, and a small pitch sees more goals. */
-function rate({ id, role, cost }: Member, isSmallPitch: boolean, random: Random): Rating {
+export function rate({ id, role, cost }: Member, isSmallPitch: boolean, random: Random): Rating {
   if (random() < 0.08) return { memberId: id, played: false };
   const times = (chance: number): number =>
     Array.from({ length: isSmallPitch ? 6 : 2 }).filter(() => random() < chance).length;

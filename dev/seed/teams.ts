@@ -6,16 +6,20 @@ import type { DemoManager, DemoTeam } from "./demo";
 import type { Roster, RosterEntry } from "./rosters";
 
 /** A season runs from July, as in 2026/27. */
-function currentSeason(): string {
-  const firstYear = subMonths(new Date(), 6).getFullYear();
+export function seasonLabel(yearsAgo: number): string {
+  const firstYear = subMonths(new Date(), 6).getFullYear() - yearsAgo;
   return `${firstYear}/${String(firstYear + 1).slice(2)}`;
 }
 
-export async function seedTeam(roster: Roster, accountOf: AccountOf): Promise<DemoTeam> {
+export async function seedTeam(
+  roster: Roster,
+  accountOf: AccountOf,
+  season: string,
+): Promise<DemoTeam> {
   const admin = await accountOf(roster.coach);
   const { name, format } = roster;
   const { team, member: creator } = await admin.createTeam({
-    body: { name, format, season: currentSeason(), timeZone: "Europe/Rome" },
+    body: { name, format, season, timeZone: "Europe/Rome" },
   });
   const teamId = team.id;
 
