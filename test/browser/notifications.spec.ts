@@ -1,4 +1,5 @@
 import { nextConfirmation } from "../support/account-mail";
+import { createEmptyClub } from "../support/club";
 import { expect, test } from "./support/fixtures";
 
 test("a call-up shows on the bell at once, and its entry opens the match", async ({
@@ -42,4 +43,31 @@ test("a mail's link unsubscribes without signing in, and Reminders turns one kin
   await openAs(player, "/reminders");
   await page.getByRole("switch", { name: "Changes of plan", checked: false }).tap();
   await expect(page.getByRole("switch", { checked: true })).toHaveAccessibleName("Changes of plan");
+});
+
+test("news of another team shows on the switcher, and not on the bell", async ({
+  page,
+  club,
+  server,
+  openAs,
+}) => {
+  const { player } = club;
+  await openAs(player);
+  const switcher = page.getByRole("button", { name: /Switch team/ });
+  await expect(switcher).toContainText("ASD Aurora");
+
+  const { teamId, code, coach, addMatch } = await createEmptyClub(server, "Thursday Five");
+  const { member } = await player.api.joinTeam({ body: { code } });
+  await coach.api.setCallups({
+    teamId,
+    matchId: await addMatch(),
+    body: { memberIds: [member.id] },
+  });
+  await expect(switcher).toHaveAccessibleName(/Another team has news/);
+  await expect(page.getByRole("button", { name: "Inbox", exact: true })).toBeVisible();
+  await switcher.tap();
+  await page.getByRole("button", { name: /Thursday Five.*1 unread/ }).tap();
+
+  await expect(page.getByRole("button", { name: "Inbox, 1 unread" })).toBeVisible();
+  await expect(switcher).not.toHaveAccessibleName(/news/);
 });

@@ -189,6 +189,7 @@ test("Get ready leads a new 11-a-side admin to a saved lineup", async ({
 
   await expect(button(page, "Pick your lineup")).toBeVisible();
   await expect(heading(page, "Get ready")).toBeHidden();
+  await expect(button(page, "Invite teammates")).toContainText("Nobody has joined yet");
   for (const name of ["Pick your lineup", "Suggest", "Save lineup"])
     await button(page, name).click();
   await expect(shown(page, "Lineup saved")).toBeVisible();

@@ -15,7 +15,13 @@ type App = Awaited<ReturnType<typeof openApp>>;
 const [KEEPER] = SQUAD;
 const members = [COACH, ...SQUAD].map((member) => ({ ...member, costLocked: false }));
 const listMembers = { members, former: [{ ...PLAYER, active: false, removed: true }] };
-const getTeamSetup = { players: [COACH], hasMatch: false, upcomingEvents: 0, unratedMatches: [] };
+const getTeamSetup = {
+  players: [COACH],
+  hasMatch: false,
+  hasTeammates: false,
+  upcomingEvents: 0,
+  unratedMatches: [],
+};
 const joined = { team: TEAM, member: COACH };
 
 const type = async (label: string, text: string) =>

@@ -3,7 +3,7 @@ import { shapeProblems } from "@fantamates/domain/rules/lineup-validity";
 import { movePrices } from "@fantamates/domain/rules/moving-prices";
 import { lineupObstacles } from "@fantamates/domain/rules/playability";
 import { defaultSettings } from "@fantamates/domain/rules/settings";
-import { suggestPrices } from "@fantamates/domain/rules/suggest-prices";
+import { suggestLatePrices, suggestPrices } from "@fantamates/domain/rules/suggest-prices";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 
@@ -20,6 +20,28 @@ describe("suggested prices", () => {
       stars: [5, 3, 1][Math.floor(at / 5)],
     }));
     expect(suggestPrices(starred, classic)).toMatchObject({ p0: 24, p5: 14, p10: 4 });
+  });
+
+  test("place a late joiner among the locked prices, and change none of those", () => {
+    const regulars = [30, 6, 12].map((cost, at) => ({
+      ...squad[at]!,
+      cost,
+      average: 6,
+      costLocked: true,
+    }));
+    const late = [1, 3, 5].map((stars) => ({
+      id: `stars${stars}`,
+      role: "MID" as const,
+      cost: 10,
+      average: null,
+      costLocked: false,
+      stars,
+    }));
+    expect(suggestLatePrices([...regulars, ...late])).toEqual({
+      stars1: 6,
+      stars3: 12,
+      stars5: 30,
+    });
   });
 
   test("go by rank, so one freak average does not flatten the rest", () => {

@@ -92,3 +92,17 @@ export function suggestPrices(players: readonly PlayerToPrice[], rules: LineupRu
   const spread = chooseSpread(groups, rules.budget);
   return Object.fromEntries(bestFirst.map((player) => [player.id, priceAt(spread, player)]));
 }
+
+/** Prices for those who joined after the rest were fixed: each stands as high among them as in quality. */
+export function suggestLatePrices(
+  players: readonly (PlayerToPrice & { cost: number; costLocked: boolean })[],
+): Costs {
+  const fixed = players.filter(({ costLocked }) => costLocked).sort((a, b) => a.cost - b.cost);
+  const newcomers = grade(players).filter(({ id }) => !fixed.some((player) => player.id === id));
+  return Object.fromEntries(
+    newcomers.map(({ id, quality }) => [
+      id,
+      fixed[Math.round(quality * (fixed.length - 1))]?.cost ?? BASE_COST,
+    ]),
+  );
+}

@@ -1,5 +1,5 @@
 import type { SeasonAttendance } from "@fantamates/domain/contract/attendance/schemas";
-import { EmptyState, Segmented } from "@fantamates/ui";
+import { EmptyState, MainAction, Segmented } from "@fantamates/ui";
 import { router } from "expo-router";
 import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
 import { type ReactNode, useState } from "react";
@@ -33,6 +33,16 @@ function NoneHeld({ next }: SeasonAttendance): ReactNode {
   );
 }
 
+function TakeAttendance({ id, startsAt }: { id: string; startsAt: string }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <MainAction
+      label={t("attendance.season.take", { day: useFormat().day(startsAt) })}
+      onPress={() => router.push(`/event/${id}/attendance`)}
+    />
+  );
+}
+
 export function SeasonAttendanceScreen(): ReactNode {
   const { t } = useTranslation();
   const { team } = useMembership();
@@ -40,6 +50,7 @@ export function SeasonAttendanceScreen(): ReactNode {
   const query = useTeamQuery("getSeasonAttendance", { query: viewed.query });
   const [view, setView] = useState<(typeof VIEWS)[number]>("players");
   const anyHeld = Boolean(query.data?.trainings.length);
+  const due = query.data?.trainings.find(({ recorded }) => recorded === 0) ?? query.data?.next;
   const List = view === "players" ? Regulars : Trainings;
 
   return (
@@ -48,6 +59,7 @@ export function SeasonAttendanceScreen(): ReactNode {
       subtitle={viewed.season?.label ?? team.season}
       backTo="/manage"
       scroll={!anyHeld}
+      footer={anyHeld && due && <TakeAttendance {...due} />}
       top={
         anyHeld && (
           <Segmented

@@ -16,6 +16,8 @@ import { CallupActions } from "./CallupActions";
 import { CandidateRow } from "./CandidateRow";
 import { useChecklist } from "./use-checklist";
 
+const wasCalledUp = ({ calledUpLast }: Candidate): boolean => calledUpLast;
+
 function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -52,7 +54,9 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
             />
             <XStack gap={space.sm}>
               {shortcut(t("callups.everyoneIn"), ({ answer }) => answer === "in")}
-              {shortcut(t("callups.sameAsLast"), ({ calledUpLast }) => calledUpLast)}
+              {candidates.some(wasCalledUp)
+                ? shortcut(t("callups.sameAsLast"), wasCalledUp)
+                : shortcut(t("callups.wholeRoster"), () => true)}
             </XStack>
           </>
         }

@@ -28,7 +28,14 @@ export function ClaimPrompt(): ReactNode {
   }
   if (!data?.worthAsking) return null;
 
-  const namesake = data.players.find(({ name }) => areNamesakes(member.name, name));
+  const [namesake, another] = data.players.filter(({ name }) => areNamesakes(member.name, name));
+  const action =
+    namesake && !another
+      ? {
+          label: t("claims.thatsMe"),
+          onPress: () => answer.run({ body: { playerId: namesake.id } }),
+        }
+      : { label: t("claims.prompt.find"), onPress: () => router.push("/claim") };
   return (
     <Banner
       icon={UserSearch}
@@ -36,7 +43,7 @@ export function ClaimPrompt(): ReactNode {
       message={
         namesake ? t("claims.prompt.namesake", { name: namesake.name }) : t("claims.prompt.anyone")
       }
-      action={{ label: t("claims.prompt.find"), onPress: () => router.push("/claim") }}
+      action={action}
       onDismiss={() => answer.run({ body: { playerId: null } })}
     />
   );

@@ -1,7 +1,7 @@
 import type { TeamFees } from "@fantamates/domain/contract/fees/schemas";
 import { owesAnything } from "@fantamates/domain/rules/fees";
-import { sumByCurrency, toCents } from "@fantamates/domain/rules/money";
-import { EmptyState, GroupedList, Row, Segmented, Text } from "@fantamates/ui";
+import { toCents } from "@fantamates/domain/rules/money";
+import { EmptyState, GroupedList, Row, Segmented } from "@fantamates/ui";
 import { router } from "expo-router";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Wallet from "lucide-react-native/icons/wallet";
@@ -9,11 +9,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRefresh } from "../../data/refresh";
-import { useFormat } from "../../i18n/format";
 import { PersonTag } from "../desk/PersonTag";
 import { MemberAvatar } from "../roster/MemberAvatar";
 import { BalanceCard } from "./BalanceCard";
-import { sumsText } from "./fee-text";
 import { FeeBadge, FeeDetail } from "./FeeStatus";
 
 interface FeeListProps {
@@ -24,8 +22,6 @@ interface FeeListProps {
 
 function Totals({ fees, onlyOwing, onFilter }: FeeListProps): ReactNode {
   const { t } = useTranslation();
-  const format = useFormat();
-  const arrears = sumByCurrency(fees.members.flatMap((member) => member.arrears));
   return (
     <>
       <BalanceCard
@@ -34,13 +30,8 @@ function Totals({ fees, onlyOwing, onFilter }: FeeListProps): ReactNode {
           { label: t("fees.collected"), amount: fees.collected },
           { label: t("fees.outstanding"), amount: fees.outstanding },
         ]}
-      >
-        {arrears.length > 0 && (
-          <Text color="$onNavy">
-            {t("fees.plusArrears", { amount: sumsText(arrears, format) })}
-          </Text>
-        )}
-      </BalanceCard>
+        arrears={fees.members.flatMap((member) => member.arrears)}
+      />
       <Segmented
         label={t("fees.filter.label")}
         options={[

@@ -25,6 +25,7 @@ function Balance({ fee }: { fee: MemberFee }): ReactNode {
   return (
     <BalanceCard
       currency={fee.currency}
+      arrears={fee.arrears}
       figures={[
         { label: t("fees.toPay"), amount: fee.outstanding },
         { label: t("fees.paid"), amount: fee.amountPaid },

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServerUrl } from "../../data/api";
-import { shortName } from "../lineups/people";
+import { shirtName } from "../lineups/people";
 import type { PlacedPlayer } from "./placed-players";
 
 interface FormationPitchProps {
@@ -19,7 +19,7 @@ export function FormationPitch({ players, onChoose }: FormationPitchProps): Reac
   function spotOf({ id, name, avatarUrl, position }: PlacedPlayer): PitchSpot {
     return {
       key: id,
-      label: shortName({ name }),
+      label: shirtName({ name }, players),
       accessibilityLabel: t("formations.placed", {
         name,
         position: t(`formations.positions.${position}`),

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useServerUrl } from "../../data/api";
-import { peopleNamed, shortName } from "./people";
+import { peopleNamed, shirtName } from "./people";
 import { pitchRows } from "./pitch-rows";
 
 interface LineupPitchProps<Person> {
@@ -34,7 +34,7 @@ export function LineupPitch<Person extends MatchPerson>({
     return {
       key: id,
       player: { id, name, uri: serverUrl(avatarUrl) },
-      label: shortName(person),
+      label: shirtName(person, people),
       accessibilityLabel: [name, value, modifier && t(`scoring.modifiers.${modifier}`), warning]
         .filter(Boolean)
         .join(", "),

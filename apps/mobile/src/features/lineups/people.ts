@@ -14,3 +14,12 @@ export function shortName({ name }: { name: string }): string {
   const surname = name.slice(name.indexOf(" ") + 1);
   return surname.length < SHORTEST_SURNAME ? name : surname;
 }
+
+/** The shortest form that is nobody else's in the squad: "Rossi", "L. Rossi" or "Luca Rossi". */
+export function shirtName({ name }: { name: string }, squad: readonly { name: string }[]): string {
+  const short = shortName({ name });
+  const namesakes = squad.filter((other) => other.name !== name && shortName(other) === short);
+  if (namesakes.length === 0 || short === name) return short;
+  const [initial = ""] = name;
+  return namesakes.some((other) => other.name.startsWith(initial)) ? name : `${initial}. ${short}`;
+}

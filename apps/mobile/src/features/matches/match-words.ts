@@ -12,8 +12,13 @@ export function matchTitle(t: TFunction, { opponent }: Pick<MatchHeader, "oppone
   return opponent ? t("matches.versus", { opponent }) : t("matches.match");
 }
 
-export function resultText(t: TFunction, result: MatchResult | null): string | null {
+export function resultText(
+  t: TFunction,
+  { result, opponent }: Pick<MatchHeader, "opponent"> & { result: MatchResult | null },
+): string | null {
   if (!result) return null;
+  // Among themselves, half of the readers won and half lost.
+  if (!opponent) return t("matches.result.score", result);
   if (result.goalsFor === result.goalsAgainst) return t("matches.result.drew", result);
   return t(`matches.result.${result.goalsFor > result.goalsAgainst ? "won" : "lost"}`, result);
 }

@@ -38,7 +38,11 @@ export function RatingsConflict({
       {(["mine", "theirs"] as const).map((side) => (
         <Section key={side} title={t(`ratings.conflict.${side}`)}>
           <RowGroup>
-            <Row title={resultText(t, results[side]) ?? t("ratings.result.none")} />
+            <Row
+              title={
+                resultText(t, { ...sheet.match, result: results[side] }) ?? t("ratings.result.none")
+              }
+            />
             {differences.map(({ player, [side]: score }) => (
               <ScoreRow
                 key={player.id}

@@ -72,7 +72,11 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
           <>
             <RatingsNotes match={match} />
             {isCramped && progress}
-            <ResultCard result={entry.draft.result} edit={entry.edit} />
+            <ResultCard
+              hasOpponent={!!match.opponent}
+              result={entry.draft.result}
+              edit={entry.edit}
+            />
           </>
         }
         sections={[{ key: "players", data: entry.lines }]}

@@ -10,10 +10,15 @@ import type { RatingsEntry } from "./use-ratings-entry";
 
 interface ResultCardProps {
   result: MatchResult | null;
+  hasOpponent: boolean;
   edit: RatingsEntry["edit"];
 }
 
-export const ResultCard = memo(function ResultCard({ result, edit }: ResultCardProps): ReactNode {
+export const ResultCard = memo(function ResultCard({
+  result,
+  hasOpponent,
+  edit,
+}: ResultCardProps): ReactNode {
   const { t } = useTranslation();
   const setResult = (next: MatchResult | null): void =>
     edit((draft) => ({ ...draft, result: next }));
@@ -40,7 +45,7 @@ export const ResultCard = memo(function ResultCard({ result, edit }: ResultCardP
         {(["goalsFor", "goalsAgainst"] as const).map((side) => (
           <Counter
             key={side}
-            label={t(`ratings.result.${side}`)}
+            label={t(hasOpponent ? `ratings.result.${side}` : `ratings.result.sides.${side}`)}
             value={result[side]}
             onChange={(goals) => setResult({ ...result, [side]: goals })}
           />

@@ -5,12 +5,19 @@ import { useTranslation } from "react-i18next";
 
 import { useMe } from "../../data/me";
 import { useMembership } from "../../data/membership";
+import { useUnreadElsewhere } from "../notifications/inbox";
 
 export function TeamList({ onChoose }: { onChoose: (teamId: string) => void }): ReactNode {
   const { t } = useTranslation();
   const { memberships } = useMe();
   const shownId = useMembership().team.id;
   const tick = <Icon icon={Check} color="action" label={t("teams.mine.current")} />;
+  const unreadElsewhere = useUnreadElsewhere();
+
+  function newsOf(id: string): ReactNode {
+    const count = unreadElsewhere.find(({ teamId }) => teamId === id)?.unread ?? 0;
+    return count > 0 && <Badge tone="bad" label={t("teams.mine.unread", { count })} />;
+  }
 
   return (
     <RowGroup>
@@ -28,7 +35,7 @@ export function TeamList({ onChoose }: { onChoose: (teamId: string) => void }): 
             </>
           }
           highlight={team.id === shownId}
-          trailing={team.id === shownId && tick}
+          trailing={team.id === shownId ? tick : newsOf(team.id)}
           onPress={() => onChoose(team.id)}
         />
       ))}

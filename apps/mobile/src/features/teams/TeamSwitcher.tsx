@@ -1,4 +1,4 @@
-import { Overline, Row, RowGroup, Sheet } from "@fantamates/ui";
+import { Mark, Overline, Row, RowGroup, Sheet, space, XStack, YStack } from "@fantamates/ui";
 import { router, usePathname } from "expo-router";
 import History from "lucide-react-native/icons/history";
 import Plus from "lucide-react-native/icons/plus";
@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../data/membership";
 import { useChooseTeam, useViewedSeason } from "../../state/team-choice";
+import { useUnreadElsewhere } from "../notifications/inbox";
 import { TeamList } from "./TeamList";
 
 export function TeamSwitcher(): ReactNode {
@@ -16,6 +17,7 @@ export function TeamSwitcher(): ReactNode {
   const chooseTeam = useChooseTeam();
   const pathname = usePathname();
   const [isOpen, setOpen] = useState(false);
+  const news = useUnreadElsewhere().reduce((sum, { unread }) => sum + unread, 0);
   const shown = `${team.name} · ${season?.label ?? team.season}`;
 
   function switchTo(teamId: string): void {
@@ -32,11 +34,16 @@ export function TeamSwitcher(): ReactNode {
 
   return (
     <>
-      <Overline
-        text={shown}
-        label={t("teams.mine.switch", { shown })}
-        onPress={() => setOpen(true)}
-      />
+      <XStack alignItems="center" gap={space.xs} zIndex={1}>
+        <YStack flexShrink={1}>
+          <Overline
+            text={shown}
+            label={t(news > 0 ? "teams.mine.switchForNews" : "teams.mine.switch", { shown })}
+            onPress={() => setOpen(true)}
+          />
+        </YStack>
+        {news > 0 && <Mark alert size={16} text={String(news)} />}
+      </XStack>
       <Sheet open={isOpen} title={t("teams.mine.title")} onClose={() => setOpen(false)}>
         <TeamList onChoose={switchTo} />
         <RowGroup>

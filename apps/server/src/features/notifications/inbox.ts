@@ -41,6 +41,28 @@ export async function readInbox(
   };
 }
 
+export async function countUnread(
+  db: Database,
+  userId: string,
+  exceptTeamId?: string,
+): Promise<Reply<"countUnreadNotices">> {
+  const teams = await db
+    .selectFrom("notifications")
+    .select(["team_id as teamId", sql<number>`count(*)::int`.as("unread")])
+    .where("user_id", "=", userId)
+    .where("read", "=", false)
+    .where("team_id", "in", (eb) =>
+      eb
+        .selectFrom("memberships as m")
+        .select("m.team_id")
+        .where("m.user_id", "=", userId)
+        .where("m.active", "=", true),
+    )
+    .groupBy("team_id")
+    .execute();
+  return { teams: teams.filter(({ teamId }) => teamId !== exceptTeamId) };
+}
+
 export async function markRead(
   db: Database,
   userId: string,

@@ -16,7 +16,7 @@ export async function readTeamSetup(
   db: Database,
   { teamId, seasonId, now }: MemberCaller,
 ): Promise<TeamSetup> {
-  const [players, events, unratedMatches] = await Promise.all([
+  const [players, events, unratedMatches, accounts] = await Promise.all([
     pickablePlayers(db, teamId).execute(),
     db
       .selectFrom("events")
@@ -31,10 +31,19 @@ export async function readTeamSetup(
       .where("season_id", "=", seasonId)
       .executeTakeFirstOrThrow(),
     listUnratedMatches(db, teamId, now),
+    db
+      .selectFrom("memberships")
+      .select("id")
+      .where("team_id", "=", teamId)
+      .where("active", "=", true)
+      .where("user_id", "is not", null)
+      .limit(2)
+      .execute(),
   ]);
   return {
     players,
     hasMatch: Number(events.matches) > 0,
+    hasTeammates: accounts.length > 1,
     upcomingEvents: Number(events.upcoming),
     unratedMatches,
   };

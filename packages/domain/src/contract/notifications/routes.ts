@@ -2,6 +2,7 @@ import type { ErrorTable, RouteTable } from "../route";
 
 export const notificationsRoutes = {
   listNotifications: { method: "GET", path: "/me/notifications", access: "user" },
+  countUnreadNotices: { method: "GET", path: "/me/notifications/unread", access: "user" },
   markNotificationsRead: { method: "POST", path: "/me/notifications/read", access: "user" },
   listUpcomingEvents: { method: "GET", path: "/me/upcoming", access: "user" },
   getMailSwitches: { method: "GET", path: "/me/mail-switches", access: "user" },

@@ -25,6 +25,11 @@ export const notificationsSchemas = {
     query: z.object({ teamId: id.optional() }),
     reply: z.object({ notifications: z.array(inboxEntry), unread: z.number() }),
   },
+  countUnreadNotices: {
+    summary: "The caller's teams that have unread notices, and how many.",
+    query: z.object({ exceptTeamId: id.optional() }),
+    reply: z.object({ teams: z.array(z.object({ teamId: id, unread: z.number() })) }),
+  },
   markNotificationsRead: {
     summary: "Mark notices as read, all of them or those made up to `through`.",
     body: z.object({ teamId: id.optional(), through: instant.optional() }),

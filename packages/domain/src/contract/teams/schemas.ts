@@ -35,6 +35,7 @@ const teamSetup = z.object({
     .array(member.pick({ id: true, role: true, cost: true }))
     .describe("Those who can be picked."),
   hasMatch: z.boolean().describe("Whether the season has a match that is not cancelled."),
+  hasTeammates: z.boolean().describe("Whether more than one member has an account."),
   upcomingEvents: z.number().describe("How many events a new season would take with it."),
   unratedMatches: z
     .array(eventBrief)

@@ -1,6 +1,7 @@
 import { toInstant } from "@fantamates/domain/rules/zoned-time";
-import { useToast } from "@fantamates/ui";
-import { useLocalSearchParams } from "expo-router";
+import { Button, useToast } from "@fantamates/ui";
+import { router, useLocalSearchParams } from "expo-router";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -46,6 +47,15 @@ export function NewEventScreen(): ReactNode {
     <StackScreen
       title={t("events.editor.newTitle")}
       backTo="/calendar"
+      action={
+        <Button
+          compact
+          variant="quiet"
+          icon={FileSpreadsheet}
+          label={t("imports.apply")}
+          onPress={() => router.replace("/manage/import-fixtures")}
+        />
+      }
       footer={<SaveEvent form={form} />}
     >
       <EventFields form={form} canRepeat />

@@ -24,14 +24,16 @@ export function StartedMatch({ match }: { match: MatchDetail }): ReactNode {
   const format = useFormat();
   const refresh = useRefresh();
   const { isAdmin } = useMembership().member;
-  const [tab, setTab] = useState<MatchTab>("mine");
+  const [tab, setTab] = useState<MatchTab>(
+    match.myLineup || match.lineupVoided ? "mine" : "everyone",
+  );
   const { people, row, otherwise } = useMatchTab(match, tab);
   const isScored = match.status === "scored";
 
   return (
     <StackScreen
       title={matchTitle(t, match)}
-      subtitle={dotted(format.day(match.startsAt), resultText(t, match.result))}
+      subtitle={dotted(format.day(match.startsAt), resultText(t, match))}
       action={<ShareResultButton match={match} />}
       footer={
         isAdmin &&

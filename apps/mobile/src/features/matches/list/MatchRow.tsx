@@ -45,7 +45,7 @@ export function MatchRow({ match }: { match: MatchSummary }): ReactNode {
       title={matchTitle(t, match)}
       subtitle={
         match.status === "scored"
-          ? dotted(resultText(t, match.result), placeText(t, format, match))
+          ? dotted(resultText(t, match), placeText(t, format, match))
           : format.pattern(match.startsAt, "EEE HH:mm")
       }
       trailing={<Standing match={match} />}

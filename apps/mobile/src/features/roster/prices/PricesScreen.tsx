@@ -53,9 +53,22 @@ export function PricesScreen(): ReactNode {
   const stored = query.data?.players ?? [];
   const storedCosts = new Map(stored.map(({ id, cost }) => [id, cost]));
   const { players, edit, save, isSaving } = usePlayerEdits(stored, "cost");
-  const isLocked = players.some((player) => player.costLocked);
-  const canEdit = players.some((player) => !player.costLocked);
-  const tools = isLocked ? <LockNotice /> : <SuggestPrices players={players} onSuggest={edit} />;
+  const locked = players.filter((player) => player.costLocked);
+  const open = players.filter((player) => !player.costLocked);
+  const canEdit = open.length > 0;
+  const sections =
+    canEdit && locked.length > 0
+      ? [
+          { key: "open", title: t("roster.prices.newcomers"), data: open },
+          { key: "locked", title: t("roster.prices.locked"), data: locked },
+        ]
+      : [{ key: "players", data: players }];
+  const tools = (
+    <>
+      {locked.length > 0 && <LockNotice />}
+      {canEdit && <SuggestPrices players={players} onSuggest={edit} />}
+    </>
+  );
 
   return (
     <StackScreen
@@ -72,7 +85,7 @@ export function PricesScreen(): ReactNode {
         {() => (
           <GroupedList
             above={players.length > 0 && tools}
-            sections={[{ key: "players", data: players }]}
+            sections={sections}
             keyOf={(player) => player.id}
             empty={<NoPlayers />}
             renderItem={(player) => (

@@ -1,6 +1,6 @@
 import type { ListedPlayer } from "@fantamates/domain/contract/roster/schemas";
 import type { Costs } from "@fantamates/domain/rules/lineup";
-import { STARS, suggestPrices } from "@fantamates/domain/rules/suggest-prices";
+import { STARS, suggestLatePrices, suggestPrices } from "@fantamates/domain/rules/suggest-prices";
 import { Button, GroupedList, MainAction, Sheet, Text } from "@fantamates/ui";
 import { router } from "expo-router";
 import Sparkles from "lucide-react-native/icons/sparkles";
@@ -21,12 +21,13 @@ export function SuggestPrices({ players, onSuggest }: SuggestPricesProps): React
   const { team } = useMembership();
   const [stars, setStars] = useState<Record<string, number>>({});
   const [isAsking, setAsking] = useState(false);
-  const unproven = players.filter((player) => player.average === null);
+  const unproven = players.filter((player) => player.average === null && !player.costLocked);
 
   function suggest(): void {
     setAsking(false);
     const starred = players.map((player) => ({ ...player, stars: stars[player.id] }));
-    onSuggest(suggestPrices(starred, team));
+    const isUnderWay = players.some((player) => player.costLocked);
+    onSuggest(isUnderWay ? suggestLatePrices(starred) : suggestPrices(starred, team));
   }
 
   // Prices are fitted to whole lineups, so there is nothing to suggest until one can be filled.

@@ -39,7 +39,7 @@ export function ShareResultButton({ match }: { match: MatchDetail }): ReactNode 
       label={t("stories.share.result")}
       overline={team.name}
       title={matchTitle(t, match)}
-      subtitle={dotted(resultText(t, match.result), format.date(match.startsAt))}
+      subtitle={dotted(resultText(t, match), format.date(match.startsAt))}
       honours={honours.flatMap((honour) => honour || [])}
       places={match.managers
         .slice(0, TOP_MANAGERS)

@@ -58,16 +58,44 @@ function Progress({ done, total }: { done: number; total: number }): ReactNode {
   );
 }
 
+function InviteRow({ isLastStep = false }: { isLastStep?: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { inviteCode } = useMembership().team;
+  return (
+    <Row
+      icon={UserPlus}
+      title={t("invites.title")}
+      subtitle={isLastStep && t("setup.nobodyJoined")}
+      highlight={isLastStep}
+      trailing={
+        <Text variant="strong" letterSpacing={1}>
+          {inviteCode}
+        </Text>
+      }
+      chevron
+      onPress={() => router.push("/manage/invite")}
+    />
+  );
+}
+
 /** Leads an admin to a playable game, and comes back whenever no valid lineup exists. */
 export function GetReadyCard(): ReactNode {
-  const { t } = useTranslation();
   const { team, member } = useMembership();
   const { data: setup } = useTeamQuery("getTeamSetup", {}, { enabled: member.isAdmin });
   const steps = setup ? setupSteps(setup, team) : [];
   const open = steps.filter((step) => !step.done);
-  if (open.length === 0) return null;
-
   const isUnderWay = team.settingsLocked;
+  if (open.length === 0) {
+    return (
+      setup?.hasTeammates === false &&
+      !isUnderWay && (
+        <RowGroup>
+          <InviteRow isLastStep />
+        </RowGroup>
+      )
+    );
+  }
+
   return (
     <RowGroup>
       <Progress done={steps.length - open.length} total={steps.length} />
@@ -75,19 +103,7 @@ export function GetReadyCard(): ReactNode {
         <StepRow key={step.name} step={step} isNext={step === open[0]} />
       ))}
       {!isUnderWay && <PresetRow />}
-      {!isUnderWay && (
-        <Row
-          icon={UserPlus}
-          title={t("invites.title")}
-          trailing={
-            <Text variant="strong" letterSpacing={1}>
-              {team.inviteCode}
-            </Text>
-          }
-          chevron
-          onPress={() => router.push("/manage/invite")}
-        />
-      )}
+      {!isUnderWay && <InviteRow />}
     </RowGroup>
   );
 }
