@@ -34,7 +34,10 @@ export function httpClient(url: string, token?: string) {
         ...(token && { authorization: `Bearer ${token}` }),
         ...input.headers,
       },
-      body: typeof body === "string" || body instanceof Uint8Array ? body : JSON.stringify(body),
+      body:
+        typeof body === "string" || body instanceof Uint8Array
+          ? Buffer.from(body)
+          : JSON.stringify(body),
     });
     const isJson = response.headers.get("content-type")?.startsWith("application/json");
     const bytes = Buffer.from(await response.arrayBuffer());
@@ -57,7 +60,7 @@ export function httpClient(url: string, token?: string) {
       name,
       (input?: LooseInput) => succeed(name as RouteName, input),
     ]),
-  ) as Api;
+  ) as unknown as Api;
 
   return { api, attempt };
 }
