@@ -1,5 +1,5 @@
 import { Header, Screen, type HeaderProps, type ScreenProps } from "@fantamates/ui";
-import type { ReactNode } from "react";
+import { useCallback, type ReactNode } from "react";
 
 import { useDocumentTitle } from "./document-title";
 import { useHardwareBack } from "./hardware-back";
@@ -16,9 +16,10 @@ export function StackScreen(props: StackScreenProps): ReactNode {
   const { title, subtitle, action, backTo, ...screen } = props;
   useDocumentTitle(title);
   useHardwareBack(backTo);
+  const onBack = useCallback(() => goBack(backTo), [backTo]);
   const header = (
     <>
-      <Header title={title} subtitle={subtitle} action={action} onBack={() => goBack(backTo)} />
+      <Header title={title} subtitle={subtitle} action={action} onBack={onBack} />
       <OfflineNote />
     </>
   );

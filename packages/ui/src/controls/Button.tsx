@@ -3,6 +3,7 @@ import type { ReactNode } from "react";
 import { ActivityIndicator, type ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
+import { memoControl } from "../basics/memo-control";
 import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import type { ColorName } from "../theme/colors";
@@ -38,7 +39,7 @@ function greyedOut({ fill }: Paint): Paint {
   return { ink: "muted", fill: fill && "track" };
 }
 
-export function Button(props: ButtonProps): ReactNode {
+export const Button = memoControl(function Button(props: ButtonProps): ReactNode {
   const { label, onPress, variant = "primary", icon, busy, disabled, compact, grow } = props;
   const colors = useColors();
   const { ink, fill, edge }: Paint = disabled ? greyedOut(paints[variant]) : paints[variant];
@@ -79,4 +80,4 @@ export function Button(props: ButtonProps): ReactNode {
       </Text>
     </Tappable>
   );
-}
+});

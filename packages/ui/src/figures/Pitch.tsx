@@ -34,7 +34,6 @@ export function Pitch({ label, rows }: PitchProps): ReactNode {
     <YStack
       role="group"
       aria-label={label}
-
       justifyContent="space-around"
       gap={6}
       minHeight={268}
@@ -47,10 +46,11 @@ export function Pitch({ label, rows }: PitchProps): ReactNode {
       <Turf />
       {rows.flatMap(intoLines).map((line, index) => (
         <XStack key={index} justifyContent="center">
-          {line.map((spot) => (
+          {line.map(({ key, player, ...spot }) => (
             <PitchToken
-              key={spot.key}
-              spot={spot}
+              key={key}
+              {...spot}
+              {...player}
               narrow={room / line.length < NAME_AND_VALUE_WIDTH}
             />
           ))}

@@ -1,11 +1,12 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import Plus from "lucide-react-native/icons/plus";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View, type ViewStyle } from "react-native";
 
 import { Avatar, type Person } from "../basics/Avatar";
 import { Icon } from "../basics/Icon";
 import { Mark } from "../basics/Mark";
+import { memoControl } from "../basics/memo-control";
 import { Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import { CONFINED_TEXT_SCALE, radius } from "../theme/measures";
@@ -30,20 +31,14 @@ const frame: ViewStyle = {
   paddingHorizontal: 1,
 };
 
-interface PitchTokenProps {
-  spot: PitchSpot;
+// Plain values only, so that a tap redraws the one token that it changed.
+interface PitchTokenProps extends Partial<Person>, Omit<PitchSpot, "key" | "player"> {
   /** Puts the value under the name. */
   narrow: boolean;
 }
 
-interface FaceProps extends Partial<Person>, Pick<PitchSpot, "label" | "value" | "mark" | "alert"> {
-  narrow: boolean;
-  tappable: boolean;
-}
-
-// Plain values only, so that a tap redraws the one token that it changed.
-const Face = memo(function Face(props: FaceProps): ReactNode {
-  const { id, name, uri, label, value, mark, alert, narrow, tappable } = props;
+function Face(props: PitchTokenProps): ReactNode {
+  const { id, name, uri, label, value, mark, alert, narrow, onPress } = props;
   return (
     <>
       <View>
@@ -60,7 +55,7 @@ const Face = memo(function Face(props: FaceProps): ReactNode {
             borderStyle="dashed"
             borderColor="$onNavy"
           >
-            {tappable && <Icon icon={Plus} size={16} color="onNavy" />}
+            {onPress && <Icon icon={Plus} size={16} color="onNavy" />}
           </YStack>
         )}
         {mark ? (
@@ -102,21 +97,11 @@ const Face = memo(function Face(props: FaceProps): ReactNode {
       </XStack>
     </>
   );
-});
+}
 
-export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
-  const { label, accessibilityLabel, player, value, mark, alert, onPress } = spot;
-  const face = (
-    <Face
-      {...player}
-      label={label}
-      value={value}
-      mark={mark}
-      alert={alert}
-      narrow={narrow}
-      tappable={!!onPress}
-    />
-  );
+export const PitchToken = memoControl(function PitchToken(props: PitchTokenProps): ReactNode {
+  const { accessibilityLabel, onPress } = props;
+  const face = <Face {...props} />;
   return onPress ? (
     <Tappable label={accessibilityLabel} onPress={onPress} style={frame}>
       {face}
@@ -126,4 +111,4 @@ export function PitchToken({ spot, narrow }: PitchTokenProps): ReactNode {
       {face}
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 
 import { Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
@@ -17,7 +17,12 @@ export interface HeaderProps {
 // A header never scrolls away, so it may not grow to fill the screen.
 const PINNED_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: CONFINED_TEXT_SCALE };
 
-export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactNode {
+export const Header = memo(function Header({
+  title,
+  subtitle,
+  onBack,
+  action,
+}: HeaderProps): ReactNode {
   const { labels } = useUi();
   return (
     <XStack alignItems="center" minHeight={66} paddingTop={space.lg} paddingBottom={space.sm}>
@@ -41,4 +46,4 @@ export function Header({ title, subtitle, onBack, action }: HeaderProps): ReactN
       </XStack>
     </XStack>
   );
-}
+});

@@ -1,16 +1,15 @@
-import { XStack, YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
 import { Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
-import { Wrap } from "../layout/Wrap";
 import { ROW_HEIGHT, space } from "../theme/measures";
+import { useColors } from "../theme/ui-context";
 
 export interface RowContentProps {
   title: string;
@@ -45,37 +44,40 @@ export const rowStyle: ViewStyle = {
   paddingVertical: 9,
 };
 
+// Lists draw rows by the dozen, and a plain view costs a fraction of a Tamagui stack.
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center" },
+  words: { flex: 1, gap: 2 },
+  subtitle: { flexWrap: "wrap", columnGap: 6, rowGap: 3 },
+  trailing: { flexWrap: "wrap", gap: space.sm, justifyContent: "flex-end", maxWidth: "42%" },
+  withControl: { paddingRight: space.lg },
+  below: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
+});
+
 export function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, icon, leading, trailing, destructive } = props;
   return (
     <>
       {icon && <Icon icon={icon} color={destructive ? "bad" : "muted"} />}
       {leading}
-      <YStack flex={1} gap={2}>
+      <View style={styles.words}>
         <Text variant="strong" color={destructive ? "$bad" : "$text"} numberOfLines={3}>
           {title}
         </Text>
         {subtitle && typeof subtitle === "string" ? (
           <Text variant="caption">{subtitle}</Text>
         ) : (
-          !!subtitle && (
-            <Wrap columnGap={6} rowGap={3}>
-              {subtitle}
-            </Wrap>
-          )
+          !!subtitle && <View style={[styles.line, styles.subtitle]}>{subtitle}</View>
         )}
-      </YStack>
-      {trailing ? (
-        <Wrap justifyContent="flex-end" maxWidth="42%">
-          {trailing}
-        </Wrap>
-      ) : null}
+      </View>
+      {trailing ? <View style={[styles.line, styles.trailing]}>{trailing}</View> : null}
     </>
   );
 }
 
 export function Row(props: RowProps): ReactNode {
   const { control, below, onPress, chevron, highlight, expanded, checked, label, ...shown } = props;
+  const colors = useColors();
   const style = [rowStyle, { flex: 1 }];
   const content = (
     <>
@@ -85,8 +87,8 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return (
-    <YStack backgroundColor={highlight ? "$own" : "transparent"}>
-      <XStack alignItems="center" paddingRight={control ? space.lg : 0}>
+    <View style={highlight && { backgroundColor: colors.own }}>
+      <View style={[styles.line, !!control && styles.withControl]}>
         {onPress ? (
           <Tappable
             role={checked === undefined ? "button" : "checkbox"}
@@ -104,12 +106,8 @@ export function Row(props: RowProps): ReactNode {
           </View>
         )}
         {control}
-      </XStack>
-      {below ? (
-        <YStack gap={space.sm} paddingHorizontal={space.lg} paddingBottom={space.lg}>
-          {below}
-        </YStack>
-      ) : null}
-    </YStack>
+      </View>
+      {below ? <View style={styles.below}>{below}</View> : null}
+    </View>
   );
 }

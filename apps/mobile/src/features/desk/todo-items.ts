@@ -10,8 +10,9 @@ import UserCheck from "lucide-react-native/icons/user-check";
 import Wallet from "lucide-react-native/icons/wallet";
 
 import type { Format } from "../../i18n/format";
+import { dotted } from "../../i18n/phrases";
 import { sumsText } from "../fees/fee-text";
-import { dotted, matchTitle } from "../matches/match-words";
+import { matchTitle } from "../matches/match-words";
 
 export interface TodoItem {
   icon: LucideIcon;

@@ -9,9 +9,10 @@ import { useTeamAction } from "../../data/team-queries";
 import { newId } from "../../device/ids";
 import { FormProblem, FormTextField } from "../../forms/fields";
 import { useAskToDiscard } from "../../forms/leave-guard";
+import { dotted } from "../../i18n/phrases";
 import { StackScreen } from "../../shell/StackScreen";
 import { DeleteButton } from "../desk/DeleteButton";
-import { dotted, matchTitle } from "../matches/match-words";
+import { matchTitle } from "../matches/match-words";
 import { Arrangement } from "./Arrangement";
 import { useFormationDraft } from "./use-formation-draft";
 

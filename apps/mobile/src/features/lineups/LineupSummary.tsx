@@ -6,7 +6,7 @@ import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dotted } from "../matches/match-words";
+import { dotted } from "../../i18n/phrases";
 import { useModifierWords } from "../scoring/modifier-words";
 import { ModifierRow } from "../scoring/ModifierRow";
 import { LineupPitch } from "./LineupPitch";

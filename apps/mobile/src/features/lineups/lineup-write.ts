@@ -4,7 +4,8 @@ import type { Lineup } from "@fantamates/domain/rules/lineup";
 import { useTranslation } from "react-i18next";
 
 import { type QueuedWrite, useQueuedWrite } from "../../data/queued-writes";
-import { dotted, matchTitle } from "../matches/match-words";
+import { dotted } from "../../i18n/phrases";
+import { matchTitle } from "../matches/match-words";
 
 export function useLineupWrite(match: MatchHeader): QueuedWrite<"saveLineup"> {
   const { t } = useTranslation();

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useServerNow } from "../../data/server-time";
 import { useFormat } from "../../i18n/format";
-import { dotted } from "./match-words";
+import { dotted } from "../../i18n/phrases";
 
 const MINUTE_MS = 60_000;
 

@@ -1,9 +1,9 @@
 import { Button } from "@fantamates/ui";
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-export const ScoringLink = memo(function ScoringLink(): ReactNode {
+export function ScoringLink(): ReactNode {
   const { t } = useTranslation();
   return (
     <Button
@@ -13,4 +13,4 @@ export const ScoringLink = memo(function ScoringLink(): ReactNode {
       onPress={() => router.push("/scoring")}
     />
   );
-});
+}

@@ -1,6 +1,6 @@
 import { useMembership } from "../../data/membership";
+import { dotted } from "../../i18n/phrases";
 import { useViewedSeason } from "../../state/team-choice";
-import { dotted } from "../matches/match-words";
 
 /** The team and the season on screen: ASD Aurora · 2026/27 */
 export function useSeasonTitle(): string {

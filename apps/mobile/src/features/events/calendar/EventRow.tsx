@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
 import { useFormat } from "../../../i18n/format";
+import { dotted } from "../../../i18n/phrases";
 import { AvailabilityButtons } from "../../availability/AvailabilityButtons";
 import { UnsentBadge } from "../../availability/UnsentBadge";
 import { useAnswer, useIsOpenToAnswers } from "../../availability/use-answer";
-import { dotted } from "../../matches/match-words";
 import { CallupBadge } from "../CallupBadge";
 import { eventTitle } from "../event-title";
 

@@ -2,9 +2,10 @@ import type { MatchHeader } from "@fantamates/domain/contract/matches/match";
 import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { dotted } from "../../../i18n/phrases";
 import { StackScreen } from "../../../shell/StackScreen";
 import { Countdown } from "../../matches/Countdown";
-import { dotted, matchTitle } from "../../matches/match-words";
+import { matchTitle } from "../../matches/match-words";
 
 interface BuilderFrameProps extends Omit<ComponentProps<typeof StackScreen>, "title"> {
   match: MatchHeader;

@@ -4,7 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
-import { dotted } from "../../matches/match-words";
+import { dotted } from "../../../i18n/phrases";
 import { MemberAvatar } from "../../roster/MemberAvatar";
 import { RoleBadge } from "../../roster/RoleBadge";
 import { doubtAbout } from "./builder-words";

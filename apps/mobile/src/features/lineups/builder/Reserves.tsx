@@ -5,7 +5,7 @@ import X from "lucide-react-native/icons/x";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { dotted } from "../../matches/match-words";
+import { dotted } from "../../../i18n/phrases";
 import { peopleNamed, shortName } from "../people";
 import { doubtAbout } from "./builder-words";
 import type { Builder } from "./use-builder";

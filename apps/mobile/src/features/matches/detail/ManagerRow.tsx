@@ -7,9 +7,9 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
+import { dotted } from "../../../i18n/phrases";
 import { QueryStatus } from "../../../shell/QueryView";
 import { shortName } from "../../lineups/people";
-import { dotted } from "../match-words";
 import { CountedLineup } from "./CountedLineup";
 import { usePersonRow } from "./person-row";
 

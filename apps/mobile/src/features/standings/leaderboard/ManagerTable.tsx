@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useServerUrl } from "../../../data/api";
 import { useRefresh } from "../../../data/refresh";
 import { useFormat } from "../../../i18n/format";
-import { dotted } from "../../matches/match-words";
+import { dotted } from "../../../i18n/phrases";
 import { RankedRow } from "../RankedRow";
 
 interface ManagerTableProps {

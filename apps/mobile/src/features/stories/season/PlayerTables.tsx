@@ -7,7 +7,7 @@ import { useTranslation } from "react-i18next";
 
 import { useRefresh } from "../../../data/refresh";
 import { useFormat } from "../../../i18n/format";
-import { dotted } from "../../matches/match-words";
+import { dotted } from "../../../i18n/phrases";
 import { RankedRow } from "../../standings/RankedRow";
 
 const TABLES = ["goals", "assists", "average", "trainingsAttended"] as const;
