@@ -1,4 +1,4 @@
-import { DAY_MS, daysBetween } from "@fantamates/domain/rules/calendar-dates";
+import { DAY_MS, daysBetween, MINUTE_MS } from "@fantamates/domain/rules/calendar-dates";
 import { formatInZone } from "@fantamates/domain/rules/zoned-format";
 import { dateIn, toLocal } from "@fantamates/domain/rules/zoned-time";
 import type { Locale } from "date-fns";
@@ -28,7 +28,6 @@ export interface DateFormats {
 }
 
 const SECOND_MS = 1000;
-const MINUTE_MS = 60 * SECOND_MS;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY = "EEE d MMM";
 const DATE = "d MMM yyyy";

@@ -1,9 +1,8 @@
-import { plusDays } from "./calendar-dates";
+import { plusDays, MINUTE_MS } from "./calendar-dates";
 import { toInstant, toLocal } from "./zoned-time";
 
 export const EVENT_LENGTH_MINUTES = { min: 5, max: 24 * 60, usual: 90 } as const;
 
-const MINUTE_MS = 60_000;
 const LONGEST_WAIT_OVER_MIDNIGHT_MS = 4 * 60 * MINUTE_MS;
 
 interface Timed {

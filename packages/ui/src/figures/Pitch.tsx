@@ -1,6 +1,6 @@
-import { XStack, YStack } from "@tamagui/stacks";
+import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { useGutter } from "../layout/use-gutter";
 import { radius, space } from "../theme/measures";
@@ -45,7 +45,7 @@ export function Pitch({ label, rows }: PitchProps): ReactNode {
     >
       <Turf />
       {rows.flatMap(intoLines).map((line, index) => (
-        <XStack key={index} justifyContent="center">
+        <View key={index} style={{ flexDirection: "row", justifyContent: "center" }}>
           {line.map(({ key, player, ...spot }) => (
             <PitchToken
               key={key}
@@ -54,7 +54,7 @@ export function Pitch({ label, rows }: PitchProps): ReactNode {
               narrow={room / line.length < NAME_AND_VALUE_WIDTH}
             />
           ))}
-        </XStack>
+        </View>
       ))}
     </YStack>
   );

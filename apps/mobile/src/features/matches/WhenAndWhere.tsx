@@ -1,4 +1,5 @@
 import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
+import { MINUTE_MS } from "@fantamates/domain/rules/calendar-dates";
 import { Text, YStack } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,8 +7,6 @@ import { useTranslation } from "react-i18next";
 import { useServerNow } from "../../data/server-time";
 import { useFormat } from "../../i18n/format";
 import { dotted } from "../../i18n/phrases";
-
-const MINUTE_MS = 60_000;
 
 export function WhenAndWhere({ match }: { match: MatchSummary }): ReactNode {
   const { t } = useTranslation();

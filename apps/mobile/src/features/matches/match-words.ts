@@ -4,10 +4,6 @@ import type { TFunction } from "i18next";
 
 import type { Format } from "../../i18n/format";
 
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
-
 export function matchTitle(t: TFunction, { opponent }: Pick<MatchHeader, "opponent">): string {
   return opponent ? t("matches.versus", { opponent }) : t("matches.match");
 }

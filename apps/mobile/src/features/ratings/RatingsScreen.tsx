@@ -5,10 +5,11 @@ import { type ReactNode, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../data/team-queries";
+import { dotted } from "../../i18n/phrases";
 import { QueryScreen } from "../../shell/QueryScreen";
 import { StackScreen } from "../../shell/StackScreen";
 import { useMatchStatus } from "../matches/match-status";
-import { dotted, matchTitle } from "../matches/match-words";
+import { matchTitle } from "../matches/match-words";
 import { PublishAction } from "./PublishAction";
 import { RatingCard } from "./RatingCard";
 import type { RatingsSheet } from "./ratings-draft";

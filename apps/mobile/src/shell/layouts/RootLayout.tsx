@@ -1,7 +1,7 @@
 import { UiProvider, useColors, type UiLabels } from "@fantamates/ui";
 import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
-import { useEffect, useMemo, type ReactNode } from "react";
+import { useDeferredValue, useEffect, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useOptionalAccount } from "../../state/runtime";
@@ -15,12 +15,13 @@ function Screens(): ReactNode {
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page, card: page } }),
     [page],
   );
+  const hasPainted = useDeferredValue(true, false);
   useEffect(() => hideSplashScreen(), []);
 
   return (
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={withCrashBoundary} />
-      {account && <AccountChores key={account.id} />}
+      {account && hasPainted && <AccountChores key={account.id} />}
     </ThemeProvider>
   );
 }

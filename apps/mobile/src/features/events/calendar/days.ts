@@ -1,4 +1,5 @@
 import type { CalendarEntry } from "@fantamates/domain/contract/events/schemas";
+import { MINUTE_MS } from "@fantamates/domain/rules/calendar-dates";
 import { dateIn } from "@fantamates/domain/rules/zoned-time";
 import { useMemo } from "react";
 
@@ -16,8 +17,6 @@ export interface Days {
   /** In the order of the calendar. */
   eventsByDate: Map<string, CalendarEntry[]>;
 }
-
-const MINUTE_MS = 60_000;
 
 /** Days are the team's, wherever the device is. */
 export function useDays(events: CalendarEntry[]): Days {

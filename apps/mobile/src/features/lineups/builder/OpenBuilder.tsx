@@ -3,7 +3,7 @@ import type { Role } from "@fantamates/domain/rules/roles";
 import { Button, EmptyState, GroupedList, useIsCramped } from "@fantamates/ui";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import Users from "lucide-react-native/icons/users";
-import { type ReactNode, useState } from "react";
+import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { LineupNotes } from "../LineupNotes";
@@ -29,26 +29,34 @@ export function OpenBuilder({ builder }: { builder: Builder }): ReactNode {
   const isCramped = useIsCramped();
   const modifiers = <ModifierChoice builder={builder} />;
 
-  const obstacles = lineupObstacles(pickable, settings);
-  const listed = pickable
-    .filter(({ role }) => filter === "all" || role === filter)
-    .map((player) => ({ player, doubt: doubtAbout(t, player) ? 1 : 0 }))
-    .sort((a, b) => a.doubt - b.doubt || b.player.cost - a.player.cost)
-    .map(({ player }) => player);
+  const obstacles = useMemo(() => lineupObstacles(pickable, settings), [pickable, settings]);
+  const listed = useMemo(
+    () =>
+      pickable
+        .filter(({ role }) => filter === "all" || role === filter)
+        .map((player) => ({ player, doubt: doubtAbout(t, player) ? 1 : 0 }))
+        .sort((a, b) => a.doubt - b.doubt || b.player.cost - a.player.cost)
+        .map(({ player }) => player),
+    [filter, pickable, t],
+  );
+  const suggest = useMemo(
+    () => (
+      <Button
+        variant="quiet"
+        compact
+        icon={Sparkles}
+        label={t("lineups.suggest")}
+        disabled={obstacles.length > 0}
+        onPress={() => edit((current) => withSuggestion(current, pickable, settings))}
+      />
+    ),
+    [edit, obstacles, pickable, settings, t],
+  );
 
   return (
     <BuilderFrame
       match={match}
-      action={
-        <Button
-          variant="quiet"
-          compact
-          icon={Sparkles}
-          label={t("lineups.suggest")}
-          disabled={obstacles.length > 0}
-          onPress={() => edit((current) => withSuggestion(current, pickable, settings))}
-        />
-      }
+      action={suggest}
       top={<BudgetMeter builder={builder} />}
       footer={<BuilderFooter builder={builder}>{!isCramped && modifiers}</BuilderFooter>}
       scroll={false}

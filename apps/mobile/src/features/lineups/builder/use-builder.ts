@@ -64,7 +64,7 @@ export function useBuilder(data: BuilderData): Builder {
     ...data,
     lineup,
     picks: peopleNamed(lineup.picks, players),
-    pickable: players.filter((player) => player.pickable),
+    pickable: useMemo(() => players.filter((player) => player.pickable), [players]),
     hasChanges: draft !== undefined || write.refusedBody !== undefined,
     rival:
       write.refusedBody && write.refusedBody.baseVersion !== myLineup?.version ? myLineup : null,

@@ -6,9 +6,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
+import { dotted } from "../../../i18n/phrases";
 import { useDraftExpiry } from "../../lineups/lineup-state";
 import { LineupBadge } from "../../lineups/LineupBadge";
-import { dotted, matchTitle, placeText, resultText } from "../match-words";
+import { matchTitle, placeText, resultText } from "../match-words";
 
 function Standing({ match }: { match: MatchSummary }): ReactNode {
   const { t } = useTranslation();

@@ -5,8 +5,9 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useTeamQuery } from "../../../data/team-queries";
 import { useFormat } from "../../../i18n/format";
+import { dotted } from "../../../i18n/phrases";
 import { peopleNamed } from "../../lineups/people";
-import { dotted, matchTitle, resultText } from "../../matches/match-words";
+import { matchTitle, resultText } from "../../matches/match-words";
 import { useHolderNames } from "../holders";
 import { SharePosterButton } from "./SharePosterButton";
 

@@ -1,4 +1,5 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
+import { MINUTE_MS } from "@fantamates/domain/rules/calendar-dates";
 import type { Sheet, SheetRow } from "@fantamates/domain/rules/imports/table";
 import { zipSync } from "fflate";
 import readXlsxFile from "read-excel-file/universal";
@@ -6,7 +7,6 @@ import readXlsxFile from "read-excel-file/universal";
 import { collectRow } from "./sheet-rows";
 import { refuseSprawlingSheets, unpackWithinLimit } from "./workbook-limits";
 
-const MINUTE_MS = 60_000;
 /** A time with no date falls on a spreadsheet's day zero, in 1899 or 1904. */
 const LAST_EPOCH_YEAR = 1904;
 
