@@ -5,13 +5,12 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { aMember, PLAYER, TEAM, USER } from "./support/fixtures";
 import { openApp } from "./support/open-app";
 import { keychain } from "./support/phone";
+import { tap } from "./support/tap";
 
 jest.mock("@fantamates/mobile/src/device/files", () => ({ saveFile: jest.fn() }));
 
 const SIGNED_IN = { sessionToken: "session", refreshToken: "the refresh token", user: USER };
 
-const tap = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 const secrets = () => [...keychain.values()].join();

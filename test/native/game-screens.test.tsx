@@ -5,6 +5,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
+import { tap } from "./support/tap";
 
 const PICKS = SQUAD.map(({ id }) => id);
 
@@ -86,9 +87,6 @@ const BUILDER = {
   previousLineup: LINEUP,
 };
 
-const press = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole("button", { name }));
-
 test("Matches shows results, and leads to a saved lineup", async () => {
   const app = await openApp("/", {
     as: PLAYER,
@@ -99,13 +97,13 @@ test("Matches shows results, and leads to a saved lineup", async () => {
     },
   });
   expect(await screen.findByText("Won 5–3 · 1st of 11")).toBeOnTheScreen();
-  await press("Pick your lineup");
+  await tap("Pick your lineup");
   fireEvent.press(await screen.findByRole("checkbox", { name: /Gigi Ferri/ }));
   expect(await screen.findByText("Pick 4 more players")).toBeOnTheScreen();
-  await press("Suggest");
-  await press("Gigi Ferri, 10");
-  await press(/Gamble/);
-  await press("Save lineup");
+  await tap("Suggest");
+  await tap("Gigi Ferri, 10");
+  await tap(/Gamble/);
+  await tap("Save lineup");
 
   expect(await screen.findByText("Lineup saved")).toBeOnTheScreen();
   expect(app.callsTo("saveLineup")).toMatchObject([
@@ -124,25 +122,25 @@ test("a save that arrives late says whether an earlier lineup stands", async () 
   const saveLineup = () =>
     Promise.reject(new ApiError("lineup_locked", { earlierLineupStands: false }));
   await openApp(`/match/${MATCH.id}/lineup`, { script: { getLineupBuilder: BUILDER, saveLineup } });
-  await press("Same as last time");
-  await press("Save lineup");
+  await tap("Same as last time");
+  await tap("Save lineup");
   expect(await screen.findByText("Not saved — lineup locked")).toBeOnTheScreen();
   expect(screen.getByText("You have no lineup for this match.")).toBeOnTheScreen();
 });
 
 test("a save that meets another device's shows both, and keeps the one chosen", async () => {
   const app = await openApp(`/match/${MATCH.id}/lineup`, { script: { getLineupBuilder: BUILDER } });
-  await press("Suggest");
+  await tap("Suggest");
   app.script.saveLineup = ({ body }) => {
     app.script.getLineupBuilder = { ...BUILDER, myLineup: LINEUP };
     if (body.baseVersion !== LINEUP.version) throw new ApiError("stale_version");
     return { version: 2, totalCost: 50 };
   };
-  await press("Save lineup");
+  await tap("Save lineup");
   expect(await screen.findByText("Bianchi’s score counts ×2")).toBeOnTheScreen();
   expect(screen.getAllByLabelText("Gigi Ferri")).toHaveLength(2);
 
-  await press("Keep this device’s");
+  await tap("Keep this device’s");
   expect(await screen.findByText("Lineup saved")).toBeOnTheScreen();
   expect(app.callsTo("saveLineup")[1]?.body).toMatchObject({ modifier: "none", baseVersion: 1 });
 });
@@ -175,11 +173,11 @@ test("Ratings Entry scores as it goes, and publishes", async () => {
       publishRatings: { version: 1 },
     },
   });
-  await press("Higher rating");
-  await press(/Gigi Ferri/);
-  await press("Increase Goals");
+  await tap("Higher rating");
+  await tap(/Gigi Ferri/);
+  await tap("Increase Goals");
   expect(await screen.findByText("12.0")).toBeOnTheScreen();
-  await press("Publish");
+  await tap("Publish");
 
   expect(await screen.findByText("Ratings published")).toBeOnTheScreen();
   expect(app.callsTo("publishRatings")).toMatchObject([

@@ -5,13 +5,14 @@ import type { SeasonStories } from "@fantamates/domain/contract/stories/schemas"
 import { MatchStories } from "@fantamates/mobile/src/features/stories/MatchStories";
 import { MatchVote } from "@fantamates/mobile/src/features/votes/MatchVote";
 import { guarded } from "@fantamates/mobile/src/shell/guarded";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 import { captureRef } from "react-native-view-shot";
 
 import { COACH, inHours, PLAYER, SQUAD, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
+import { tap } from "./support/tap";
 
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("react-native-view-shot", () => ({ captureRef: jest.fn() }));
@@ -56,27 +57,24 @@ const season: SeasonStories = {
 
 const script = { getLeaderboard: { rows }, getSeasonStories: season, getMemberStats: stats };
 
-const press = async (name: string | RegExp, role = "button") =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
 test("the Leaderboard has its tables and awards, and a row opens a profile", async () => {
   await openApp("/leaderboard", { script });
   expect(await screen.findByText("Title race")).toBeOnTheScreen();
-  await press("Awards", "tab");
+  await tap("Awards", "tab");
   expect(await screen.findByText("December 2026")).toBeOnTheScreen();
-  await press("Players", "tab");
-  await press("Assists");
+  await tap("Players", "tab");
+  await tap("Assists");
   expect(await screen.findByText("No assists yet")).toBeOnTheScreen();
 
-  await press("Managers", "tab");
-  await press("1st, Luca Rossi, 55.5, 2 matches · average 27.75, up 1 place");
+  await tap("Managers", "tab");
+  await tap("1st, Luca Rossi, 55.5, 2 matches · average 27.75, up 1 place");
   expect(await screen.findByLabelText("Trainings: 2/3")).toBeOnTheScreen();
   expect(screen.getByLabelText("Scores, oldest first: 9.5; did not play; 13")).toBeOnTheScreen();
 });
 
 test("one's own Profile leads to the account even when its stats cannot load", async () => {
   await openApp("/profile", { as: PLAYER });
-  await press("Account and language");
+  await tap("Account and language");
   expect(await screen.findByRole("button", { name: "Sign out" })).toBeOnTheScreen();
 });
 
@@ -85,11 +83,11 @@ test("a picture of the table reaches the share sheet as a file URL, and a failur
   jest.mocked(captureRef).mockRejectedValueOnce(new Error("Out of memory"));
   jest.mocked(captureRef).mockResolvedValue(Platform.OS === "ios" ? path : `file://${path}`);
   await openApp("/leaderboard", { script });
-  await press("Share the table");
-  await press("Share picture");
+  await tap("Share the table");
+  await tap("Share picture");
   expect(await screen.findByText("The picture could not be made. Try again.")).toBeOnTheScreen();
 
-  await press("Share picture");
+  await tap("Share picture");
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
       `file://${path}`,
@@ -139,10 +137,10 @@ test("a match takes a vote and shows the best lineup", async () => {
     script: { getMatchStories, castVote: () => undefined },
   });
 
-  await press("Vote");
-  await press(/Gigi Ferri/);
+  await tap("Vote");
+  await tap(/Gigi Ferri/);
   expect(await screen.findByText("Vote saved")).toBeOnTheScreen();
   expect(app.callsTo("castVote")).toMatchObject([{ body: { memberId: SQUAD[0].id } }]);
-  await press(/Best possible lineup/);
+  await tap(/Best possible lineup/);
   expect(await screen.findByText("Captain: Bianchi")).toBeOnTheScreen();
 });

@@ -5,9 +5,9 @@ import type { ComponentType } from "react";
 import { Modal, Platform } from "react-native";
 
 import { openApp } from "./support/open-app";
+import { tap } from "./support/tap";
 
 const show = (Part: ComponentType) => openApp("/part", { routes: { "./part.tsx": Part } });
-const press = async (name: string) => fireEvent.press(await screen.findByRole("button", { name }));
 
 function openPicker() {
   return Platform.OS === "android"
@@ -53,10 +53,10 @@ test("a long choice is searched without minding accents or case", async () => {
   await show(() => (
     <ChoiceField label="Player" options={options} value={null} onChange={onChange} />
   ));
-  await press("Player");
+  await tap("Player");
   fireEvent.changeText(await screen.findByLabelText("Search"), "NICCOLO");
   expect(screen.queryByRole("button", { name: "A" })).toBeNull();
-  await press("Niccolò");
+  await tap("Niccolò");
   expect(onChange).toHaveBeenCalledWith("Niccolò");
 });
 
@@ -73,7 +73,7 @@ test("a question asked from a sheet opens inside it, and the system's way back d
       </Sheet>
     );
   });
-  await press("Delete");
+  await tap("Delete");
   const [sheet, dialog] = screen.UNSAFE_getAllByType(Modal);
   expect(within(sheet!).getByText("Sure?")).toBeOnTheScreen();
   if (Platform.OS === "ios") {

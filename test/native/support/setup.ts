@@ -1,16 +1,14 @@
 import "react-native-gesture-handler/jestSetup";
+import "@testing-library/react-native/dont-cleanup-after-each";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { notifyManager } from "@tanstack/react-query";
-import { act, configure } from "@testing-library/react-native";
+import { cleanupAsync, configure } from "@testing-library/react-native";
 
 import { keychain } from "./phone";
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// Replies and animation frames come on timers, which may fire between a test's own waits.
-notifyManager.setNotifyFunction((notify) => act(notify));
-const requestFrame = globalThis.requestAnimationFrame;
-globalThis.requestAnimationFrame = (draw) => requestFrame((time) => act(() => void draw(time)));
+// The library's own clean-up waits a turn first, in which the app's timers would render outside act.
+afterEach(() => cleanupAsync());
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),
