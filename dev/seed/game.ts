@@ -80,18 +80,20 @@ async function playSeason(demoTeam: DemoTeam, random: Random, rateLatest: boolea
     const remembered = managers.filter((_, at) => at < 4 || random() < 0.93);
     await saveLineups(demoTeam, remembered, match, random, calledUp);
 
-    // Votes are taken for two days only, so the match is played now and dated back afterwards.
-    const startsAt = new Date(Date.now() - 60_000).toISOString();
-    await coach.api.updateEvent({ teamId, eventId: matchId, body: { startsAt } });
+    await kickOff();
     if (rateLatest || !isLatest) {
       const ratings = calledUp.map((player) => rate(player, team.format === 5, random));
       const goalsFor = ratings.reduce((goals, rating) => goals + (rating.goals ?? 0), 0);
       const result =
         team.format === 5 ? null : { goalsFor, goalsAgainst: Math.floor(random() * 4) };
       await coach.api.publishRatings({ ...match, body: { ratings, result } });
+
+      // Votes are taken for two days only, so the match is brought forward while they are cast.
+      const startsAt = new Date(Date.now() - 60_000).toISOString();
+      await coach.api.updateEvent({ teamId, eventId: matchId, body: { startsAt } });
       await vote(demoTeam, match, random);
+      await kickOff();
     }
-    await kickOff();
   }
 
   const { matches } = await coach.api.listMatches({ teamId });
