@@ -57,6 +57,7 @@ export { ErrorState } from "./feedback/ErrorState";
 export { ProgressBar } from "./feedback/ProgressBar";
 export { Skeleton } from "./feedback/Skeleton";
 
+export { DestructiveButton } from "./overlays/DestructiveButton";
 export { useConfirm, useToast } from "./overlays/OverlayProvider";
 export { Sheet } from "./overlays/Sheet";
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo } from "react-native";
 
 import type { Tone } from "../theme/colors";
 
-interface Question {
+export interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -1,5 +1,14 @@
 import type { AttendanceSheet, Attendee } from "@fantamates/domain/contract/attendance/schemas";
-import { Badge, Banner, Button, CheckRow, GroupedList, MainAction, Text } from "@fantamates/ui";
+import {
+  Badge,
+  Banner,
+  Button,
+  CheckRow,
+  DestructiveButton,
+  GroupedList,
+  MainAction,
+  Text,
+} from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +20,6 @@ import { useFormat } from "../../i18n/format";
 import { dotted } from "../../i18n/phrases";
 import { QueryScreen } from "../../shell/QueryScreen";
 import { StackScreen } from "../../shell/StackScreen";
-import { DeleteButton } from "../desk/DeleteButton";
 import { PersonTag } from "../desk/PersonTag";
 import { MemberAvatar } from "../roster/MemberAvatar";
 import { RegisterTools } from "./RegisterTools";
@@ -53,13 +61,12 @@ function WayBack({ eventId, register }: { eventId: string; register: Register })
     return <Button variant="quiet" label={t("attendance.discard")} onPress={register.discard} />;
   if (register.state !== "saved") return null;
   return (
-    <DeleteButton
+    <DestructiveButton
       label={t("attendance.clear")}
-      question={t("attendance.confirmClear")}
-      effect={t("attendance.clearEffect")}
+      question={{ title: t("attendance.confirmClear"), message: t("attendance.clearEffect") }}
       busy={clear.isPending}
-      onDelete={() => clear.run({ eventId })}
-      onDeleted={register.discard}
+      onConfirm={() => clear.run({ eventId })}
+      onDone={register.discard}
     />
   );
 }

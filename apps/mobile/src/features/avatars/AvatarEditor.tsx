@@ -1,4 +1,4 @@
-import { Button, space, useConfirm, useToast, Wrap, YStack } from "@fantamates/ui";
+import { Button, DestructiveButton, space, useToast, Wrap, YStack } from "@fantamates/ui";
 import { useMutation } from "@tanstack/react-query";
 import ImagePlus from "lucide-react-native/icons/image-plus";
 import type { ReactNode } from "react";
@@ -13,7 +13,6 @@ import { OwnAvatar } from "./OwnAvatar";
 export function AvatarEditor(): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const confirm = useConfirm();
   const hasPhoto = useMe().user.avatarUrl !== null;
   const upload = useApiMutation("setAvatar");
   const remove = useApiAction("removeAvatar");
@@ -27,11 +26,6 @@ export function AvatarEditor(): ReactNode {
       },
     }),
   );
-
-  async function removePhoto(): Promise<void> {
-    const question = { title: t("avatars.removeQuestion"), confirmLabel: t("avatars.remove") };
-    if (await confirm({ ...question, destructive: true })) await remove.run();
-  }
 
   return (
     <YStack alignItems="center" gap={space.lg} paddingVertical={space.lg}>
@@ -47,11 +41,11 @@ export function AvatarEditor(): ReactNode {
           busy={replace.isPending}
         />
         {hasPhoto && (
-          <Button
-            variant="destructive"
+          <DestructiveButton
             compact
             label={t("avatars.remove")}
-            onPress={removePhoto}
+            question={{ title: t("avatars.removeQuestion") }}
+            onConfirm={remove.run}
             busy={remove.isPending}
           />
         )}

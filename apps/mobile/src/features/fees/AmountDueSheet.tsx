@@ -1,12 +1,12 @@
 import type { MemberFee } from "@fantamates/domain/contract/fees/schemas";
+import { DestructiveButton } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamAction, useTeamMutation } from "../../data/team-queries";
 import { useApiForm } from "../../forms/api-form";
+import { FormSheet } from "../../forms/FormSheet";
 import { useFormat } from "../../i18n/format";
-import { DeleteButton } from "../desk/DeleteButton";
-import { RecordSheet } from "../desk/RecordSheet";
 import { AmountField } from "./AmountField";
 import { editableAmount } from "./fee-text";
 
@@ -29,7 +29,7 @@ export function AmountDueSheet({
   });
 
   return (
-    <RecordSheet title={t("fees.setAmount")} form={form} onClose={onClose}>
+    <FormSheet title={t("fees.setAmount")} form={form} onClose={onClose}>
       <AmountField
         form={form}
         name="amountDue"
@@ -37,15 +37,14 @@ export function AmountDueSheet({
         currency={fee.currency}
       />
       {fee.amountDue !== null && (
-        <DeleteButton
+        <DestructiveButton
           label={t("fees.clearAmount")}
-          question={t("fees.confirmClear")}
-          effect={t("fees.clearEffect")}
+          question={{ title: t("fees.confirmClear"), message: t("fees.clearEffect") }}
           busy={clear.isPending}
-          onDelete={() => clear.run({ ...target, body: { amountDue: null } })}
-          onDeleted={onClose}
+          onConfirm={() => clear.run({ ...target, body: { amountDue: null } })}
+          onDone={onClose}
         />
       )}
-    </RecordSheet>
+    </FormSheet>
   );
 }

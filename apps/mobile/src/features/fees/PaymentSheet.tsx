@@ -1,6 +1,6 @@
 import type { MemberFee, Payment } from "@fantamates/domain/contract/fees/schemas";
 import { toCents } from "@fantamates/domain/rules/money";
-import { FieldRow } from "@fantamates/ui";
+import { DestructiveButton, FieldRow } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,9 +8,8 @@ import { useTeamAction, useTeamMutation } from "../../data/team-queries";
 import { newId } from "../../device/ids";
 import { useApiForm } from "../../forms/api-form";
 import { FormDateField, FormTextField } from "../../forms/fields";
+import { FormSheet } from "../../forms/FormSheet";
 import { useFormat } from "../../i18n/format";
-import { DeleteButton } from "../desk/DeleteButton";
-import { RecordSheet } from "../desk/RecordSheet";
 import { useToday } from "../desk/today";
 import { AmountField } from "./AmountField";
 import { editableAmount } from "./fee-text";
@@ -54,7 +53,7 @@ export function PaymentSheet({ fee, payment, onClose }: PaymentSheetProps): Reac
   });
 
   return (
-    <RecordSheet
+    <FormSheet
       title={t(payment ? "fees.payments.correct" : "fees.payments.add")}
       form={form}
       onClose={onClose}
@@ -75,18 +74,20 @@ export function PaymentSheet({ fee, payment, onClose }: PaymentSheetProps): Reac
         onSubmitEditing={form.submit}
       />
       {payment && (
-        <DeleteButton
+        <DestructiveButton
           label={t("fees.payments.delete")}
-          question={t("fees.payments.confirmDelete")}
-          effect={t("fees.payments.deleteEffect", {
-            amount: format.money(payment.amount, fee.currency),
-            date: format.calendarDate(payment.paidOn),
-          })}
+          question={{
+            title: t("fees.payments.confirmDelete"),
+            message: t("fees.payments.deleteEffect", {
+              amount: format.money(payment.amount, fee.currency),
+              date: format.calendarDate(payment.paidOn),
+            }),
+          }}
           busy={remove.isPending}
-          onDelete={() => remove.run({ memberId, paymentId: payment.id })}
-          onDeleted={onClose}
+          onConfirm={() => remove.run({ memberId, paymentId: payment.id })}
+          onDone={onClose}
         />
       )}
-    </RecordSheet>
+    </FormSheet>
   );
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useTeamMutation } from "../../data/team-queries";
 import { useApiForm } from "../../forms/api-form";
 import { FormSwitchRow } from "../../forms/fields";
-import { RecordSheet } from "../desk/RecordSheet";
+import { FormSheet } from "../../forms/FormSheet";
 import { AmountField } from "./AmountField";
 
 export function TeamFeeSheet({
@@ -31,7 +31,7 @@ export function TeamFeeSheet({
   });
 
   return (
-    <RecordSheet title={t("fees.team.action")} form={form} onClose={onClose}>
+    <FormSheet title={t("fees.team.action")} form={form} onClose={onClose}>
       <Text color="$muted">{t("fees.team.explanation")}</Text>
       <AmountField
         form={form}
@@ -50,6 +50,6 @@ export function TeamFeeSheet({
           />
         </RowGroup>
       )}
-    </RecordSheet>
+    </FormSheet>
   );
 }

@@ -1,6 +1,6 @@
 import type { FormationBoard } from "@fantamates/domain/contract/formations/schemas";
 import { LIMITS } from "@fantamates/domain/rules/limits";
-import { Chip, MainAction, Wrap } from "@fantamates/ui";
+import { Chip, DestructiveButton, MainAction, Wrap } from "@fantamates/ui";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -11,7 +11,6 @@ import { FormProblem, FormTextField } from "../../forms/fields";
 import { useAskToDiscard } from "../../forms/leave-guard";
 import { dotted } from "../../i18n/phrases";
 import { StackScreen } from "../../shell/StackScreen";
-import { DeleteButton } from "../desk/DeleteButton";
 import { matchTitle } from "../matches/match-words";
 import { Arrangement } from "./Arrangement";
 import { useFormationDraft } from "./use-formation-draft";
@@ -79,12 +78,12 @@ export function FormationEditor({ board, formationId, onOpen }: FormationEditorP
       <FormTextField control={form.control} name="name" label={t("formations.name")} />
       <Arrangement formation={formation} calledUp={players} onChange={change} />
       {!isNew && (
-        <DeleteButton
+        <DestructiveButton
           label={t("formations.delete")}
-          question={t("formations.confirmDelete", { name })}
+          question={{ title: t("formations.confirmDelete", { name }) }}
           busy={remove.isPending}
-          onDelete={() => remove.run({ matchId: match.id, formationId })}
-          onDeleted={() => onOpen(formations.find(({ id }) => id !== formationId)?.id ?? newId())}
+          onConfirm={() => remove.run({ matchId: match.id, formationId })}
+          onDone={() => onOpen(formations.find(({ id }) => id !== formationId)?.id ?? newId())}
         />
       )}
     </StackScreen>

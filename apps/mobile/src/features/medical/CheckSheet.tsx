@@ -1,6 +1,6 @@
 import type { MedicalCheck } from "@fantamates/domain/contract/medical/schemas";
 import { usualExpiry } from "@fantamates/domain/rules/medical";
-import { DateField, FieldRow, Text } from "@fantamates/ui";
+import { DateField, DestructiveButton, FieldRow, Text } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -9,9 +9,8 @@ import { useTeamAction, useTeamMutation } from "../../data/team-queries";
 import { newId } from "../../device/ids";
 import { useApiForm } from "../../forms/api-form";
 import { FormDateField, FormTextField } from "../../forms/fields";
+import { FormSheet } from "../../forms/FormSheet";
 import { useFormat } from "../../i18n/format";
-import { DeleteButton } from "../desk/DeleteButton";
-import { RecordSheet } from "../desk/RecordSheet";
 import { useToday } from "../desk/today";
 
 interface CheckSheetProps {
@@ -53,7 +52,7 @@ export function CheckSheet({ memberId, check, onClose }: CheckSheetProps): React
   }
 
   return (
-    <RecordSheet title={t(check ? "medical.correct" : "medical.add")} form={form} onClose={onClose}>
+    <FormSheet title={t(check ? "medical.correct" : "medical.add")} form={form} onClose={onClose}>
       <FieldRow>
         <DateField
           label={t("medical.checkDate")}
@@ -71,15 +70,17 @@ export function CheckSheet({ memberId, check, onClose }: CheckSheetProps): React
         onSubmitEditing={form.submit}
       />
       {check && (
-        <DeleteButton
+        <DestructiveButton
           label={t("medical.delete")}
-          question={t("medical.confirmDelete")}
-          effect={t("medical.deleteEffect", { date: format.calendarDate(check.checkDate) })}
+          question={{
+            title: t("medical.confirmDelete"),
+            message: t("medical.deleteEffect", { date: format.calendarDate(check.checkDate) }),
+          }}
           busy={remove.isPending}
-          onDelete={() => remove.run({ memberId, checkId: check.id })}
-          onDeleted={onClose}
+          onConfirm={() => remove.run({ memberId, checkId: check.id })}
+          onDone={onClose}
         />
       )}
-    </RecordSheet>
+    </FormSheet>
   );
 }

@@ -1,4 +1,4 @@
-import { Button, ChoiceSheet, useConfirm } from "@fantamates/ui";
+import { Button, ChoiceSheet, DestructiveButton } from "@fantamates/ui";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,19 +8,9 @@ import type { RatingsEntry } from "./use-ratings-entry";
 
 export function SheetActions({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const [isAdding, setAdding] = useState(false);
   const listed = new Set(entry.lines.map(({ player }) => player.id));
   const others = entry.sheet.players.filter(({ id }) => !listed.has(id));
-
-  async function discard(): Promise<void> {
-    const question = { title: t("ratings.discard.title"), message: t("ratings.discard.message") };
-    if (
-      await confirm({ ...question, confirmLabel: t("ratings.discard.action"), destructive: true })
-    ) {
-      entry.discardChanges();
-    }
-  }
 
   return (
     <>
@@ -34,11 +24,11 @@ export function SheetActions({ entry }: { entry: RatingsEntry }): ReactNode {
         />
       )}
       {entry.hasChanges && (
-        <Button
-          variant="destructive"
+        <DestructiveButton
           compact
           label={t("ratings.discard.action")}
-          onPress={discard}
+          question={{ title: t("ratings.discard.title"), message: t("ratings.discard.message") }}
+          onConfirm={entry.discardChanges}
         />
       )}
       {isAdding && (

@@ -1,14 +1,5 @@
 import type { SidesPlayer } from "@fantamates/domain/contract/sides/schemas";
-import {
-  Banner,
-  Button,
-  EmptyState,
-  GroupedList,
-  MainAction,
-  space,
-  Text,
-  XStack,
-} from "@fantamates/ui";
+import { Button, EmptyState, MainAction, space, XStack } from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import Scale from "lucide-react-native/icons/scale";
 import Share2 from "lucide-react-native/icons/share-2";
@@ -24,42 +15,10 @@ import { dotted } from "../../i18n/phrases";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
 import { PlayersSheet } from "./PlayersSheet";
-import { SidesBalance } from "./SidesBalance";
-import { SidesLine } from "./SidesLine";
-import { SIDE_NAMES, type SidesState, useSides } from "./use-sides";
+import { SidesList } from "./SidesList";
+import { SIDE_NAMES, useSides } from "./use-sides";
 
 const NOBODY: SidesPlayer[] = [];
-
-function SidesList({ sides, moveAcross, isOutdated, followAnswers }: SidesState): ReactNode {
-  const { t } = useTranslation();
-  const { bibs, shirts } = sides;
-  const surplus = Math.abs(bibs.length - shirts.length);
-  const places = Array.from({ length: Math.max(bibs.length, shirts.length) }, (_, place) => place);
-  const above = (
-    <>
-      <SidesBalance sides={sides} />
-      {isOutdated && (
-        <Banner
-          tone="info"
-          message={t("sides.outdated")}
-          action={{ label: t("sides.startAgain"), onPress: followAnswers }}
-        />
-      )}
-      <Text variant="caption" textAlign="center" color={surplus > 1 ? "$warning" : "$muted"}>
-        {surplus > 1 ? t("sides.uneven", { surplus }) : t("sides.hint")}
-      </Text>
-    </>
-  );
-  return (
-    <GroupedList
-      layout="cards"
-      above={above}
-      sections={[{ key: "sides", data: places }]}
-      keyOf={String}
-      renderItem={(place) => <SidesLine place={place} sides={sides} moveAcross={moveAcross} />}
-    />
-  );
-}
 
 export function SidesScreen(): ReactNode {
   const { t } = useTranslation();

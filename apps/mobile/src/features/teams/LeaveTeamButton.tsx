@@ -1,5 +1,5 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
-import { Banner, Button, Row, RowGroup, useConfirm, useToast } from "@fantamates/ui";
+import { Banner, DestructiveButton, Row, RowGroup, useToast } from "@fantamates/ui";
 import { router } from "expo-router";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
 import Trash2 from "lucide-react-native/icons/trash-2";
@@ -34,7 +34,6 @@ function WaysOutForLastAdmin(): ReactNode {
 export function LeaveTeamButton(): ReactNode {
   const { t } = useTranslation();
   const { team, member } = useMembership();
-  const confirm = useConfirm();
   const toast = useToast();
   const errorText = useErrorText();
   const removal = useTeamMutation("removeMember");
@@ -42,13 +41,6 @@ export function LeaveTeamButton(): ReactNode {
   const named = { team: team.name };
 
   async function leave(): Promise<void> {
-    const agreed = await confirm({
-      title: t("teams.leave.question", named),
-      message: t("teams.leave.warning"),
-      confirmLabel: t("teams.leave.confirm"),
-      destructive: true,
-    });
-    if (!agreed) return;
     await removal.mutateAsync({ memberId: member.id });
     toast(t("teams.leave.done", named));
     startAfresh("/");
@@ -56,11 +48,15 @@ export function LeaveTeamButton(): ReactNode {
 
   return (
     <>
-      <Button
-        variant="destructive"
+      <DestructiveButton
         label={t("teams.leave.action", named)}
         busy={removal.isPending}
-        onPress={() => leave().catch(setRefusal)}
+        question={{
+          title: t("teams.leave.question", named),
+          message: t("teams.leave.warning"),
+          confirmLabel: t("teams.leave.confirm"),
+        }}
+        onConfirm={() => leave().catch(setRefusal)}
       />
       {refusal !== undefined && <Banner tone="bad" message={errorText(refusal)} />}
       {refusal instanceof ApiError && refusal.code === "last_admin" && <WaysOutForLastAdmin />}

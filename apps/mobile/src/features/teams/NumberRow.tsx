@@ -1,21 +1,10 @@
-import { MainAction, Row, type RowProps, Sheet, Stepper, TextField, YStack } from "@fantamates/ui";
+import { Row, type RowProps, Stepper, YStack } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { Platform } from "react-native";
 
-import { typedNumber } from "../../forms/typed-number";
 import { useFormat } from "../../i18n/format";
+import { NumberSheet, type RangedNumber } from "./NumberSheet";
 
-interface Range {
-  min: number;
-  max: number;
-  step?: number;
-}
-
-export interface NumberRowProps extends Pick<RowProps, "title" | "subtitle" | "leading"> {
-  value: number;
-  onChange: (value: number) => void;
-  range: Range;
+export interface NumberRowProps extends RangedNumber, Pick<RowProps, "subtitle" | "leading"> {
   /** How far one tap moves it. Anything finer can be typed. */
   stride?: number;
   show?: (value: number) => string;
@@ -24,56 +13,6 @@ export interface NumberRowProps extends Pick<RowProps, "title" | "subtitle" | "l
 
 // Wide enough for −0.5, so that the steppers of a list line up.
 const STEPPER_WIDTH = 110;
-
-function isInRange(value: number, { min, max, step = 1 }: Range): boolean {
-  const steps = value / step;
-  return value >= min && value <= max && Math.abs(steps - Math.round(steps)) < 1e-9;
-}
-
-// The number pads of iOS, in the app and in Safari, have no minus sign.
-const SIGNED_KEYBOARD = Platform.select({
-  ios: "numbers-and-punctuation",
-  android: "numeric",
-} as const);
-
-function TypingSheet(props: NumberRowProps & { onClose: () => void }): ReactNode {
-  const { title, value, range, onChange, onClose } = props;
-  const { t } = useTranslation();
-  const format = useFormat();
-  const [text, setText] = useState(Number.isInteger(value) ? String(value) : format.number(value));
-  const [wasRefused, setRefused] = useState(false);
-  const rule = range.step
-    ? t("settings.typing.stepped", { ...range })
-    : t("settings.typing.whole", { ...range });
-
-  function accept(): void {
-    const typed = typedNumber(text);
-    if (!isInRange(typed, range)) return setRefused(true);
-    onChange(typed);
-    onClose();
-  }
-
-  return (
-    <Sheet
-      open
-      title={title}
-      onClose={onClose}
-      footer={<MainAction label={t("common.done")} onPress={accept} />}
-    >
-      <TextField
-        label={t("settings.typing.label")}
-        value={text}
-        onChange={setText}
-        hint={rule}
-        error={wasRefused ? rule : null}
-        keyboardType={range.min < 0 ? SIGNED_KEYBOARD : "decimal-pad"}
-        autoFocus
-        selectTextOnFocus
-        onSubmitEditing={accept}
-      />
-    </Sheet>
-  );
-}
 
 /** A number that is stepped beside its name, or typed after a tap on the row. */
 export function NumberRow(props: NumberRowProps): ReactNode {
@@ -100,7 +39,7 @@ export function NumberRow(props: NumberRowProps): ReactNode {
           </YStack>
         }
       />
-      {isTyping && <TypingSheet {...props} onClose={() => setTyping(false)} />}
+      {isTyping && <NumberSheet {...props} onClose={() => setTyping(false)} />}
     </>
   );
 }

@@ -6,19 +6,19 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../data/membership";
-import { useChooseTeam, useViewedSeason } from "../../state/team-choice";
+import { useChooseTeam } from "../../state/team-choice";
 import { useUnreadElsewhere } from "../notifications/inbox";
+import { useSeasonTitle } from "../seasons/season-title";
 import { TeamList } from "./TeamList";
 
 export function TeamSwitcher(): ReactNode {
   const { t } = useTranslation();
   const { team } = useMembership();
-  const { season } = useViewedSeason();
   const chooseTeam = useChooseTeam();
   const pathname = usePathname();
   const [isOpen, setOpen] = useState(false);
   const news = useUnreadElsewhere().reduce((sum, { unread }) => sum + unread, 0);
-  const shown = `${team.name} · ${season?.label ?? team.season}`;
+  const shown = useSeasonTitle();
 
   function switchTo(teamId: string): void {
     setOpen(false);

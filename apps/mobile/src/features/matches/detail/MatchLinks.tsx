@@ -13,7 +13,8 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
 import { useFormat } from "../../../i18n/format";
-import { peopleNamed, shortName } from "../../lineups/people";
+import { shortName } from "../../lineups/people";
+import { managersOf } from "./match-people";
 
 const LINKS = {
   callups: { icon: Megaphone, href: (id: string) => `/match/${id}/callups` },
@@ -34,10 +35,7 @@ export function MatchLinks({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   if (!useMembership().member.isAdmin) return null;
-  const managers = peopleNamed(
-    match.managers.map(({ memberId }) => memberId),
-    match.people,
-  );
+  const managers = managersOf(match);
 
   return (
     <Section title={t("matches.links.title")}>

@@ -27,7 +27,8 @@ import { matchTitle } from "../match-words";
 import { OwnAvailability } from "../OwnAvailability";
 import { ReadinessBadges } from "../ReadinessBadges";
 import { WhenAndWhere } from "../WhenAndWhere";
-import { CallupRow, calledUpPeople } from "./CallupRow";
+import { CallupRow } from "./CallupRow";
+import { calledUpPeople } from "./match-people";
 import { MatchLinks } from "./MatchLinks";
 
 function CountdownCard({ match }: { match: MatchDetail }): ReactNode {

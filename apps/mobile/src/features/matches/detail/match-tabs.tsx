@@ -10,9 +10,10 @@ import { useTeamQuery } from "../../../data/team-queries";
 import { peopleNamed } from "../../lineups/people";
 import { MemberAvatar } from "../../roster/MemberAvatar";
 import { ScoreRow } from "../../scoring/ScoreRow";
-import { CallupRow, calledUpPeople } from "./CallupRow";
+import { CallupRow } from "./CallupRow";
 import { CountedLineup } from "./CountedLineup";
 import { ManagerRow } from "./ManagerRow";
+import { calledUpPeople, managersOf } from "./match-people";
 import { bestFirst, scoresIn } from "./scores";
 
 export type MatchTab = "mine" | "everyone" | "players";
@@ -51,10 +52,7 @@ export function useMatchTab(match: MatchDetail, tab: MatchTab): TabContent {
   }
   if (tab === "everyone") {
     return {
-      people: peopleNamed(
-        match.managers.map(({ memberId }) => memberId),
-        match.people,
-      ),
+      people: managersOf(match),
       row: (person) => (
         <ManagerRow key={person.id} match={match} person={person} lineups={lineups} />
       ),

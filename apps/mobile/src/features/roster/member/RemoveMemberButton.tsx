@@ -1,5 +1,5 @@
 import type { Member } from "@fantamates/domain/contract/roster/member";
-import { Button, useConfirm, useToast } from "@fantamates/ui";
+import { DestructiveButton, useToast } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -8,25 +8,19 @@ import { useTeamAction } from "../../../data/team-queries";
 export function RemoveMemberButton({ member: { id, name } }: { member: Member }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const confirm = useConfirm();
   const removal = useTeamAction("removeMember");
 
-  async function remove(): Promise<void> {
-    const agreed = await confirm({
-      title: t("roster.remove.question", { name }),
-      message: t("roster.remove.warning"),
-      confirmLabel: t("roster.remove.confirm"),
-      destructive: true,
-    });
-    if (agreed && (await removal.run({ memberId: id }))) toast(t("roster.remove.done", { name }));
-  }
-
   return (
-    <Button
-      variant="destructive"
+    <DestructiveButton
       label={t("roster.remove.action")}
       busy={removal.isPending}
-      onPress={remove}
+      question={{
+        title: t("roster.remove.question", { name }),
+        message: t("roster.remove.warning"),
+        confirmLabel: t("roster.remove.confirm"),
+      }}
+      onConfirm={() => removal.run({ memberId: id })}
+      onDone={() => toast(t("roster.remove.done", { name }))}
     />
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../../data/team-queries";
 import { useFormat } from "../../../i18n/format";
+import { dotted } from "../../../i18n/phrases";
 import { QueryView } from "../../../shell/QueryView";
 import { StackScreen } from "../../../shell/StackScreen";
 import { LockNotice } from "../../teams/lock/LockNotice";
@@ -25,18 +26,18 @@ interface PriceRowProps {
 function PriceRow({ player, storedCost, onChange }: PriceRowProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const notes = [
+  const notes = dotted(
     player.average !== null &&
       t("roster.prices.average", { average: format.average(player.average) }),
     player.cost !== storedCost && t("roster.prices.was", { cost: storedCost }),
-  ].filter(Boolean);
+  );
   return (
     <NumberRow
       title={player.name}
       subtitle={
         <>
           <RoleBadge role={player.role} />
-          <Text variant="caption">{notes.join(" · ")}</Text>
+          <Text variant="caption">{notes}</Text>
         </>
       }
       value={player.cost}

@@ -7,7 +7,7 @@ import { useTeamQuery } from "../../../data/team-queries";
 import { QueryView } from "../../../shell/QueryView";
 import { StackScreen } from "../../../shell/StackScreen";
 import { useViewedSeason } from "../../../state/team-choice";
-import { useSeasonTitle } from "../season-title";
+import { useSeasonTitle } from "../../seasons/season-title";
 import { ProfileHeading } from "./ProfileHeading";
 import { SeasonStats } from "./SeasonStats";
 

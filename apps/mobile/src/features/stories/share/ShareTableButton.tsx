@@ -2,7 +2,7 @@ import type { LeaderboardRow } from "@fantamates/domain/contract/standings/schem
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useSeasonTitle } from "../../standings/season-title";
+import { useSeasonTitle } from "../../seasons/season-title";
 import { SharePosterButton } from "./SharePosterButton";
 
 export function ShareTableButton({ rows }: { rows: LeaderboardRow[] }): ReactNode {

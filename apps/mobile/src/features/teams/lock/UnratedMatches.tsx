@@ -1,5 +1,5 @@
 import type { EventBrief } from "@fantamates/domain/contract/events/event";
-import { Button, Row, RowGroup, Section, useConfirm, Wrap } from "@fantamates/ui";
+import { Button, DestructiveButton, Row, RowGroup, Section, Wrap } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,26 +14,14 @@ interface UnratedMatchesProps {
   onLeave?: () => void;
 }
 
-function MatchRow({ match, onLeave }: { match: EventBrief; onLeave?: () => void }): ReactNode {
+function UnratedRow({ match, onLeave }: { match: EventBrief; onLeave?: () => void }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const confirm = useConfirm();
   const update = useTeamAction("updateEvent");
 
   function rate(): void {
     onLeave?.();
     router.push(`/match/${match.id}/ratings`);
-  }
-
-  async function cancel(): Promise<void> {
-    const agreed = await confirm({
-      title: t("settings.unrated.cancelQuestion"),
-      message: t("settings.unrated.cancelWarning"),
-      confirmLabel: t("settings.unrated.cancel"),
-      cancelLabel: t("settings.unrated.keep"),
-      destructive: true,
-    });
-    if (agreed) await update.run({ eventId: match.id, body: { status: "cancelled" } });
   }
 
   return (
@@ -43,12 +31,16 @@ function MatchRow({ match, onLeave }: { match: EventBrief; onLeave?: () => void 
       below={
         <Wrap>
           <Button compact variant="secondary" label={t("settings.unrated.rate")} onPress={rate} />
-          <Button
+          <DestructiveButton
             compact
-            variant="destructive"
             label={t("settings.unrated.cancel")}
             busy={update.isPending}
-            onPress={cancel}
+            question={{
+              title: t("settings.unrated.cancelQuestion"),
+              message: t("settings.unrated.cancelWarning"),
+              cancelLabel: t("settings.unrated.keep"),
+            }}
+            onConfirm={() => update.run({ eventId: match.id, body: { status: "cancelled" } })}
           />
         </Wrap>
       }
@@ -64,7 +56,7 @@ export function UnratedMatches({ matches, onLeave }: UnratedMatchesProps): React
     <Section title={t("settings.unrated.title")}>
       <RowGroup>
         {matches.map((match) => (
-          <MatchRow key={match.id} match={match} onLeave={onLeave} />
+          <UnratedRow key={match.id} match={match} onLeave={onLeave} />
         ))}
       </RowGroup>
     </Section>

@@ -3,11 +3,11 @@ import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
-import type { ApiForm } from "../../forms/api-form";
-import { FormProblem } from "../../forms/fields";
-import { useAskToDiscard } from "../../forms/leave-guard";
+import type { ApiForm } from "./api-form";
+import { FormProblem } from "./fields";
+import { useAskToDiscard } from "./leave-guard";
 
-interface RecordSheetProps<Values extends FieldValues> {
+interface FormSheetProps<Values extends FieldValues> {
   title: string;
   form: ApiForm<Values>;
   onClose: () => void;
@@ -15,12 +15,12 @@ interface RecordSheetProps<Values extends FieldValues> {
 }
 
 /** A short form over its screen. A stray tap beside it does not lose what was typed. */
-export function RecordSheet<Values extends FieldValues>({
+export function FormSheet<Values extends FieldValues>({
   title,
   form,
   onClose,
   children,
-}: RecordSheetProps<Values>): ReactNode {
+}: FormSheetProps<Values>): ReactNode {
   const { t } = useTranslation();
   const askToDiscard = useAskToDiscard();
   const { isDirty, isSubmitting } = form.formState;
