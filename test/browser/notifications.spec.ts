@@ -2,13 +2,14 @@ import { nextConfirmation } from "../support/account-mail";
 import { createEmptyClub } from "../support/club";
 import { expect, test } from "./support/fixtures";
 
-test("a call-up shows on the bell at once, and its entry opens the match", async ({
+test("a call-up shows on the bell at once, and opens the match, to read its note and answer", async ({
   page,
   club,
   openAs,
 }) => {
   const { teamId, coach, player } = club;
   const matchId = await club.addMatch();
+  await coach.api.updateEvent({ teamId, eventId: matchId, body: { note: "Bring the white kit" } });
   await openAs(player);
   await expect(page.getByRole("button", { name: "Inbox", exact: true })).toBeVisible();
 
@@ -18,6 +19,13 @@ test("a call-up shows on the bell at once, and its entry opens the match", async
 
   await expect(page).toHaveURL(`/match/${matchId}`);
   await expect.poll(async () => (await player.api.listNotifications()).unread).toBe(0);
+  await expect(page.getByText("Bring the white kit")).toBeVisible();
+
+  await page.getByRole("button", { name: /^Out/ }).tap();
+  await page.getByRole("button", { name: /reason/ }).tap();
+  await page.getByRole("textbox").fill("Sore ankle");
+  await page.getByRole("button", { name: "Save", exact: true }).tap();
+  await expect(page.getByRole("button", { name: /reason.*Sore ankle/ })).toBeVisible();
 });
 
 test("a mail's link unsubscribes without signing in, and Reminders turns one kind back on", async ({

@@ -144,3 +144,15 @@ test("a draft never overwrites ratings published meanwhile without asking", asyn
   await button(page, "Publish correction").tap();
   await expect(group(page, "Total")).toHaveText("Total30.0");
 });
+
+test("more goals than the result holds are pointed out", async ({ page, club, openAs }) => {
+  const matchId = await club.addMatch();
+  await club.kickOff(matchId);
+  await openAs(club.coach, `/match/${matchId}/ratings`);
+  await button(page, "Add the result").tap();
+  await rate(page, "Gigi Ferri", "7", /Gigi Ferri/, "Increase Goals");
+  await expect(shown(page, "more goals than the result")).toBeVisible();
+
+  await rate(page, "Result", "Increase Goals for");
+  await expect(shown(page, "more goals than the result")).toBeHidden();
+});

@@ -27,6 +27,38 @@ async function teamMailTo(person: Person) {
 }
 
 describe("the inbox", () => {
+  test("tells admins once when a player who is called up answers Out", async () => {
+    const { teamId, coach, player, addMatch } = await createClub(server);
+    const matchId = await addMatch();
+    const { memberId } = player;
+    const answer = (given: "in" | "out") =>
+      player.api.setAvailability({ teamId, eventId: matchId, memberId, body: { answer: given } });
+
+    await answer("out");
+    await coach.api.setCallups({ teamId, matchId, body: { memberIds: [memberId] } });
+    await answer("in");
+    expect(await unreadOf(coach)).toEqual([]);
+
+    await answer("out");
+    await answer("out");
+    expect(await unreadOf(coach)).toEqual(["called_player_out"]);
+  });
+
+  test("counts unread notices by team, and not in a team that was left", async () => {
+    const { teamId, coach, player, addMatch } = await createClub(server);
+    const { api, memberId } = player;
+    await coach.api.setCallups({
+      teamId,
+      matchId: await addMatch(),
+      body: { memberIds: [memberId] },
+    });
+
+    expect((await api.countUnreadNotices()).teams).toEqual([{ teamId, unread: 1 }]);
+    expect((await api.countUnreadNotices({ query: { exceptTeamId: teamId } })).teams).toEqual([]);
+    await api.removeMember({ teamId, memberId });
+    expect((await api.countUnreadNotices()).teams).toEqual([]);
+  });
+
   test("tells of a call-up, a drop, scores and a correction, but not the admin who made them", async () => {
     const { teamId, coach, player, picks, addMatch, kickOff } = await createClub(server);
     const matchId = await addMatch();

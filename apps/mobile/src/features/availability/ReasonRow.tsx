@@ -7,7 +7,12 @@ import { useTranslation } from "react-i18next";
 
 import { type AskedEvent, useAnswer } from "./use-answer";
 
-export function ReasonRow({ event, me }: { event: AskedEvent; me: Invitee }): ReactNode {
+interface ReasonRowProps {
+  event: AskedEvent;
+  me: Pick<Invitee, "id" | "answer" | "reason">;
+}
+
+export function ReasonRow({ event, me }: ReasonRowProps): ReactNode {
   const { t } = useTranslation();
   const { answer, send, refusedBody } = useAnswer(event, me);
   const [isOpen, setIsOpen] = useState(false);

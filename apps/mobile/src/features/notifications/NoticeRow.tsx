@@ -29,6 +29,7 @@ import { useLoadedLanguage } from "../../i18n/language";
 const LOOKS: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> = {
   called_up: { icon: Megaphone, tone: "good" },
   call_up_dropped: { icon: Megaphone, tone: "neutral" },
+  called_player_out: { icon: UserX, tone: "warning" },
   answer_missing: { icon: Hand, tone: "warning" },
   event_moved: { icon: CalendarClock, tone: "info" },
   event_cancelled: { icon: CalendarX, tone: "bad" },

@@ -1,4 +1,4 @@
-import { MainAction } from "@fantamates/ui";
+import { MainAction, Text } from "@fantamates/ui";
 import type { TFunction } from "i18next";
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,6 +21,15 @@ function whatIsMissing(t: TFunction, { lines, sheet }: RatingsEntry): string | u
   );
 }
 
+/** Without an opponent the goals of both sides are the team's own, so they cannot be compared. */
+function goalsBeyondResult({ lines, draft: { result }, sheet }: RatingsEntry): boolean {
+  const scored = lines.reduce(
+    (sum, { performance }) => sum + (performance.played ? performance.goals : 0),
+    0,
+  );
+  return result !== null && sheet.match.opponent !== null && scored > result.goalsFor;
+}
+
 export function PublishAction({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
   const form = useApiForm("publishRatings", {
@@ -36,6 +45,11 @@ export function PublishAction({ entry }: { entry: RatingsEntry }): ReactNode {
   return (
     <>
       <FormProblem form={form} />
+      {goalsBeyondResult(entry) && (
+        <Text variant="caption" color="$warning" textAlign="center">
+          {t("ratings.result.tooFewGoals")}
+        </Text>
+      )}
       <MainAction
         label={t(entry.sheet.version > 0 ? "ratings.publishCorrection" : "ratings.publish")}
         blockedBy={whatIsMissing(t, entry)}

@@ -2,13 +2,37 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 
 import type { Call } from "../../http/handler";
 import type { TeamWrite } from "../../team-lock/team-write";
-import { requireEvent } from "../events/stored-event";
+import { toNoticedEvent } from "../events/announce";
+import { requireEvent, type StoredEvent } from "../events/stored-event";
+import { notify } from "../notifications/notify";
 import { requireMembers } from "../roster/queries";
 
+async function warnIfCalledUp(
+  write: TeamWrite,
+  match: StoredEvent,
+  memberId: string,
+): Promise<void> {
+  const callup = await write.db
+    .selectFrom("callups")
+    .select("event_id")
+    .where("event_id", "=", match.id)
+    .where("membership_id", "=", memberId)
+    .executeTakeFirst();
+  if (!callup) return;
+  const event = toNoticedEvent(match);
+  await notify(
+    write,
+    "admins",
+    { kind: "called_player_out", event },
+    `out/${match.id}/${memberId}`,
+  );
+}
+
 export async function setAvailability(
-  { db, team, now }: TeamWrite,
+  write: TeamWrite,
   { caller, params, body: { answer, reason = null } }: Call<"setAvailability">,
 ): Promise<void> {
+  const { db, team, now } = write;
   const event = await requireEvent(db, team.id, params.eventId);
   await requireMembers(db, team.id, [params.memberId]);
   if (event.status === "cancelled") throw new ApiError("answer_to_cancelled");
@@ -27,4 +51,5 @@ export async function setAvailability(
     .values({ ...whose, answer, reason })
     .onConflict((row) => row.columns(["event_id", "membership_id"]).doUpdateSet({ answer, reason }))
     .execute();
+  if (answer === "out" && event.startsAt > now) await warnIfCalledUp(write, event, params.memberId);
 }

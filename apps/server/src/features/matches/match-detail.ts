@@ -47,11 +47,18 @@ export const selectMatchDetail = batched(
       .where("event_id", "=", given.matchId)
       .where("membership_id", "=", given.memberId)
       .where((eb) => eb.not(eb.ref("counts")));
+    const reason = db
+      .selectFrom("availability")
+      .select("reason")
+      .where("event_id", "=", given.matchId)
+      .where("membership_id", "=", given.memberId);
     const modifiers = sql<ModifierSettings>`coalesce(sheet.settings, ${settingsOf(given.teamId)}) -> 'modifiers'`;
 
     return matchSummaries(db, given)
       .select((eb) => [
         jsonArrayFrom(matchPeople(db, given).where(isInMatch)).as("people"),
+        "e.note",
+        reason.as("reason"),
         callupsOf(db, given.matchId).as("callups"),
         jsonObjectFrom(
           savedLineups(db, given.matchId).where("l.membership_id", "=", given.memberId),

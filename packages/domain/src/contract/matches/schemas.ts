@@ -40,6 +40,8 @@ const matchManager = z.object({
 
 const matchDetail = matchSummary.extend({
   people: z.array(matchPerson).describe("Everyone whom the match's ids name, by name."),
+  note: z.string().nullable(),
+  reason: z.string().nullable().describe("What the caller added to their answer."),
   callups: z.array(id),
   myLineup: savedLineup.nullable(),
   lineupVoided: z

@@ -19,6 +19,7 @@ export const notice = z.discriminatedUnion("kind", [
     kind: z.enum([
       "called_up",
       "call_up_dropped",
+      "called_player_out",
       "answer_missing",
       "event_moved",
       "event_cancelled",

@@ -16,6 +16,7 @@ export function screenOf(notice: Notice): string {
   const { kind, event, count = 1 } = notice;
   if (kind === "lineup_missing" || kind === "lineup_needs_resave")
     return `/match/${event.id}/lineup`;
+  if (kind === "called_player_out") return `/match/${event.id}/callups`;
   if (kind === "ratings_waiting") return `/match/${event.id}/ratings`;
   if (kind === "event_deleted" || count > 1) return "/calendar";
   return eventScreen(event);

@@ -1,6 +1,6 @@
 import type { EventDetail, Invitee } from "@fantamates/domain/contract/events/schemas";
 import { byAnswer } from "@fantamates/domain/rules/availability";
-import { Banner, Button, Card, Row, RowGroup, Text } from "@fantamates/ui";
+import { Banner, Button, Row, RowGroup } from "@fantamates/ui";
 import { router } from "expo-router";
 import CalendarPlus from "lucide-react-native/icons/calendar-plus";
 import Shirt from "lucide-react-native/icons/shirt";
@@ -15,6 +15,7 @@ import { StackScreen } from "../../../shell/StackScreen";
 import { ReasonRow } from "../../availability/ReasonRow";
 import { useAnswer, useIsOpenToAnswers, useLatestAnswers } from "../../availability/use-answer";
 import { eventTitle } from "../event-title";
+import { EventNote } from "../EventNote";
 import { WithEvent } from "../WithEvent";
 import { useAddToCalendar } from "./add-to-calendar";
 import { CoachLinks } from "./CoachLinks";
@@ -46,11 +47,7 @@ function EventPage({ event }: { event: EventDetail }): ReactNode {
     >
       {me && <RefusedAnswer event={event} me={me} />}
       <EventCard event={event} me={me} />
-      {event.note ? (
-        <Card title={t("events.fields.note")}>
-          <Text>{event.note}</Text>
-        </Card>
-      ) : null}
+      <EventNote note={event.note} />
       <RowGroup>
         {isOpen && me?.answer && <ReasonRow event={event} me={me} />}
         <Row

@@ -1,0 +1,17 @@
+import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
+import { RowGroup } from "@fantamates/ui";
+import type { ReactNode } from "react";
+
+import { useMembership } from "../../../data/membership";
+import { ReasonRow } from "../../availability/ReasonRow";
+
+export function OwnReason({ match }: { match: MatchDetail }): ReactNode {
+  const { id } = useMembership().member;
+  const { answer, reason } = match;
+  if (answer !== "out") return null;
+  return (
+    <RowGroup>
+      <ReasonRow event={match} me={{ id, answer, reason }} />
+    </RowGroup>
+  );
+}
