@@ -11,7 +11,7 @@ test("a joiner says who they are, the coach confirms, and the two become one", a
   const tom = await joinClub(server, club.code, "Tom K.");
   await openAs(tom);
   await expect(page.getByText(/There is a Tom Keller/)).toBeVisible();
-  await page.getByRole("button", { name: "That's me" }).click();
+  await page.getByRole("button", { name: "That’s me" }).click();
   const waiting = page.getByText("Waiting for an admin to confirm that you are Tom Keller.", {
     exact: true,
   });
@@ -37,7 +37,7 @@ test("a joiner under a nickname finds their name on the roster", async ({
   const tank = await joinClub(server, club.code, "The Tank");
   await openAs(tank);
   await page.getByRole("button", { name: "Find my name" }).click();
-  await page.getByRole("button", { name: "That's me: Tom Keller" }).click();
+  await page.getByRole("button", { name: "That’s me: Tom Keller" }).click();
   await page.getByRole("button", { name: "Done" }).click();
 
   expect((await tank.api.getOwnClaim({ teamId: club.teamId })).claimedId).toBe(club.picks[2]);

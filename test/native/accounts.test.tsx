@@ -139,7 +139,7 @@ describe("claims", () => {
     app.script.setOwnClaim = ({ body }) => {
       app.script.getOwnClaim = { ...unanswered, claimedId: body.playerId };
     };
-    await tap("That's me: L. Rossi");
+    await tap("That’s me: L. Rossi");
     expect(await screen.findByText(/confirm that you are L. Rossi/)).toBeOnTheScreen();
   });
 

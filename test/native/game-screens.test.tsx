@@ -40,6 +40,8 @@ const MATCH: MatchDetail = {
   rank: null,
   managerCount: 0,
   people: [...SQUAD],
+  note: null,
+  reason: null,
   callups: PICKS,
   myLineup: null,
   lineupVoided: false,

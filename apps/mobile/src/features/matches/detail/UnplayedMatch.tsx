@@ -17,6 +17,7 @@ import { useMembership } from "../../../data/membership";
 import { useRefresh } from "../../../data/refresh";
 import { useFormat } from "../../../i18n/format";
 import { StackScreen } from "../../../shell/StackScreen";
+import { EventNote } from "../../events/EventNote";
 import { useOpenBuilder } from "../../lineups/lineup-state";
 import { lineupOf, useLineupWrite } from "../../lineups/lineup-write";
 import { LineupNotes } from "../../lineups/LineupNotes";
@@ -30,6 +31,7 @@ import { WhenAndWhere } from "../WhenAndWhere";
 import { CallupRow } from "./CallupRow";
 import { calledUpPeople } from "./match-people";
 import { MatchLinks } from "./MatchLinks";
+import { OwnReason } from "./OwnReason";
 
 function CountdownCard({ match }: { match: MatchDetail }): ReactNode {
   const { t } = useTranslation();
@@ -98,7 +100,9 @@ export function UnplayedMatch({ match }: { match: MatchDetail }): ReactNode {
                 message={t("matches.cancelled.message")}
               />
             )}
+            <EventNote note={match.note} />
             {isOn && <OwnAvailability match={match} />}
+            {isOn && <OwnReason match={match} />}
             <OwnLineup match={match} />
             <MatchLinks match={match} />
           </>
