@@ -8,7 +8,7 @@ import { Section } from "../layout/Section";
 import { useGutter } from "../layout/use-gutter";
 import { type Refresh, useRefreshControl } from "../layout/use-refresh-control";
 import { space } from "../theme/measures";
-import { type Cell, CellsContext, renderCell } from "./list-cells";
+import { type Cell, CellsContext, renderCell } from "./cell-frames";
 import { ListCell } from "./ListCell";
 
 interface ListSection<Item> {
