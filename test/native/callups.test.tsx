@@ -96,3 +96,13 @@ test("the ticks outlast a meeting after kickoff and a lack of signal", async () 
     meetAt: "2100-01-10T13:00:00.000Z",
   });
 });
+
+test("the call-up names those on it who have answered Out", async () => {
+  const candidates = ["Ada", "Bea", "Cleo"].map((name, at) =>
+    aCandidate(at, name, { answer: "out" }),
+  );
+  await openApp(PAGE, {
+    script: { getCallupSheet: { ...SHEET, candidates, calledUp: [uuid(0), uuid(2)] } },
+  });
+  expect(await screen.findByText("Ada and Cleo")).toBeOnTheScreen();
+});

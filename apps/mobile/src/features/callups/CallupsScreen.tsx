@@ -1,5 +1,5 @@
 import type { CallupSheet, Candidate } from "@fantamates/domain/contract/callups/schemas";
-import { Chip, EmptyState, GroupedList, space, TimeField, XStack } from "@fantamates/ui";
+import { Banner, Chip, EmptyState, GroupedList, space, TimeField, XStack } from "@fantamates/ui";
 import { router, useLocalSearchParams } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
 import Users from "lucide-react-native/icons/users";
@@ -26,6 +26,10 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
   const checklist = useChecklist(sheet);
   const { ticked, edit } = checklist;
   const squad = candidates.filter(({ id }) => ticked.has(id));
+  // From the stored call-up, so that ticking never moves the list under the thumb.
+  const dropouts = candidates
+    .filter(({ id, answer }) => answer === "out" && sheet.calledUp.includes(id))
+    .map(({ name }) => name);
 
   function shortcut(label: string, isChosen: (candidate: Candidate) => boolean): ReactNode {
     const ids = candidates.filter(isChosen).map(({ id }) => id);
@@ -45,6 +49,13 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
       <GroupedList
         above={
           <>
+            {dropouts.length > 0 && (
+              <Banner
+                tone="warning"
+                title={t("callups.warnings.out")}
+                message={format.list(dropouts)}
+              />
+            )}
             <TimeField
               optional
               label={t("events.fields.meetTime")}
