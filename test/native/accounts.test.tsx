@@ -126,7 +126,7 @@ test("deleting the account asks first, then leaves no token", async () => {
 
 test("a last admin is told what stands in the way", async () => {
   await openApp("/account/delete", { script: { getDeletionObstacles: { lastAdminOf: [TEAM] } } });
-  expect(await screen.findByText(/this team's only admin/)).toBeOnTheScreen();
+  expect(await screen.findByText(/this team’s only admin/)).toBeOnTheScreen();
   expect(screen.getByRole("button", { name: "Delete my account" })).toBeDisabled();
 });
 
