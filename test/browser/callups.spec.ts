@@ -12,7 +12,7 @@ async function sendOnWhatsApp(page: Page) {
   return new URL((await opened).url()).searchParams.get("text");
 }
 
-test("acceptance check 9: three players are ticked, and Share sends their names", async ({
+test("three players are ticked, and Share sends their names", async ({
   page,
   club,
   openAs,
