@@ -32,7 +32,7 @@ const OUTCOME = { added: 1, changed: 0, skipped: 0 };
 
 async function press(name: string, role = "button") {
   const control = await screen.findByRole(role, { name });
-  await act(async () => void fireEvent.press(control));
+  await act(async () => fireEvent.press(control));
 }
 
 function offerFile(size: number) {

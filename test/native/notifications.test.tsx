@@ -108,7 +108,7 @@ test("a switch takes its reminders off the phone, and tapping one opens its scre
   await waitFor(() => expect(scheduledTitles()).toEqual(["ASD Aurora: Pick your lineup"]));
 
   const [onTap] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
-  act(() => onTap({ notification: { request: mockPhone.scheduled[0] } }));
+  await act(async () => onTap({ notification: { request: mockPhone.scheduled[0] } }));
 
   expect(await screen.findByRole("heading", { name: "Your lineup" })).toBeOnTheScreen();
 });

@@ -85,7 +85,7 @@ test("with a process killed and connections cut, nothing acknowledged is lost an
   await locked;
 
   // Holding the standings stops the publish halfway, where its process is then killed.
-  let published;
+  let published: Promise<unknown> | undefined;
   await db.transaction().execute(async (tx) => {
     await sql`lock table standings in share mode`.execute(tx);
     const body = { ratings: ratingsFor(club), saveId: randomUUID(), baseVersion: 0 };
@@ -164,7 +164,7 @@ test("on SIGTERM a request under way is finished before the process ends", async
   const running = await start();
   const { teamId, coach } = await createClub(running);
 
-  let added;
+  let added: Promise<unknown> | undefined;
   await db.transaction().execute(async (tx) => {
     await sql`lock table memberships in share mode`.execute(tx);
     added = coach.attempt("addMember", { teamId, body: { name: "Ugo Neri" } });
