@@ -12,11 +12,7 @@ async function sendOnWhatsApp(page: Page) {
   return new URL((await opened).url()).searchParams.get("text");
 }
 
-test("three players are ticked, and Share sends their names", async ({
-  page,
-  club,
-  openAs,
-}) => {
+test("three players are ticked, and Share sends their names", async ({ page, club, openAs }) => {
   const { teamId, coach, player } = club;
   const { id } = await coach.api.createEvent({
     teamId,

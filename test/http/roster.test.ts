@@ -6,6 +6,18 @@ import { startTestServer } from "../support/server";
 const server = await startTestServer();
 
 describe("players without an account", () => {
+  test("are added once by a repeated call, and twice by two calls", async () => {
+    const { coach, teamId } = await createEmptyClub(server);
+    const add = (saveId: string) =>
+      coach.api.addMember({ teamId, body: { name: "Luca Rossi", saveId } });
+
+    const [first, repeat, namesake] = await Promise.all([add("a"), add("a"), add("b")]);
+
+    expect(repeat).toEqual(first);
+    expect(namesake.id).not.toBe(first.id);
+    expect((await coach.api.listMembers({ teamId })).members).toHaveLength(3);
+  });
+
   test("start as midfielders at 10, and can be renamed but not made admins", async () => {
     const { coach, teamId } = await createEmptyClub(server);
     const guest = await coach.api.addMember({ teamId, body: { name: " Ángel Ruiz " } });

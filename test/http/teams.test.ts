@@ -178,3 +178,16 @@ test("deleting a team takes its records, and leaves accounts and other teams alo
     expect(await rows.execute()).toEqual([]);
   }
 });
+
+test("repeating the call that created a team creates no second one", async () => {
+  const [anna, luca] = [await signUp(server), await signUp(server)];
+  const body = { ...DETAILS, saveId: "a" };
+
+  const [first, repeat] = await Promise.all(
+    [anna, anna].map(({ api }) => api.createTeam({ body })),
+  );
+
+  expect(repeat).toEqual(first);
+  expect((await anna.api.getMe()).memberships).toHaveLength(1);
+  expect((await luca.api.createTeam({ body })).team.id).not.toBe(first!.team.id);
+});

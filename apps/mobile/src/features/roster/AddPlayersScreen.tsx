@@ -8,6 +8,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamMutation, useTeamQuery } from "../../data/team-queries";
+import { newId } from "../../device/ids";
 import { useApiForm } from "../../forms/api-form";
 import { FormProblem, FormSegmentedField, FormTextField } from "../../forms/fields";
 import { goBack } from "../../shell/navigation";
@@ -66,12 +67,14 @@ export function AddPlayersScreen(): ReactNode {
   const count = useTeamQuery("getTeamSetup").data?.players.length;
   const add = useTeamMutation("addMember");
   const [added, setAdded] = useState<Member[]>([]);
+  const [saveId, setSaveId] = useState(newId);
   const form = useApiForm("addMember", {
     defaultValues: { name: "", role: DEFAULT_ROLE },
-    toBody: (values) => values,
+    toBody: (values) => ({ ...values, saveId }),
     onSubmit: (body) => add.mutateAsync({ body }),
     onDone: (player): void => {
       setAdded((earlier) => [player, ...earlier]);
+      setSaveId(newId());
       form.setFocus("name");
       form.reset({ name: "", role: player.role }, { keepDirtyValues: false });
     },

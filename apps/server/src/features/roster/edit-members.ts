@@ -6,6 +6,7 @@ import type { Member } from "@fantamates/domain/contract/roster/member";
 import type { NewPlayer, PlayerChange } from "@fantamates/domain/contract/roster/schemas";
 import { DEFAULT_COST, DEFAULT_ROLE } from "@fantamates/domain/rules/roles";
 
+import { repeatableId } from "../../db/repeatable-id";
 import { rowsOf } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { reviewLineups } from "../lineups/review";
@@ -43,9 +44,14 @@ export async function addPlayers(
   return members;
 }
 
-export async function addPlayer(write: TeamWrite, player: NewPlayer): Promise<Member> {
-  const member = asMember(player);
-  await insertMembers(write, [member]);
+export async function addPlayer(write: TeamWrite, player: Body<"addMember">): Promise<Member> {
+  const member = { ...asMember(player), id: repeatableId(write.team.id, player) };
+  const earlier = await write.db
+    .selectFrom("memberships")
+    .select("id")
+    .where("id", "=", member.id)
+    .executeTakeFirst();
+  if (!earlier) await insertMembers(write, [member]);
   return member;
 }
 

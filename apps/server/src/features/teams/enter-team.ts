@@ -7,6 +7,7 @@ import { DEFAULT_COST, DEFAULT_ROLE } from "@fantamates/domain/rules/roles";
 import { defaultSettings } from "@fantamates/domain/rules/settings";
 import type { Insertable } from "kysely";
 
+import { repeatableId } from "../../db/repeatable-id";
 import type { Database, Tables } from "../../db/tables";
 import { lockTeam } from "../../team-lock/lock-team";
 import { lockAccount } from "../accounts/account";
@@ -29,12 +30,20 @@ async function lockNewcomer(db: Database, userId: string): Promise<Newcomer> {
 export async function createTeam(
   db: Database,
   userId: string,
-  { name, format, season, timeZone }: Body<"createTeam">,
+  body: Body<"createTeam">,
 ): Promise<Membership> {
   const creator = await lockNewcomer(db, userId);
+  const teamId = repeatableId(userId, body);
+  const earlier = await db
+    .selectFrom("teams")
+    .select("id")
+    .where("id", "=", teamId)
+    .executeTakeFirst();
+  if (earlier) return readMembership(db, { userId, teamId });
   await requireRoomForTeam(db, userId);
 
-  const [teamId, seasonId] = [randomUUID(), randomUUID()];
+  const { name, format, season, timeZone } = body;
+  const seasonId = randomUUID();
   await db
     .insertInto("teams")
     .values({

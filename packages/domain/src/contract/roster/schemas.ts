@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { LIMITS } from "../../rules/limits";
-import { cost, id, onePerMember, personName, role } from "../fields";
+import { cost, id, onePerMember, personName, role, versionedSave } from "../fields";
 import type { SchemasFor } from "../route";
 import { member } from "./member";
 import type { rosterRoutes } from "./routes";
@@ -35,7 +35,11 @@ export const rosterSchemas = {
       former: z.array(formerMember).describe("Empty unless the caller is an admin."),
     }),
   },
-  addMember: { summary: "Add a player who has no account.", body: newPlayer, reply: member },
+  addMember: {
+    summary: "Add a player who has no account.",
+    body: newPlayer.extend({ saveId: versionedSave.saveId }),
+    reply: member,
+  },
   updatePlayers: {
     summary: "Set the roles or costs of many players, all or none.",
     body: z.object({

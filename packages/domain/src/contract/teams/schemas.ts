@@ -4,7 +4,7 @@ import { readInviteCode } from "../../rules/invite-code";
 import { LIMITS } from "../../rules/limits";
 import { FORMATS } from "../../rules/settings";
 import { eventBrief } from "../events/event";
-import { line, problem, timeZone } from "../fields";
+import { line, problem, timeZone, versionedSave } from "../fields";
 import { member } from "../roster/member";
 import type { SchemasFor } from "../route";
 import type { teamsRoutes } from "./routes";
@@ -46,7 +46,7 @@ export type TeamSetup = z.infer<typeof teamSetup>;
 export const teamsSchemas = {
   createTeam: {
     summary: "Create a team, with the caller as its first admin.",
-    body: details.extend({ format: z.literal(FORMATS) }),
+    body: details.extend({ format: z.literal(FORMATS), saveId: versionedSave.saveId }),
     reply: membership,
   },
   getInvitation: {

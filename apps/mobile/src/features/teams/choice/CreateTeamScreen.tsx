@@ -1,11 +1,12 @@
 import { seasonLabelOn } from "@fantamates/domain/rules/season-label";
 import { type Format, FORMATS } from "@fantamates/domain/rules/settings";
 import { MainAction } from "@fantamates/ui";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "../../../data/account-queries";
 import { useServerClock } from "../../../data/server-time";
+import { newId } from "../../../device/ids";
 import { useApiForm } from "../../../forms/api-form";
 import { FormProblem, FormSegmentedField, FormTextField } from "../../../forms/fields";
 import { deviceTimeZone } from "../../../i18n/format";
@@ -24,9 +25,10 @@ export function CreateTeamScreen(): ReactNode {
   const openTeam = useOpenTeam();
   const create = useApiMutation("createTeam");
   const defaultValues: NewTeam = { name: "", format: 5, season: seasonLabelOn(clock()) };
+  const [saveId] = useState(newId);
   const form = useApiForm("createTeam", {
     defaultValues,
-    toBody: (values) => ({ ...values, timeZone: deviceTimeZone() }),
+    toBody: (values) => ({ ...values, saveId, timeZone: deviceTimeZone() }),
     onSubmit: (body) => create.mutateAsync({ body }),
     onDone: ({ team }) => openTeam(team.id),
   });
