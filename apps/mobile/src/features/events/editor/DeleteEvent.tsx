@@ -21,7 +21,12 @@ const RECORD_KINDS = [
   "answers",
 ] as const;
 
-export function DeleteEvent({ event, scope }: EventInScope): ReactNode {
+interface DeleteEventProps extends EventInScope {
+  /** Lets the form go, so that leaving does not ask about edits to a deleted event. */
+  onAgreed: () => void;
+}
+
+export function DeleteEvent({ event, scope, onAgreed }: DeleteEventProps): ReactNode {
   const { t } = useTranslation();
   const teamId = useMembership().team.id;
   const api = useApi();
@@ -54,6 +59,7 @@ export function DeleteEvent({ event, scope }: EventInScope): ReactNode {
       destructive: true,
     });
     if (!agreed) return;
+    onAgreed();
     await remove.mutateAsync(target);
     toast(t("events.delete.done", { count }));
     startAfresh("/calendar");
