@@ -9,7 +9,7 @@ export function databaseUrl(name: string) {
   return url.href;
 }
 
-async function administer(statement: string) {
+export async function administer(statement: string) {
   const client = new pg.Client(connectionTo(databaseUrl("postgres")));
   await client.connect();
   await client.query(statement).finally(() => client.end());

@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { expect, onTestFinished, test, vi } from "vitest";
 
 import { type Club, createClub, joinClub, type Person, signUp } from "../support/club";
+import { administer } from "../support/databases";
 import { httpClient } from "../support/http";
 import { openMailbox } from "../support/mailbox";
 import { createDeployment } from "./support/deployment";
@@ -157,6 +158,28 @@ test("mail waits out an SMTP outage, and the log names no address or token", asy
   expect(reopened.allTo(email)).toHaveLength(1);
   expect(log()).toContain('"route":"getMe"');
   for (const secret of [email, sessionToken]) expect(log()).not.toContain(secret);
+});
+
+test("a database outage in the middle of a job ends neither the process nor its later jobs", async () => {
+  const onRcptTo = vi.fn((_address, _session, accept) => accept()).mockImplementationOnce(() => {});
+  const { databaseName, mailbox, start } = await createDeployment({ onRcptTo });
+  const running = await start();
+  const { attempt } = await signUp(running);
+  await expect.poll(() => onRcptTo).toHaveBeenCalled();
+
+  await administer(`alter database ${databaseName} allow_connections false`);
+  await administer(
+    `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${databaseName}'`,
+  );
+  await expect.poll(() => attempt("getHealth")).toMatchObject({ code: "unavailable" });
+  const [, , acceptHeldMail] = onRcptTo.mock.calls[0]!;
+  acceptHeldMail();
+  await expect.poll(running.output).toContain("restarting the job runner");
+  await administer(`alter database ${databaseName} allow_connections true`);
+
+  const newcomer = await signUp(running);
+  expect((await mailbox.nextTo(newcomer.email)).text).toContain("token=");
+  expect(await running.kill("SIGTERM")).toBe(0);
 });
 
 test("on SIGTERM a request under way is finished before the process ends", async () => {

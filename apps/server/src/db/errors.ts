@@ -1,5 +1,5 @@
-// SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown), then the socket's own.
-const LOSS_CODES = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
+// SQLSTATE 08 (connection), 53 (resources), 55000 (closed) and 57P (shutdown), then the socket's own.
+const LOSS_CODES = /^(08|53|55000|57P|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH)/;
 // pg gives these no code.
 const LOSS_MESSAGES = /connection terminated|connection error|trying to connect/i;
 

@@ -1,3 +1,6 @@
+import { once } from "node:events";
+import { setTimeout as pause } from "node:timers/promises";
+
 import { parseCronItems, run, type Runner, type Task } from "graphile-worker";
 import type { Pool } from "pg";
 
@@ -8,6 +11,8 @@ import type { Services } from "../services";
 import type { Job } from "./job";
 import { tidyUpJob } from "./tidy-up";
 import { workerLogger } from "./worker-log";
+
+const RESTART_MS = 1000;
 
 const jobs: Job<unknown>[] = [sendMailJob, tidyUpJob, ...accountJobs, ...notificationJobs];
 
@@ -23,11 +28,13 @@ function asTask(job: Job<unknown>, services: Services): Task {
   };
 }
 
-export function startWorker(pool: Pool, services: Services): Promise<Runner> {
+function startRunner(pool: Pool, services: Services): Promise<Runner> {
   return run({
     pgPool: pool,
     concurrency: 2,
     noHandleSignals: true,
+    // Without batching, nothing awaits the record of how a job ended, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: workerLogger(services.log),
     taskList: Object.fromEntries(jobs.map((job) => [job.name, asTask(job, services)])),
     parsedCronItems: parseCronItems(
@@ -36,4 +43,28 @@ export function startWorker(pool: Pool, services: Services): Promise<Runner> {
       ),
     ),
   });
+}
+
+/** A runner gives up when it cannot record how a job ended, so another then takes its place. */
+export async function startWorker(
+  pool: Pool,
+  services: Services,
+): Promise<{ stop: () => Promise<void> }> {
+  const stopping = new AbortController();
+  const stopAsked = once(stopping.signal, "abort").then(() => true);
+
+  async function keepRunning(runner: Runner | undefined): Promise<void> {
+    const mustStop = await Promise.race([runner?.promise ?? pause(RESTART_MS), stopAsked]);
+    if (mustStop) return runner?.stop();
+    services.log.warn("restarting the job runner");
+    return keepRunning(await startRunner(pool, services).catch(() => undefined));
+  }
+
+  const running = keepRunning(await startRunner(pool, services));
+  return {
+    stop() {
+      stopping.abort();
+      return running;
+    },
+  };
 }
