@@ -6,11 +6,11 @@ import { useTranslation } from "react-i18next";
 import { useApiMutation } from "../../data/account-queries";
 import { useMe } from "../../data/me";
 import { useApiForm } from "../../forms/api-form";
-import { FormProblem, FormTextField } from "../../forms/fields";
+import { FormProblem } from "../../forms/fields";
 import { goBack } from "../../shell/navigation";
 import { StackScreen } from "../../shell/StackScreen";
 import { AvatarEditor } from "../avatars/AvatarEditor";
-import { INPUT_KINDS } from "./input-kinds";
+import { AccountField } from "./AccountField";
 
 /** With `first`, it greets an account that a magic link has just made, which has no name yet. */
 export function EditProfileScreen(): ReactNode {
@@ -40,15 +40,7 @@ export function EditProfileScreen(): ReactNode {
       }
     >
       <AvatarEditor />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t("accounts.fields.name")}
-        hint={t("accounts.fields.nameHint")}
-        {...INPUT_KINDS.name}
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-      />
+      <AccountField form={form} name="displayName" kind="name" />
       <FormProblem form={form} />
     </StackScreen>
   );

@@ -7,9 +7,9 @@ import { useTranslation } from "react-i18next";
 import { useApiAction, useApiMutation } from "../../../data/account-queries";
 import { useMe } from "../../../data/me";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
+import { FormProblem } from "../../../forms/fields";
 import { StackScreen } from "../../../shell/StackScreen";
-import { INPUT_KINDS } from "../input-kinds";
+import { AccountField } from "../AccountField";
 
 export function AddressScreen(): ReactNode {
   const { t } = useTranslation();
@@ -67,13 +67,11 @@ export function AddressScreen(): ReactNode {
         busy={resend.isPending}
       />
       <Section title={t("accounts.address.wrong")}>
-        <FormTextField
-          control={form.control}
+        <AccountField
+          form={form}
           name="email"
-          label={t("accounts.fields.email")}
+          kind="email"
           hint={t("accounts.address.correctHint")}
-          {...INPUT_KINDS.email}
-          onSubmitEditing={form.submit}
         />
         <FormProblem form={form} />
       </Section>

@@ -1,15 +1,14 @@
-import { Button } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
 import { useSession } from "../../../state/session";
+import { AccountField } from "../AccountField";
 import { EntranceScreen } from "../entrance/EntranceScreen";
 import { OtherWayIn } from "../entrance/OtherWayIn";
-import { INPUT_KINDS } from "../input-kinds";
+import { SubmitButton } from "../entrance/SubmitButton";
 
 export function ConfirmWithPassword({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();
@@ -26,20 +25,8 @@ export function ConfirmWithPassword({ token }: { token: string }): ReactNode {
 
   return (
     <EntranceScreen title={t("accounts.confirm.title")} intro={t("accounts.confirm.intro")}>
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t("accounts.fields.password")}
-        {...INPUT_KINDS.currentPassword}
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-      />
-      <FormProblem form={form} />
-      <Button
-        label={t("accounts.confirm.submit")}
-        onPress={form.submit}
-        busy={form.formState.isSubmitting}
-      />
+      <AccountField form={form} name="password" kind="password" />
+      <SubmitButton form={form} label={t("accounts.confirm.submit")} />
       <OtherWayIn
         question={t("accounts.signIn.noPassword")}
         label={t("accounts.signIn.useLink")}

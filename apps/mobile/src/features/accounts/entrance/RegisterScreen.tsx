@@ -1,4 +1,3 @@
-import { LIMITS } from "@fantamates/domain/rules/limits";
 import { Button } from "@fantamates/ui";
 import { router } from "expo-router";
 import Mail from "lucide-react-native/icons/mail";
@@ -7,13 +6,13 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
 import { useSession } from "../../../state/session";
 import { InvitationNote } from "../../teams/invites/InvitationNote";
-import { INPUT_KINDS } from "../input-kinds";
+import { AccountField } from "../AccountField";
 import { openEmailLink } from "./carried-address";
 import { EntranceScreen } from "./EntranceScreen";
 import { OtherWayIn } from "./OtherWayIn";
+import { SubmitButton } from "./SubmitButton";
 
 export function RegisterScreen(): ReactNode {
   const { t } = useTranslation();
@@ -31,38 +30,15 @@ export function RegisterScreen(): ReactNode {
   return (
     <EntranceScreen compact title={t("accounts.register.title")}>
       <InvitationNote />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label={t("accounts.fields.name")}
-        hint={t("accounts.fields.nameHint")}
-        {...INPUT_KINDS.name}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("email")}
-      />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t("accounts.fields.email")}
-        {...INPUT_KINDS.email}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormTextField
-        control={form.control}
+      <AccountField form={form} name="displayName" kind="name" next="email" />
+      <AccountField form={form} name="email" kind="email" next="password" />
+      <AccountField
+        form={form}
         name="password"
+        kind="newPassword"
         label={t("accounts.fields.password")}
-        hint={t("accounts.fields.passwordHint", { min: LIMITS.password.min })}
-        {...INPUT_KINDS.newPassword}
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
       />
-      <FormProblem form={form} />
-      <Button
-        label={t("accounts.register.submit")}
-        onPress={form.submit}
-        busy={form.formState.isSubmitting}
-      />
+      <SubmitButton form={form} label={t("accounts.register.submit")} />
       <Button
         variant="secondary"
         icon={Mail}

@@ -5,13 +5,13 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
 import { useSession } from "../../../state/session";
 import { InvitationNote } from "../../teams/invites/InvitationNote";
-import { INPUT_KINDS } from "../input-kinds";
+import { AccountField } from "../AccountField";
 import { openEmailLink } from "./carried-address";
 import { EntranceScreen } from "./EntranceScreen";
 import { OtherWayIn } from "./OtherWayIn";
+import { SubmitButton } from "./SubmitButton";
 
 export function SignInScreen(): ReactNode {
   const { t } = useTranslation();
@@ -30,28 +30,9 @@ export function SignInScreen(): ReactNode {
     <EntranceScreen title={t("accounts.signIn.title")}>
       {hasExpired && <Banner message={t("accounts.signIn.expired")} />}
       <InvitationNote />
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t("accounts.fields.email")}
-        {...INPUT_KINDS.email}
-        enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t("accounts.fields.password")}
-        {...INPUT_KINDS.currentPassword}
-        enterKeyHint="go"
-        onSubmitEditing={form.submit}
-      />
-      <FormProblem form={form} />
-      <Button
-        label={t("accounts.signIn.title")}
-        onPress={form.submit}
-        busy={form.formState.isSubmitting}
-      />
+      <AccountField form={form} name="email" kind="email" next="password" />
+      <AccountField form={form} name="password" kind="password" />
+      <SubmitButton form={form} label={t("accounts.signIn.title")} />
       <OtherWayIn
         question={t("accounts.signIn.noPassword")}
         label={t("accounts.signIn.useLink")}

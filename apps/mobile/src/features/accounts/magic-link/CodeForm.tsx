@@ -5,8 +5,8 @@ import { useTranslation } from "react-i18next";
 import { useApiAction } from "../../../data/account-queries";
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
-import { INPUT_KINDS } from "../input-kinds";
+import { AccountField } from "../AccountField";
+import { SubmitButton } from "../entrance/SubmitButton";
 import type { MagicSignIn } from "./magic-sign-in";
 
 interface CodeFormProps {
@@ -34,20 +34,8 @@ export function CodeForm({ email, onVerified }: CodeFormProps): ReactNode {
 
   return (
     <>
-      <FormTextField
-        control={form.control}
-        name="code"
-        label={t("accounts.fields.code")}
-        {...INPUT_KINDS.code}
-        autoFocus
-        onSubmitEditing={form.submit}
-      />
-      <FormProblem form={form} />
-      <Button
-        label={t("common.continue")}
-        onPress={form.submit}
-        busy={form.formState.isSubmitting}
-      />
+      <AccountField form={form} name="code" kind="code" />
+      <SubmitButton form={form} label={t("common.continue")} />
       <Button
         variant="secondary"
         label={t("accounts.link.sendAnother")}

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
 import { goBack } from "../../../shell/navigation";
 import { useSession } from "../../../state/session";
+import { AccountField } from "../AccountField";
 import { useCarriedAddress } from "../entrance/carried-address";
 import { EntranceScreen } from "../entrance/EntranceScreen";
-import { INPUT_KINDS } from "../input-kinds";
+import { SubmitButton } from "../entrance/SubmitButton";
 import { CodeForm } from "./CodeForm";
 import { stopOnTheWay } from "./magic-sign-in";
 
@@ -53,20 +53,8 @@ export function EmailLinkScreen(): ReactNode {
 
   return (
     <EntranceScreen compact title={t("accounts.link.title")} intro={t("accounts.link.intro")}>
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t("accounts.fields.email")}
-        {...INPUT_KINDS.email}
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-      />
-      <FormProblem form={form} />
-      <Button
-        label={t("accounts.link.send")}
-        onPress={form.submit}
-        busy={form.formState.isSubmitting}
-      />
+      <AccountField form={form} name="email" kind="email" />
+      <SubmitButton form={form} label={t("accounts.link.send")} />
       <Button variant="secondary" label={t("accounts.link.haveCode")} onPress={askForCode} />
       <Button
         variant="quiet"

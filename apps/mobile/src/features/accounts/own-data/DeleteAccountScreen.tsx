@@ -6,10 +6,10 @@ import { useApiQuery } from "../../../data/account-queries";
 import { useApi } from "../../../data/api";
 import { useMe } from "../../../data/me";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
+import { FormProblem } from "../../../forms/fields";
 import { StackScreen } from "../../../shell/StackScreen";
 import { useSession } from "../../../state/session";
-import { INPUT_KINDS } from "../input-kinds";
+import { AccountField } from "../AccountField";
 import { ForgottenPassword } from "../password/ForgottenPassword";
 import { usePasswordQuestion } from "../password/password-question";
 import { LastAdminCard } from "./LastAdminCard";
@@ -76,13 +76,7 @@ export function DeleteAccountScreen(): ReactNode {
       <Topic name="kept" />
       {question.isAsked && !isBlocked && (
         <>
-          <FormTextField
-            control={form.control}
-            name="password"
-            label={t("accounts.fields.password")}
-            {...INPUT_KINDS.currentPassword}
-            onSubmitEditing={form.submit}
-          />
+          <AccountField form={form} name="password" kind="password" />
           <ForgottenPassword onProved={question.waive} />
         </>
       )}

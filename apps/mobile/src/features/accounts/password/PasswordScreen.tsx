@@ -1,4 +1,3 @@
-import { LIMITS } from "@fantamates/domain/rules/limits";
 import { Banner, Button, MainAction, Text, useToast } from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -6,10 +5,10 @@ import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "../../../data/account-queries";
 import { useApiForm } from "../../../forms/api-form";
-import { FormProblem, FormTextField } from "../../../forms/fields";
+import { FormProblem } from "../../../forms/fields";
 import { goBack } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
-import { INPUT_KINDS } from "../input-kinds";
+import { AccountField } from "../AccountField";
 import { ForgottenPassword } from "./ForgottenPassword";
 import { usePasswordQuestion } from "./password-question";
 
@@ -62,26 +61,17 @@ export function PasswordScreen(): ReactNode {
       ) : null}
       {question.isAsked && (
         <>
-          <FormTextField
-            control={form.control}
+          <AccountField
+            form={form}
             name="currentPassword"
+            kind="password"
             label={t("accounts.fields.currentPassword")}
-            {...INPUT_KINDS.currentPassword}
-            enterKeyHint="next"
-            onSubmitEditing={() => form.setFocus("password")}
+            next="password"
           />
           <ForgottenPassword onProved={question.waive} />
         </>
       )}
-      <FormTextField
-        control={form.control}
-        name="password"
-        label={t("accounts.fields.newPassword")}
-        hint={t("accounts.fields.passwordHint", { min: LIMITS.password.min })}
-        {...INPUT_KINDS.newPassword}
-        enterKeyHint="done"
-        onSubmitEditing={form.submit}
-      />
+      <AccountField form={form} name="password" kind="newPassword" />
       <Text color="$muted">{t("accounts.password.signsOthersOut")}</Text>
       <FormProblem form={form} />
     </StackScreen>
