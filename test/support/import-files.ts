@@ -3,7 +3,7 @@ import path from "node:path";
 
 import writeXlsxFile from "write-excel-file/node";
 
-export const samplePath = (name: string) => path.join(__dirname, "../cases/imports", name);
+const samplePath = (name: string) => path.join(__dirname, "../cases/imports", name);
 export const sampleFile = (name: string) => readFileSync(samplePath(name));
 export const textFile = (...lines: string[]) => Buffer.from(lines.join("\n"));
 

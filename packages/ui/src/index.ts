@@ -3,7 +3,6 @@ export type { LucideIcon } from "lucide-react-native";
 
 export { UiProvider } from "./UiProvider";
 export { type ColorName, roleTones, themes, type Tone } from "./theme/colors";
-export { fontFamily } from "./theme/config";
 export {
   COLUMN_WIDTH,
   CONFINED_TEXT_SCALE,
@@ -14,7 +13,7 @@ export {
 } from "./theme/measures";
 export { type UiLabels, useColors } from "./theme/ui-context";
 
-export { Avatar, type Person } from "./basics/Avatar";
+export { Avatar } from "./basics/Avatar";
 export { Badge } from "./basics/Badge";
 export { Icon } from "./basics/Icon";
 export { Mark } from "./basics/Mark";
@@ -47,7 +46,7 @@ export { Stepper } from "./controls/Stepper";
 export { ChoiceField } from "./fields/ChoiceField";
 export { ChoiceSheet } from "./fields/ChoiceSheet";
 export { DateField, TimeField } from "./fields/DateTimeFields";
-export { Field, FieldRow } from "./fields/Field";
+export { FieldRow } from "./fields/Field";
 export { SegmentedField } from "./fields/SegmentedField";
 export { TextField, type TextFieldProps } from "./fields/TextField";
 

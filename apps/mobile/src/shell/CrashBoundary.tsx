@@ -21,7 +21,7 @@ function CrashScreen({ onLeave }: { onLeave: () => void }): ReactNode {
 }
 
 /** Keeps one screen's crash from taking the app with it, and reports it. */
-export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
   static override contextType = RuntimeContext;
   override state = { hasCrashed: false };
 
