@@ -62,9 +62,9 @@ test("signing out warns of unsent work, and leaves nothing for the next account"
   await expect(shown(page, "Some of your work is not sent")).toBeVisible();
   await tap(page, "Sign out anyway");
   await expect(page).toHaveURL("/sign-in");
-  expect(Object.keys(JSON.parse(await storedOn(page))).filter((key) => key !== "device")).toEqual(
-    [],
-  );
+  const stored = async () => Object.keys(JSON.parse(await storedOn(page)));
+  await expect.poll(async () => (await stored()).filter((key) => key !== "device")).toEqual([]);
+  expect((await club.player.attempt("getMe")).status).toBe(401);
 
   await signInByTapping(page, other.coach);
   await expect(page.getByRole("button", { name: /^Old Boys/ })).toBeVisible();
@@ -94,6 +94,23 @@ test("losing admin rights, and then membership, wipes what the device stored", a
   await coach.api.removeMember(deputy);
   await expect(page).toHaveURL("/start");
   await expect.poll(() => storedOn(page)).not.toContain(teamId);
+});
+
+test("a lost phone that is open signs out and forgets the fees at once", async ({
+  page,
+  club: { teamId, coach, picks },
+  openAs,
+}) => {
+  await coach.api.setFee({ teamId, memberId: picks[0]!, body: { amountDue: "987.65" } });
+  const listening = page.waitForResponse("**/me/stream");
+  await openAs(coach, "/manage/fees");
+  await listening;
+  await expect.poll(() => storedOn(page)).toContain("987.65");
+
+  await coach.api.signOut({ body: { everywhere: true } });
+  await expect(shown(page, "You were signed out.")).toBeVisible();
+  await expect(page.getByText("987.65")).toHaveCount(0);
+  expect(await storedOn(page)).not.toContain("987.65");
 });
 
 test("two tabs share one refresh, and follow each other out", async ({

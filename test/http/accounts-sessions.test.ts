@@ -1,3 +1,4 @@
+import { signOutKeyOf } from "@fantamates/domain/contract/accounts/sign-out-key";
 import { forgetExpiredTokens } from "@fantamates/server/features/accounts/jobs";
 import { describe, expect, test } from "vitest";
 
@@ -144,6 +145,25 @@ describe("signing out", () => {
     expect([await isSignedIn(first), await isSignedIn(here)]).toEqual([false, false]);
     expect((await refresh(here)).status).toBe(401);
     expect(await isSignedIn(elsewhere)).toBe(true);
+  });
+
+  test("a device's key ends its sign-in alone, however often it is sent", async () => {
+    const first = await signUp(server);
+    const here = (await refresh(first)).body;
+    const elsewhere = (await login(first.email)).body;
+    const body = { key: signOutKeyOf(first.refreshToken) };
+    await stranger.api.signOutByKey({ body });
+    await stranger.api.signOutByKey({ body });
+
+    expect([await isSignedIn(here), await isSignedIn(elsewhere)]).toEqual([false, true]);
+    expect((await refresh(here)).status).toBe(401);
+  });
+
+  test("that key signs nobody in", async () => {
+    const key = signOutKeyOf((await signUp(server)).refreshToken);
+    expect(await isSignedIn({ sessionToken: key })).toBe(false);
+    for (const refreshToken of [key, `.${key}`])
+      expect((await refresh({ refreshToken })).status).toBe(401);
   });
 
   test("everywhere ends the other devices too", async () => {

@@ -2,7 +2,15 @@ import { startServer } from "@fantamates/server/server";
 import { sql } from "kysely";
 import { expect, onTestFinished, test } from "vitest";
 
-import { createClub, createEmptyClub, joinClub } from "../support/club";
+import {
+  createClub,
+  createEmptyClub,
+  joinClub,
+  PASSWORD,
+  type Person,
+  signUp,
+} from "../support/club";
+import { httpClient } from "../support/http";
 import { startTestServer } from "../support/server";
 import { openStream } from "../support/stream";
 
@@ -78,9 +86,46 @@ test("after the listening connection is cut, clients are told to refetch", async
   const stream = await openStream(server.url, coach);
 
   await sql`select pg_terminate_backend(pid) from pg_stat_activity
-    where datname = current_database() and query = 'listen team_changes'`.execute(server.db);
+    where datname = current_database() and query like 'listen %'`.execute(server.db);
 
   await expect.poll(stream.changes).toEqual([{ teamId }]);
   await coach.api.addMember({ teamId, body: { name: "Ugo Neri" } });
   await expect.poll(stream.changes).toHaveLength(2);
+});
+
+const signInAgain = ({ email }: Person) =>
+  server.stranger.api.login({ body: { email, password: PASSWORD } });
+
+// Well inside the heartbeat, which would end the stream too.
+const AT_ONCE = { timeout: 15_000 };
+
+test.for([
+  ["signOut", { everywhere: true }],
+  ["setPassword", { password: "a newer password", currentPassword: PASSWORD }],
+  ["deleteAccount", { password: PASSWORD }],
+] as const)("%s ends a lost phone's stream on another server", AT_ONCE, async ([name, body]) => {
+  const other = await startServer(server.services.settings, { log: server.services.log });
+  onTestFinished(other.stop);
+  const owner = await signUp(server);
+  const lostPhone = await signInAgain(owner);
+  const stream = await openStream(`http://127.0.0.1:${other.port}`, lostPhone);
+
+  expect((await owner.attempt(name, { body })).status).toBe(204);
+
+  await expect(stream.ended).resolves.toBeUndefined();
+});
+
+test("signing one device out ends its stream and no other", AT_ONCE, async () => {
+  const { teamId, coach } = await createEmptyClub(server);
+  const tablet = await signInAgain(coach);
+  const [kept, dropped] = [
+    await openStream(server.url, coach),
+    await openStream(server.url, tablet),
+  ];
+
+  await httpClient(server.url, tablet.sessionToken).api.signOut({ body: {} });
+  await dropped.ended;
+
+  await coach.api.addMember({ teamId, body: { name: "Ugo Neri" } });
+  await expect.poll(kept.changes).toEqual([{ teamId }]);
 });

@@ -65,14 +65,29 @@ test("signing out without signal leaves nothing of the account on the phone", as
   expect(clearCachedFiles).toHaveBeenCalled();
 });
 
-test("so does signing out of a session that the server has just ended", async () => {
+test("the server hears of that sign-out when the signal returns, even after a restart", async () => {
+  await openApp("/account");
+  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await screen.findByRole("button", { name: "Sign in" });
+  screen.unmount();
+
+  const app = await openApp("/", { as: null });
+  await waitFor(() => expect(app.callsTo("signOutByKey")).toHaveLength(1));
+  app.script.signOutByKey = undefined;
+  act(() => networkListeners.forEach((tell) => tell({ type: "WIFI", isInternetReachable: true })));
+  await waitFor(async () => expect(await storedKeys()).not.toContain("sign-out"));
+  expect(app.callsTo("signOutByKey")[1]).toEqual({ body: { key: "key" } });
+});
+
+test("signing out wipes a session that the server has just ended", async () => {
   await AsyncStorage.setItem(`account/${USER.id}/outbox`, "[]");
   const app = await openApp("/account");
   app.script.signOut = () => {
     app.endSession();
-    throw new ApiError("unauthorized");
+    return undefined;
   };
-  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  await userEvent.press(await screen.findByRole("button", { name: /^Sign out everywhere/ }));
+  await userEvent.press(await screen.findByRole("button", { name: "Sign out everywhere" }));
   await screen.findByRole("button", { name: "Sign in" });
   await waitFor(async () => expect(await storedKeys()).not.toContain(USER.id));
 });

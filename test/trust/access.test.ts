@@ -55,6 +55,7 @@ test("these routes alone need no sign-in", () => {
       "refreshSession",
       "register",
       "requestMagicLink",
+      "signOutByKey",
       "unsubscribe",
       "verifyMagicLink",
     ]

@@ -45,7 +45,8 @@ export async function openApp(location: string, scene: Scene = {}) {
     getMe: { user: USER, memberships: [{ team: { ...TEAM, ...team }, member: member ?? COACH }] },
     ...scene.script,
   });
-  if (member) await writeCredentials({ accountId: USER.id, sessionToken: "s", refreshToken: "r" });
+  if (member)
+    await writeCredentials({ accountId: USER.id, sessionToken: "s", refreshToken: "r.key" });
 
   render(
     <Root routes={appRoutes(routes)} services={{ ...services, backend }} location={location} />,

@@ -26,6 +26,7 @@ function sampleBodies(club: FurnishedClub): { [Name in RouteName]?: BodyInput<Na
     confirmEmailWithPassword: { token: "unknown", password: PASSWORD },
     refreshSession: { refreshToken: "unknown" },
     signOut: {},
+    signOutByKey: { key: "unknown" },
     updateProfile: { displayName: "Nina Neri" },
     setPassword: { password: PASSWORD, currentPassword: PASSWORD },
     correctEmail: { email: "other@example.com" },

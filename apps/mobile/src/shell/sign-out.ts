@@ -1,7 +1,6 @@
 import { useConfirm, useToast } from "@fantamates/ui";
 import { useTranslation } from "react-i18next";
 
-import { waitBriefly } from "../data/patience";
 import { useErrorText } from "../i18n/error-text";
 import type { Account } from "../state/account";
 import { useAccount } from "../state/runtime";
@@ -33,10 +32,9 @@ export function useSignOut(): (options?: { everywhere?: boolean }) => Promise<vo
 
   return async ({ everywhere = false } = {}) => {
     if ((await hasUnsentWork(account)) && !(await agreesToLoseWork())) return;
-    const revoked = account.client.api.signOut({ body: { everywhere } });
     try {
       // This device can sign itself out without signal. Only the server can sign out the others.
-      await (everywhere ? revoked : waitBriefly(revoked.catch(() => undefined)));
+      if (everywhere) await account.client.api.signOut({ body: { everywhere } });
       await forget();
     } catch (error) {
       toast(errorText(error), "bad");

@@ -10,6 +10,7 @@ import type { Services } from "../ports/services";
 import { tokensOf } from "./credentials";
 import { openDrafts, type Drafts } from "./draft-store";
 import { openOutbox, type Outbox } from "./outbox/outbox";
+import { oweSignOut } from "./owed-sign-outs";
 import { openStored } from "./stored";
 
 export interface ViewedSeason {
@@ -29,7 +30,7 @@ export interface Account {
   outbox: Outbox;
   /** Removes what the server sent, as a lost phone must. Drafts and the outbox await its return. */
   close: () => void;
-  /** Removes its tokens and all that is stored of it. */
+  /** Removes its tokens and all that is stored of it. The server is told when there is signal. */
   wipe: () => Promise<void>;
 }
 
@@ -65,11 +66,13 @@ export async function openAccount(
     close() {
       queryClient.removeQueries({ queryKey: [{ accountId: id }] });
       stopStoring();
+      clearCachedFiles?.().catch(report);
     },
     async wipe() {
       await storage.wipe();
+      const held = await tokens.read();
+      if (held) await oweSignOut(held).catch(report);
       await tokens.write(null);
-      await clearCachedFiles?.().catch(report);
     },
   };
 }

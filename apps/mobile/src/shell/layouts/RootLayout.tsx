@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useDeferredValue, useEffect, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useSignOutSync } from "../../data/sync/sign-out-sync";
 import { useOptionalAccount } from "../../state/runtime";
 import { AccountChores } from "../AccountChores";
 import { withCrashBoundary } from "../CrashBoundary";
@@ -17,6 +18,7 @@ function Screens(): ReactNode {
   );
   const hasPainted = useDeferredValue(true, false);
   useEffect(() => hideSplashScreen(), []);
+  useSignOutSync();
 
   return (
     <ThemeProvider value={theme}>

@@ -9,6 +9,7 @@ import { endMembership } from "../roster/departures";
 import type { AccountWrite } from "./account";
 import { voidMagicLinks } from "./magic-links";
 import { lockOwnMemberships } from "./own-memberships";
+import { revokeAllSessions } from "./sessions";
 
 /** The teams in which the account is the last admin, for saying so before a password is typed. */
 export function teamsNeedingSuccessor(
@@ -51,6 +52,7 @@ export async function deleteAccount(accountWrite: AccountWrite): Promise<void> {
     await anonymise(write, memberId, placeholder);
   }
   await voidMagicLinks(db, account.email);
+  await revokeAllSessions(db, account.id);
   await db.deleteFrom("users").where("id", "=", account.id).execute();
   await dropMailTo(db, account.email);
 }

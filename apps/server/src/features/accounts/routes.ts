@@ -16,7 +16,7 @@ import { gatherOwnData } from "./own-data";
 import { login, proveOwnership, setPassword } from "./passwords";
 import { changeProfile } from "./profile";
 import { register } from "./register";
-import { refreshSession, revokeAllSessions, revokeFamily } from "./sessions";
+import { refreshSession, revokeAllSessions, revokeByKey, revokeFamily } from "./sessions";
 
 export const accountsHandlers: Handlers<typeof accountsRoutes> = {
   register,
@@ -32,9 +32,11 @@ export const accountsHandlers: Handlers<typeof accountsRoutes> = {
   refreshSession: ({ services, body }) => refreshSession(services.db, body.refreshToken),
 
   signOut: (call) =>
-    writeAccount(call, ({ db, account, familyHash }) =>
-      call.body.everywhere ? revokeAllSessions(db, account.id) : revokeFamily(db, familyHash),
+    writeAccount(call, (write) =>
+      call.body.everywhere ? revokeAllSessions(write.db, write.account.id) : revokeFamily(write),
     ),
+
+  signOutByKey: ({ services, body }) => revokeByKey(services.db, body.key),
 
   async getMe(call) {
     const [account, memberships] = await Promise.all([

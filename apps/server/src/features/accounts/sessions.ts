@@ -1,9 +1,11 @@
 import type { SignedIn } from "@fantamates/domain/contract/accounts/schemas";
+import { signOutKeyOf } from "@fantamates/domain/contract/accounts/sign-out-key";
 import { ApiError } from "@fantamates/domain/contract/api-error";
 
 import { databaseNow } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import { digestOf, newSecret } from "../../secrets";
+import { announceRevocation } from "../live/revocation";
 import { type Account, type AccountWrite, asUser, lockAccount } from "./account";
 import { expiryIn } from "./expiry";
 
@@ -41,42 +43,60 @@ export async function startSession(
   return { sessionToken, refreshToken, user: asUser(account) };
 }
 
-export async function revokeFamily(db: Database, familyHash: Buffer): Promise<void> {
-  await db.deleteFrom("sessions").where("family_hash", "=", familyHash).execute();
+async function revoke(
+  db: Database,
+  userId: string,
+  family?: [match: "=" | "!=", hash: Buffer],
+): Promise<void> {
+  const all = db.deleteFrom("sessions").where("user_id", "=", userId);
+  await (family ? all.where("family_hash", ...family) : all).execute();
+  await announceRevocation(db, userId);
 }
 
-export async function revokeAllSessions(db: Database, userId: string): Promise<void> {
-  await db.deleteFrom("sessions").where("user_id", "=", userId).execute();
+export function revokeAllSessions(db: Database, userId: string): Promise<void> {
+  return revoke(db, userId);
 }
 
-export async function revokeOtherFamilies({
-  db,
-  account,
-  familyHash,
-}: AccountWrite): Promise<void> {
-  await db
-    .deleteFrom("sessions")
-    .where("user_id", "=", account.id)
-    .where("family_hash", "!=", familyHash)
-    .execute();
+export function revokeFamily({ db, account, familyHash }: AccountWrite): Promise<void> {
+  return revoke(db, account.id, ["=", familyHash]);
 }
 
-async function rotate(db: Database, refreshToken: string): Promise<SignedIn | undefined> {
-  const [, familySecret = ""] = refreshToken.split(".");
-  const familyHash = digestOf(familySecret);
-  const family = db
+export function revokeOtherFamilies({ db, account, familyHash }: AccountWrite): Promise<void> {
+  return revoke(db, account.id, ["!=", familyHash]);
+}
+
+const liveFamily = (db: Database, familyHash: Buffer) =>
+  db
     .selectFrom("sessions")
     .select(["id", "user_id"])
     .where("family_hash", "=", familyHash)
     .where("refresh_expires_at", ">", databaseNow);
 
-  const relative = await family.limit(1).executeTakeFirst();
+async function lockFamily(db: Database, familySecret: string): Promise<AccountWrite | undefined> {
+  const familyHash = digestOf(familySecret);
+  const relative = await liveFamily(db, familyHash).limit(1).executeTakeFirst();
   const account = relative && (await lockAccount(db, { id: relative.user_id }));
-  if (!account) return undefined;
+  return account && { db, account, familyHash };
+}
 
-  const held = await family.where("refresh_hash", "=", digestOf(refreshToken)).executeTakeFirst();
+export function revokeByKey(pool: Database, signOutKey: string): Promise<void> {
+  return pool.transaction().execute(async (db) => {
+    const write = await lockFamily(db, signOutKey);
+    if (write) await revokeFamily(write);
+  });
+}
+
+async function rotate(db: Database, refreshToken: string): Promise<SignedIn | undefined> {
+  const familySecret = signOutKeyOf(refreshToken);
+  const write = await lockFamily(db, familySecret);
+  if (!write) return undefined;
+
+  const { account, familyHash } = write;
+  const held = await liveFamily(db, familyHash)
+    .where("refresh_hash", "=", digestOf(refreshToken))
+    .executeTakeFirst();
   if (!held) {
-    await revokeFamily(db, familyHash);
+    await revokeFamily(write);
     return undefined;
   }
 

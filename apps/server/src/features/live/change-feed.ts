@@ -5,9 +5,11 @@ import type { Database } from "../../db/tables";
 import type { Settings } from "../../settings";
 import { listen } from "./listen";
 import { type Delivery, findAudience, findStillSignedIn, findTeamsOf } from "./queries";
+import { REVOCATION_CHANNEL } from "./revocation";
 import { CHANGE_CHANNEL, type TeamChange } from "./team-change";
 
 interface Subscriber {
+  userId: string;
   send(change: LiveChange): void;
   keepAlive(): void;
   end(): void;
@@ -50,10 +52,10 @@ export async function openChangeFeed({
     }
   }
 
-  async function beat(): Promise<void> {
-    if (bySession.size === 0) return;
-    const sessionIds = [...bySession.keys()];
-    const signedIn = await findStillSignedIn(db, sessionIds);
+  /** Keeps alive the streams whose session still stands, and ends the others. */
+  async function review(sessionIds: string[]): Promise<void> {
+    if (sessionIds.length === 0) return;
+    const signedIn = await findStillSignedIn(db, sessionIds).catch(() => new Set<string>());
     for (const sessionId of sessionIds) {
       for (const subscriber of subscribersOf(sessionId)) {
         if (signedIn.has(sessionId)) subscriber.keepAlive();
@@ -62,14 +64,24 @@ export async function openChangeFeed({
     }
   }
 
+  const allSessions = (): string[] => [...bySession.keys()];
+  const sessionsOf = (userId: string): string[] =>
+    allSessions().filter((id) => [...subscribersOf(id)].some((each) => each.userId === userId));
+
   const stopListening = await listen({
     databaseUrl: settings.databaseUrl,
-    channel: CHANGE_CHANNEL,
     log,
-    onMessage: (payload) => void deliver(() => findAudience(db, JSON.parse(payload) as TeamChange)),
-    onReconnect: () => void deliver(() => findTeamsOf(db, [...bySession.keys()])),
+    channels: {
+      [CHANGE_CHANNEL]: (change) =>
+        void deliver(() => findAudience(db, JSON.parse(change) as TeamChange)),
+      [REVOCATION_CHANNEL]: (userId) => void review(sessionsOf(userId)),
+    },
+    onReconnect() {
+      void review(allSessions());
+      void deliver(() => findTeamsOf(db, allSessions()));
+    },
   });
-  const heartbeat = setInterval(() => void beat().catch(endAll), HEARTBEAT_SECONDS * 1000);
+  const heartbeat = setInterval(() => void review(allSessions()), HEARTBEAT_SECONDS * 1000);
 
   return {
     subscribe(sessionId, subscriber) {

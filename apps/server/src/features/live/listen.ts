@@ -7,9 +7,8 @@ const RETRY_MS = 500;
 
 interface Listening {
   databaseUrl: string;
-  channel: string;
   log: Logger;
-  onMessage: (payload: string) => void;
+  channels: Record<string, (payload: string) => void>;
   /** Whatever was sent while the connection was down is lost. */
   onReconnect: () => void;
 }
@@ -17,9 +16,8 @@ interface Listening {
 /** Keeps a LISTEN connection open, and returns the function that closes it. */
 export async function listen({
   databaseUrl,
-  channel,
   log,
-  onMessage,
+  channels,
   onReconnect,
 }: Listening): Promise<() => Promise<void>> {
   let client: pg.Client;
@@ -29,9 +27,9 @@ export async function listen({
   async function connect(): Promise<void> {
     client = new pg.Client(connectionTo(databaseUrl));
     client.on("error", (err) => log.warn({ err }, "live updates lost their connection"));
-    client.on("notification", ({ payload }) => payload && onMessage(payload));
+    client.on("notification", ({ channel, payload }) => payload && channels[channel]?.(payload));
     await client.connect();
-    await client.query(`listen ${channel}`);
+    for (const channel of Object.keys(channels)) await client.query(`listen ${channel}`);
     client.once("end", reconnectSoon);
   }
 

@@ -18,6 +18,7 @@ export const liveHandlers: Handlers<typeof liveRoutes> = {
       let unsubscribe: (() => void) | undefined;
       await new Promise<void>((end) => {
         unsubscribe = services.changes.subscribe(caller.sessionId, {
+          userId: caller.userId,
           send: (change) => void stream.writeSSE({ data: JSON.stringify(change) }),
           keepAlive,
           end,

@@ -8,6 +8,7 @@ export const accountsRoutes = {
   confirmEmailWithPassword: { method: "POST", path: "/auth/confirm-email", access: "public" },
   refreshSession: { method: "POST", path: "/auth/refresh", access: "public" },
   signOut: { method: "POST", path: "/auth/logout", access: "user" },
+  signOutByKey: { method: "POST", path: "/auth/revoke", access: "public" },
   getMe: { method: "GET", path: "/me", access: "user" },
   updateProfile: { method: "PATCH", path: "/me", access: "user" },
   setPassword: { method: "PUT", path: "/me/password", access: "user" },

@@ -79,6 +79,10 @@ export const accountsSchemas = {
     summary: "Sign out on this device, or on all of them.",
     body: z.object({ everywhere: z.boolean().default(false) }),
   },
+  signOutByKey: {
+    summary: "Sign a device out without its tokens. The answer is the same for every key.",
+    body: z.object({ key: secret.describe("What follows the dot in its refresh token.") }),
+  },
   getMe: {
     summary: "The caller's account and teams.",
     reply: z.object({ user, memberships: z.array(membership) }),
