@@ -27,10 +27,11 @@ async function teamMailTo(person: Person) {
 }
 
 describe("the inbox", () => {
-  test("tells admins once when a player who is called up answers Out", async () => {
+  test("tells admins, by mail too, each time that a player who is called up drops out", async () => {
     const { teamId, coach, player, addMatch } = await createClub(server);
     const matchId = await addMatch();
     const { memberId } = player;
+    await confirmAddress(mailbox, coach);
     const answer = (given: "in" | "out") =>
       player.api.setAvailability({ teamId, eventId: matchId, memberId, body: { answer: given } });
 
@@ -42,6 +43,11 @@ describe("the inbox", () => {
     await answer("out");
     await answer("out");
     expect(await unreadOf(coach)).toEqual(["called_player_out"]);
+    expect(await teamMailTo(coach)).toEqual(["ASD Aurora: A called-up player is out"]);
+
+    await answer("in");
+    await answer("out");
+    expect(await teamMailTo(coach)).toHaveLength(2);
   });
 
   test("counts unread notices by team, and not in a team that was left", async () => {

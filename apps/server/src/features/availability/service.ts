@@ -6,26 +6,19 @@ import { toNoticedEvent } from "../events/announce";
 import { requireEvent, type StoredEvent } from "../events/stored-event";
 import { notify } from "../notifications/notify";
 import { requireMembers } from "../roster/queries";
+import { selectInvitees } from "./invitees";
 
+/** Call it before storing an Out: one that only repeats the last answer is no news. */
 async function warnIfCalledUp(
   write: TeamWrite,
   match: StoredEvent,
   memberId: string,
 ): Promise<void> {
-  const callup = await write.db
-    .selectFrom("callups")
-    .select("event_id")
-    .where("event_id", "=", match.id)
-    .where("membership_id", "=", memberId)
-    .executeTakeFirst();
-  if (!callup) return;
-  const event = toNoticedEvent(match);
-  await notify(
-    write,
-    "admins",
-    { kind: "called_player_out", event },
-    `out/${match.id}/${memberId}`,
-  );
+  const { calledUp, answer } = await selectInvitees(write.db, write.team.id, match.id)
+    .where("m.id", "=", memberId)
+    .executeTakeFirstOrThrow();
+  if (calledUp && answer !== "out")
+    await notify(write, "admins", { kind: "called_player_out", event: toNoticedEvent(match) });
 }
 
 export async function setAvailability(
@@ -46,10 +39,10 @@ export async function setAvailability(
       .execute();
     return;
   }
+  if (answer === "out" && event.startsAt > now) await warnIfCalledUp(write, event, params.memberId);
   await db
     .insertInto("availability")
     .values({ ...whose, answer, reason })
     .onConflict((row) => row.columns(["event_id", "membership_id"]).doUpdateSet({ answer, reason }))
     .execute();
-  if (answer === "out" && event.startsAt > now) await warnIfCalledUp(write, event, params.memberId);
 }

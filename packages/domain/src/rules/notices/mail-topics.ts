@@ -8,6 +8,7 @@ export type MailTopic = (typeof MAIL_TOPICS)[number];
 const TOPIC_BY_KIND: Partial<Record<NoticeKind, MailTopic>> = {
   called_up: "callUps",
   call_up_dropped: "callUps",
+  called_player_out: "callUps",
   answer_missing: "answers",
   lineup_missing: "lineups",
   event_moved: "eventChanges",
