@@ -70,7 +70,7 @@ describe("CSV exports", async () => {
     ["exportAttendance", "2026-11-03,20:30,Gigi Ferri,Yes", "2026-11-03;20:30;Gigi Ferri;Sì"],
     [
       "exportFees",
-      "Gigi Ferri,86.40,20.00,66.40,EUR,Partial",
+      "Gigi Ferri,86.40,20.00,66.40,EUR,Partial,'2026/27",
       expect.stringMatching(/^Gigi Ferri;86,40;20,00;66,40;EUR;/),
     ],
     [

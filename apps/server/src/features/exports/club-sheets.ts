@@ -16,14 +16,28 @@ export async function attendanceSheet(source: SheetSource): Promise<Spreadsheet>
 }
 
 export async function feesSheet(source: SheetSource): Promise<Spreadsheet> {
-  const { members, currency } = await listFees(source.db, source);
-  return sheetOf(source, members, {
+  const { db, t } = source;
+  const { members, currency, season } = await listFees(db, source);
+  // Each debt has a row of its own, since an earlier season may have another currency.
+  const rows = members.flatMap(({ arrears, status, ...fee }) => [
+    { ...fee, currency, season, status: t(`fees.status.${status}`) },
+    ...arrears.map((debt) => ({
+      ...debt,
+      name: fee.name,
+      amountDue: null,
+      amountPaid: null,
+      outstanding: debt.amount,
+      status: t("exports.status.arrears"),
+    })),
+  ]);
+  return sheetOf(source, rows, {
     name: ({ name }) => name,
     due: ({ amountDue }) => ({ typed: amountDue }),
     paid: ({ amountPaid }) => ({ typed: amountPaid }),
     outstanding: ({ outstanding }) => ({ typed: outstanding }),
-    currency: () => currency,
-    status: ({ status }) => source.t(`fees.status.${status}`),
+    currency: (row) => row.currency,
+    status: ({ status }) => status,
+    season: (row) => row.season.label,
   });
 }
 
