@@ -1,3 +1,5 @@
+import { setTimeout as pause } from "node:timers/promises";
+
 import { describe, expect, test } from "vitest";
 
 import { createClub, joinClub } from "../support/club";
@@ -10,7 +12,7 @@ async function setUp() {
   const club = await createClub(server);
   const { teamId, coach, player } = club;
   async function trainingsOf(memberId: string) {
-    const stats = await player.api.getMemberStats({ teamId, memberId });
+    const stats = await coach.api.getMemberStats({ teamId, memberId });
     return `${stats.trainingsAttended}/${stats.trainingsHeld}`;
   }
   async function marksAt(eventId: string) {
@@ -67,6 +69,31 @@ describe("trainings held", () => {
     expect(await trainingsOf(memberId)).toBe("0/1");
     await mark(before!, memberId, true);
     expect(await trainingsOf(memberId)).toBe("1/2");
+  });
+
+  test("leave out each time that a member was away, unless they are recorded", async () => {
+    const { api, teamId, code, player, luca, addTraining, mark, trainingsOf } = await setUp();
+    async function trainNow() {
+      await pause(5);
+      return addTraining(0).finally(() => pause(5));
+    }
+    await mark(await trainNow(), luca, true);
+    await player.api.removeMember({ teamId, memberId: luca });
+    const missed = await trainNow();
+    expect(await trainingsOf(luca)).toBe("1/1");
+
+    await player.api.joinTeam({ body: { code } });
+    await trainNow();
+    await api.removeMember({ teamId, memberId: luca });
+    await trainNow();
+    await api.restoreMember({ teamId, memberId: luca });
+    await trainNow();
+    expect(await trainingsOf(luca)).toBe("1/3");
+
+    const { members } = await api.getAttendance({ teamId, eventId: missed });
+    expect(members.filter(({ joinedLater }) => joinedLater)).toMatchObject([{ id: luca }]);
+    await mark(missed, luca, true);
+    expect(await trainingsOf(luca)).toBe("2/4");
   });
 
   test("stay in their season", async () => {

@@ -9,6 +9,8 @@ import * as claims from "./20270108120500-claims";
 import * as feeds from "./20270108120600-feeds";
 import * as notifications from "./20270108120700-notifications";
 import * as limits from "./20270108120800-limits";
+import * as timeAway from "./20270108150500-time-away";
+import * as deletedIds from "./20270108150510-deleted-ids";
 
 /** Run in the order of their names. Once released, a migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -21,4 +23,6 @@ export const migrations: Record<string, Migration> = {
   "20270108120600-feeds": feeds,
   "20270108120700-notifications": notifications,
   "20270108120800-limits": limits,
+  "20270108150500-time-away": timeAway,
+  "20270108150510-deleted-ids": deletedIds,
 };

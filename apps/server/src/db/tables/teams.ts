@@ -46,5 +46,8 @@ export interface TeamsTables {
     active: Generated<boolean>;
     removed: Generated<boolean>;
     joined_at: Generated<Date>;
+    /** The spans of time since then in which they had left or been removed: a `tstzmultirange`. */
+    away: Generated<string>;
   };
+  deleted_ids: { id: string };
 }

@@ -4,7 +4,7 @@ import type { AttendanceSheet, Attendee } from "@fantamates/domain/contract/atte
 import type { Database } from "../../db/tables";
 import { PERSON_COLUMNS } from "../desk/people";
 import { requireEvent } from "../events/stored-event";
-import { isTraining, joinedLater } from "./training-counts";
+import { isTraining, wasNotInTeam } from "./training-counts";
 
 export async function requireTraining(
   db: Database,
@@ -35,7 +35,10 @@ export function listAttendees(db: Database, eventId: string): Promise<Attendee[]
     .select((eb) => [
       "attendance.present",
       "availability.answer",
-      joinedLater(eb.ref("m.joined_at")).as("joinedLater"),
+      eb
+        .and([eb.ref("m.active"), wasNotInTeam(eb.ref("m.joined_at"), eb.ref("m.away"))])
+        .$castTo<boolean>()
+        .as("joinedLater"),
     ])
     .where("training.id", "=", eventId)
     .where((eb) => eb("m.active", "=", true).or("attendance.present", "is not", null))

@@ -8,6 +8,7 @@ import {
 
 import { databaseNow, rowCount } from "../../db/expressions";
 import type { Database, Tables } from "../../db/tables";
+import { wasAwayAt } from "../roster/time-away";
 
 type Aliased = Tables & { training: Tables["events"]; trainee: Tables["memberships"] };
 
@@ -29,9 +30,15 @@ export const wasHeld = about.or([
 ]);
 
 /** A past training that was entered after they joined still counts: the coach is catching up. */
-export function joinedLater(joinedAt: Expression<Date>): AliasableExpression<boolean> {
+export function wasNotInTeam(
+  joinedAt: Expression<Date>,
+  away: Expression<string>,
+): AliasableExpression<boolean> {
   return about
-    .and([about("training.starts_at", "<", joinedAt), about("training.created_at", "<", joinedAt)])
+    .or([
+      about("training.starts_at", "<", joinedAt).and("training.created_at", "<", joinedAt),
+      wasAwayAt(away, about.ref("training.starts_at")),
+    ])
     .$castTo<boolean>();
 }
 
@@ -59,7 +66,7 @@ export function trainingCounts(
   const held = counted.where((eb) =>
     eb.or([
       eb("own.present", "is not", null),
-      eb.and([wasHeld, eb.not(joinedLater(eb.ref("trainee.joined_at")))]),
+      eb.and([wasHeld, eb.not(wasNotInTeam(eb.ref("trainee.joined_at"), eb.ref("trainee.away")))]),
     ]),
   );
 

@@ -7,6 +7,7 @@ import { revokeFeed } from "../exports/feed-tokens";
 import { reviewLineups } from "../lineups/review";
 import { requireRoomForTeam, requireRoomInTeam } from "./limits";
 import { requireMember } from "./queries";
+import { awayFrom, awayUntil } from "./time-away";
 
 /** Refuses if the team would be left with no admin but for this member. */
 export async function requireSuccessor({ db, team }: TeamWrite, member: Member): Promise<void> {
@@ -32,7 +33,7 @@ export async function endMembership(
   await requireSuccessor(write, await requireMember(db, team.id, memberId));
   const { userId } = await db
     .updateTable("memberships")
-    .set({ active: false, is_admin: false, removed: how === "removed" })
+    .set({ active: false, is_admin: false, removed: how === "removed", away: awayFrom(write.now) })
     .where("id", "=", memberId)
     .returning("user_id as userId")
     .executeTakeFirstOrThrow();
@@ -44,7 +45,7 @@ export async function endMembership(
 export async function resumeMembership(write: TeamWrite, memberId: string): Promise<void> {
   await write.db
     .updateTable("memberships")
-    .set({ active: true, removed: false })
+    .set({ active: true, removed: false, away: awayUntil(write.now) })
     .where("id", "=", memberId)
     .execute();
   await reviewLineups(write);

@@ -12,7 +12,9 @@ const training = z.object({ id, startsAt: z.string(), place: z.string().nullable
 const attendee = person.extend({
   present: z.boolean().nullable().describe("Null until it is recorded."),
   answer: z.enum(ANSWERS).nullable(),
-  joinedLater: z.boolean().describe("The training was already past when they joined."),
+  joinedLater: z
+    .boolean()
+    .describe("The training was already past when they joined, or came back."),
 });
 export type Attendee = z.infer<typeof attendee>;
 
