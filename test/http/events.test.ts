@@ -96,6 +96,16 @@ describe("adding", () => {
     ).toMatchObject({ status: 404 });
   });
 
+  test("what was deleted is not added again by the call that first added it", async () => {
+    const { teamId, coach, add, tryAdd, events } = await createCalendar(server);
+    const body = { ...TUESDAYS, id: randomUUID() };
+    await add(body);
+    await coach.api.deleteEvent({ teamId, eventId: body.id });
+
+    expect(await tryAdd(body)).toMatchObject({ status: 409, code: "event_since_deleted" });
+    expect(await events()).toHaveLength(3);
+  });
+
   test("bad input is named and adds nothing", async () => {
     const { tryAdd, events } = await createCalendar(server);
     const refusals = [

@@ -24,7 +24,7 @@ async function setUp() {
   };
 }
 
-test("a match keeps several named formations, which can be changed and deleted", async () => {
+test("a match keeps several named formations, which can be changed and deleted for good", async () => {
   const { coach, match, picks, save, list } = await setUp();
   const items = [
     { memberId: picks[0], position: "GK" },
@@ -41,6 +41,7 @@ test("a match keeps several named formations, which can be changed and deleted",
   ]);
 
   await coach.api.deleteFormation({ ...match, formationId });
+  expect((await save("Low block", items, formationId)).code).toBe("formation_not_found");
   expect(await list()).toMatchObject([{ name: "Plan B" }]);
 });
 

@@ -16,6 +16,10 @@ describe("players without an account", () => {
     expect(repeat).toEqual(first);
     expect(namesake.id).not.toBe(first.id);
     expect((await coach.api.listMembers({ teamId })).members).toHaveLength(3);
+
+    await coach.api.removeMember({ teamId, memberId: first.id });
+    await add("a");
+    expect((await coach.api.listMembers({ teamId })).members).toHaveLength(2);
   });
 
   test("start as midfielders at 10, and can be renamed but not made admins", async () => {

@@ -1,3 +1,4 @@
+import { ApiError } from "@fantamates/domain/contract/api-error";
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler } from "react-native-gesture-handler/jest-utils";
@@ -49,6 +50,23 @@ test("tapping moves a player along their line, or off the pitch", async () => {
   await press("Samir Haddad, Defence");
   await press("Bench");
   expect(await save()).toBe("0GK 3MID 2MID 4FWD 1SUB");
+});
+
+test("edits to a formation that another admin deleted are saved as a new one", async () => {
+  const deleted = { id: uuid(21), name: "Plan A", items: [], updatedAt: inHours(-1) };
+  const listFormations = { match, players: [...SQUAD], formations: [deleted] };
+  function saveFormation({ formationId, body }) {
+    if (formationId === deleted.id) throw new ApiError("formation_not_found");
+    const formations = [{ ...deleted, ...body, id: formationId }];
+    app.script.listFormations = { ...listFormations, formations };
+  }
+  const app = await openApp(address, { script: { listFormations, saveFormation } });
+  fireEvent.changeText(await screen.findByDisplayValue("Plan A"), "Low block");
+  await press("Save formation");
+
+  await screen.findByText("Formation saved");
+  expect(await screen.findByRole("button", { name: "Delete formation" })).toBeOnTheScreen();
+  expect(screen.getByDisplayValue("Low block")).toBeOnTheScreen();
 });
 
 test("with nobody called up, it leads to the call-up", async () => {

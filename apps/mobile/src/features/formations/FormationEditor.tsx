@@ -30,6 +30,7 @@ export function FormationEditor({ board, formationId, onOpen }: FormationEditorP
   const { form, name, formation, isNew, hasChanges, change } = useFormationDraft(
     board,
     formationId,
+    onOpen,
   );
   const tabs = isNew ? [...formations, { id: formationId, name }] : formations;
 

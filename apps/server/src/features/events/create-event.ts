@@ -5,6 +5,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body } from "@fantamates/domain/contract/calls";
 import { startingAt } from "@fantamates/domain/rules/event-times";
 
+import { refuseDeleted } from "../../db/deleted-ids";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { addEvents, type NewEvent, startsUntil } from "./add-events";
 import { toColumns } from "./event-columns";
@@ -55,6 +56,7 @@ export async function createEvent(
     .where("id", "=", id)
     .executeTakeFirst();
   if (isTaken) return answerRetry(write, series);
+  await refuseDeleted(db, id, "event_since_deleted");
 
   await addEvents(write, [series.first, ...series.repeats]);
   return requireEvent(db, team.id, id);

@@ -1,6 +1,7 @@
 import type { EventRecords } from "@fantamates/domain/contract/events/schemas";
 import type { SeriesScope } from "@fantamates/domain/rules/weekly-repeats";
 
+import { rememberDeleted } from "../../db/deleted-ids";
 import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
@@ -31,10 +32,9 @@ export async function recordsLostWith(
 export async function deleteEvent(write: TeamWrite, deletion: Deletion): Promise<void> {
   const { db, team } = write;
   const events = await eventsOf(db, team.id, deletion);
-  await db
-    .deleteFrom("events")
-    .where("id", "=", anyOf(events.map(({ id }) => id)))
-    .execute();
+  const ids = events.map(({ id }) => id);
+  await db.deleteFrom("events").where("id", "=", anyOf(ids)).execute();
+  await rememberDeleted(db, ids);
 
   const match = events.find(({ type }) => type === "match");
   if (match) await rebuildStandings(write, match.seasonId);

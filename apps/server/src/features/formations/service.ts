@@ -4,6 +4,7 @@ import type { FormationBoard } from "@fantamates/domain/contract/formations/sche
 import { withSquad } from "@fantamates/domain/rules/formation";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 
+import { refuseDeleted, rememberDeleted } from "../../db/deleted-ids";
 import { isoInstant } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
@@ -47,6 +48,7 @@ export async function saveFormation(
   { name, items }: Body<"saveFormation">,
 ): Promise<void> {
   const { players, formations } = await readBoard(db, team.id, matchId);
+  await refuseDeleted(db, formationId, "formation_not_found");
   const calledUp = new Set(players.map(({ id }) => id));
   if (items.some(({ memberId }) => !calledUp.has(memberId)))
     throw new ApiError("formation_not_called_up");
@@ -75,4 +77,5 @@ export async function deleteFormation(
     .where((eb) => eb.and({ "f.id": formationId, "e.id": matchId, "e.team_id": team.id }))
     .returning("f.id")
     .executeTakeFirstOrThrow(() => new ApiError("formation_not_found"));
+  await rememberDeleted(db, [formationId]);
 }

@@ -7,6 +7,7 @@ import { DEFAULT_COST, DEFAULT_ROLE } from "@fantamates/domain/rules/roles";
 import { defaultSettings } from "@fantamates/domain/rules/settings";
 import type { Insertable } from "kysely";
 
+import { refuseDeleted } from "../../db/deleted-ids";
 import { repeatableId } from "../../db/repeatable-id";
 import type { Database, Tables } from "../../db/tables";
 import { lockTeam } from "../../team-lock/lock-team";
@@ -40,6 +41,7 @@ export async function createTeam(
     .where("id", "=", teamId)
     .executeTakeFirst();
   if (earlier) return readMembership(db, { userId, teamId });
+  await refuseDeleted(db, teamId, "team_not_found");
   await requireRoomForTeam(db, userId);
 
   const { name, format, season, timeZone } = body;

@@ -19,6 +19,7 @@ export const eventsErrors = {
   repeat_ends_early: 400,
   repeat_already_longer: 409,
   event_already_added: 409,
+  event_since_deleted: 409,
   event_type_fixed: 409,
   past_season_in_future: 409,
   too_many_events: 422,
