@@ -195,12 +195,30 @@ describe("after a season ends", () => {
     expect((await api.getFee(luca)).arrears).toMatchObject([{ amount: "20.00" }]);
   });
 
+  test("the export of the new one lists each debt, a leaver's too", async () => {
+    const { api, coach, teamId, luca, picks, charge, pay } = await setUp();
+    for (const memberId of [luca.memberId, picks[0]!]) await charge(memberId, "50.00");
+    await pay(luca.memberId, "20.00");
+    await api.removeMember({ teamId, memberId: picks[0]! });
+    await api.startSeason({ teamId, body: { label: "2027/28" } });
+    await api.updateTeam({ teamId, body: { currency: "GBP" } });
+    await charge(luca.memberId, "40.00");
+
+    expect((await coach.attempt("exportFees", { teamId })).body.split("\r\n")).toEqual(
+      expect.arrayContaining([
+        "Gigi Ferri,,,50.00,EUR,Arrears,'2026/27",
+        "Luca Rossi,40.00,0.00,40.00,GBP,Unpaid,'2027/28",
+        "Luca Rossi,,,30.00,EUR,Arrears,'2026/27",
+      ]),
+    );
+  });
+
   test("it keeps its currency when the team changes its own", async () => {
     const { api, team, teamId, luca, picks, charge } = await setUp();
     await charge(luca.memberId, "50.00");
     await api.startSeason({ teamId, body: { label: "2027/28" } });
-    await charge(luca.memberId, "40.00");
     await api.updateTeam({ teamId, body: { currency: "GBP" } });
+    await charge(luca.memberId, "40.00");
     await api.setFee({
       teamId,
       memberId: picks[0]!,
@@ -217,6 +235,23 @@ describe("after a season ends", () => {
     });
   });
 });
+
+test.each(["charge", "pay"] as const)(
+  "recorded money takes another currency only when the admin says so (%s)",
+  async (record) => {
+    const club = await setUp();
+    const { api, coach, teamId, luca } = club;
+    await club[record](luca.memberId, "20.00");
+    const body = { name: "Aurora FC", currency: "GBP" };
+
+    expect((await coach.attempt("updateTeam", { teamId, body })).code).toBe("currency_has_amounts");
+    expect((await api.getMe()).memberships).toMatchObject([{ team: { name: "ASD Aurora" } }]);
+    expect(await api.getFee(luca)).toMatchObject({ currency: "EUR" });
+
+    await api.updateTeam({ teamId, body: { ...body, relabelFees: true } });
+    expect(await api.getFee(luca)).toMatchObject({ currency: "GBP" });
+  },
+);
 
 test("another team's member, payment and season are not found, and stay as they were", async () => {
   const [ours, theirs] = await Promise.all([setUp(), setUp()]);

@@ -121,7 +121,7 @@ describe("a team's details", () => {
       timeZone: "Europe/London",
       currency: "GBP",
     };
-    await coach.api.updateTeam({ teamId, body });
+    await coach.api.updateTeam({ teamId, body: { ...body, relabelFees: true } });
     expect((await player.api.getMe()).memberships[0]?.team).toMatchObject({
       ...body,
       settingsLocked: true,
@@ -190,4 +190,8 @@ test("repeating the call that created a team creates no second one", async () =>
   expect(repeat).toEqual(first);
   expect((await anna.api.getMe()).memberships).toHaveLength(1);
   expect((await luca.api.createTeam({ body })).team.id).not.toBe(first!.team.id);
+
+  await anna.api.deleteTeam({ teamId: first!.team.id });
+  expect((await anna.attempt("createTeam", { body })).code).toBe("team_not_found");
+  expect((await anna.api.getMe()).memberships).toEqual([]);
 });

@@ -160,6 +160,27 @@ test("the team's currency is chosen from a list", async () => {
   await expectSent(app, "updateTeam", { body: { currency: "GBP", timeZone: "Europe/Rome" } });
 });
 
+test("recorded money is not given another currency without a question", async () => {
+  const getTeamOptions = { timeZones: [], currencies: [{ code: "GBP", name: "British Pound" }] };
+  function updateTeam({ body }) {
+    if (!body.relabelFees) throw new ApiError("currency_has_amounts", { currency: "EUR" });
+    return TEAM;
+  }
+  const app = await openApp("/manage/team", { script: { getTeamOptions, updateTeam } });
+  await tap(/^Currency/);
+  await tap(/British Pound/);
+  await tap("Save");
+  await screen.findByText(/50 EUR becomes 50 GBP/);
+  await tap("Cancel");
+  await screen.findByText(/has amounts in EUR/);
+  expect(app.callsTo("updateTeam")).toHaveLength(1);
+
+  await tap("Save");
+  await tap("They were in GBP");
+  await screen.findByText("Saved");
+  expect(app.callsTo("updateTeam").at(-1)?.body).toMatchObject({ relabelFees: true });
+});
+
 test("a team is not deleted until its name is typed", async () => {
   const app = await openApp("/manage/delete-team");
   for (const name of ["Aurora", "ASD Aurora"]) {

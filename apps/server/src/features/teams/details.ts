@@ -1,6 +1,8 @@
 import type { Body } from "@fantamates/domain/contract/calls";
 
+import { rememberDeleted } from "../../db/deleted-ids";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { relabelFees } from "../fees/currency";
 import { announceChange, WHOLE_TEAM } from "../live/team-change";
 import { renameSeason } from "../seasons/service";
 
@@ -13,9 +15,7 @@ export async function updateDetails(write: TeamWrite, change: Body<"updateTeam">
     .where("id", "=", team.id)
     .execute();
   if (change.season !== undefined) await renameSeason(write, change.season);
-  // A season's fees are totalled, so they share one currency. Past seasons keep theirs.
-  if (currency !== team.currency)
-    await db.updateTable("fees").set({ currency }).where("season_id", "=", team.seasonId).execute();
+  if (currency !== team.currency) await relabelFees(write, currency, change.relabelFees ?? false);
 }
 
 export async function deleteTeam({ db, team, actorId }: TeamWrite): Promise<void> {
@@ -29,4 +29,5 @@ export async function deleteTeam({ db, team, actorId }: TeamWrite): Promise<void
     if (userId) await announceChange(db, { teamId: team.id, actorId, userId, ...WHOLE_TEAM });
   }
   await db.deleteFrom("teams").where("id", "=", team.id).execute();
+  await rememberDeleted(db, [team.id]);
 }

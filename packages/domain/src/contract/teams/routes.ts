@@ -17,6 +17,7 @@ export const teamsErrors = {
   currency_invalid: 400,
   removed_from_team: 403,
   code_not_found: 404,
+  currency_has_amounts: 409,
   settings_locked: 409,
   match_awaits_ratings: 409,
   slots_do_not_add_up: 422,

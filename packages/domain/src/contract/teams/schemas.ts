@@ -28,6 +28,10 @@ const currency = z
   .toUpperCase()
   .refine((code) => /^[A-Z]{3}$/.test(code), problem("currency_invalid"));
 
+const relabelFees = z
+  .boolean()
+  .describe("Agrees that this season's amounts take the new currency, unconverted.");
+
 const { scoring, modifiers, houseRules } = gameSettings.shape;
 
 const teamSetup = z.object({
@@ -61,7 +65,7 @@ export const teamsSchemas = {
   },
   updateTeam: {
     summary: "Change the team's name, season label, time zone or currency.",
-    body: details.extend({ currency }).partial(),
+    body: details.extend({ currency, relabelFees }).partial(),
     reply: team,
   },
   deleteTeam: { summary: "Delete the team and everything recorded in it." },

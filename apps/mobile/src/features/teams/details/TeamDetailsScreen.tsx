@@ -1,4 +1,6 @@
-import { Button, MainAction, type Option, useToast } from "@fantamates/ui";
+import { ApiError } from "@fantamates/domain/contract/api-error";
+import type { BodyInput } from "@fantamates/domain/contract/calls";
+import { Button, MainAction, type Option, useConfirm, useToast } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -22,18 +24,37 @@ function zoneOptions(current: string, listed: readonly string[]): Option<string>
 export function TeamDetailsScreen(): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const confirm = useConfirm();
   const { name, season, timeZone, currency } = useMembership().team;
   const options = useTeamQuery("getTeamOptions");
   const save = useTeamMutation("updateTeam");
+
+  async function saveDetails(body: BodyInput<"updateTeam">): Promise<void> {
+    try {
+      await save.mutateAsync({ body });
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === "currency_has_amounts")) throw error;
+      const change = { from: error.details?.currency, to: body.currency };
+      const agreed = await confirm({
+        title: t("teams.relabel.title", change),
+        message: t("teams.relabel.message", change),
+        confirmLabel: t("teams.relabel.confirm", change),
+        destructive: true,
+      });
+      if (!agreed) throw error;
+      await save.mutateAsync({ body: { ...body, relabelFees: true } });
+    }
+  }
+
   const form = useApiForm("updateTeam", {
     values: { name, season, timeZone, currency },
     toBody: (values) => values,
-    onSubmit: (body) => save.mutateAsync({ body }),
+    onSubmit: saveDetails,
     onDone: () => {
       toast(t("common.saved"));
       goBack("/manage");
     },
-    fieldFor: { season_label_taken: "season" },
+    fieldFor: { season_label_taken: "season", currency_has_amounts: "currency" },
   });
   const { control, formState } = form;
 
