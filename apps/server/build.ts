@@ -9,8 +9,8 @@ const installed = Object.keys(manifest.dependencies).filter(
 
 await build({
   absWorkingDir: import.meta.dirname,
-  entryPoints: ["src/main.ts"],
-  outfile: "dist/main.js",
+  entryPoints: ["src/main.ts", "src/import-thread.ts"],
+  outdir: "dist",
   bundle: true,
   platform: "node",
   target: "node20",

@@ -1,3 +1,5 @@
+import { setTimeout as pause } from "node:timers/promises";
+
 import { describe, expect, it } from "vitest";
 
 import { createClub, createEmptyClub, inHours } from "../support/club";
@@ -155,4 +157,35 @@ describe("importing fixtures", () => {
       { isPast: false, kind: "training", type: "training" },
     ]);
   });
+});
+
+it("saves lineups while endless files are read, gives up on those, and reads the next", async () => {
+  const { teamId, coach, player, picks, addMatch } = await createClub(server);
+  const never = "RRULE:FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30;COUNT=5";
+  const observance = ["DTSTART:19701025T030000", "TZOFFSETFROM:+0200", "TZOFFSETTO:+0100", never];
+  const files = [
+    calendarFile([["DTSTART:20990321T150000Z", never]]),
+    calendarFile(
+      [["DTSTART;TZID=Odd:20990321T150000"]],
+      [
+        "BEGIN:VTIMEZONE",
+        "TZID:Odd",
+        "BEGIN:STANDARD",
+        ...observance,
+        "END:STANDARD",
+        "END:VTIMEZONE",
+      ],
+    ),
+  ];
+  const refusals = files.map((body) => coach.attempt("previewFixtures", { teamId, body }));
+  await pause(2000);
+
+  const saved = addMatch().then((matchId) =>
+    player.api.saveLineup({ teamId, matchId, body: { picks, modifier: "none" } }),
+  );
+  expect(await Promise.race([saved, ...refusals])).toMatchObject({ version: 1 });
+  const next = await coach.api.previewRoster({ teamId, body: sampleFile("roster-clean.csv") });
+  expect(next.rows).toHaveLength(4);
+  for (const { status, body } of await Promise.all(refusals))
+    expect([status, body.error.message]).toEqual([413, expect.stringContaining("10 seconds")]);
 });

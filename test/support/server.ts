@@ -25,7 +25,11 @@ export async function startTestServer(options: ServerOptions = {}, environment =
   const database = await createTestDatabase(inject("templateDatabase"));
   const mailbox = await openMailbox();
   const settings = readSettings({ ...testEnvironment(database.url, mailbox.url), ...environment });
-  const server = await startServer(settings, { log: pino({ level: "error" }), ...options });
+  const server = await startServer(settings, {
+    log: pino({ level: "error" }),
+    importThread: new URL("../../apps/server/dist/import-thread.js", import.meta.url),
+    ...options,
+  });
   afterAll(async () => {
     await server.stop();
     await Promise.all([mailbox.close(), database.drop()]);

@@ -8,6 +8,7 @@ import type { Logger } from "pino";
 import { createApp } from "./app";
 import { migrate } from "./db/migrate";
 import { createDatabase, createPool } from "./db/pool";
+import { createFileReader } from "./features/imports/file-reader";
 import { openChangeFeed } from "./features/live/change-feed";
 import type { PushGateway } from "./features/notifications/push-gateway";
 import { createThrottle } from "./http/throttle";
@@ -26,6 +27,8 @@ export interface ServerOptions {
   log?: Logger;
   /** The folder of the built web app. */
   webRoot?: string;
+  /** What runs `import-thread.ts`, when its build is not beside this server's. */
+  importThread?: URL;
 }
 
 export interface RunningServer {
@@ -45,7 +48,12 @@ async function drain(http: Server): Promise<void> {
 
 export async function startServer(
   settings: Settings,
-  { pushGateway, webRoot, log = createLog(settings.logLevel) }: ServerOptions = {},
+  {
+    pushGateway,
+    webRoot,
+    importThread = new URL("import-thread.js", import.meta.url),
+    log = createLog(settings.logLevel),
+  }: ServerOptions = {},
 ): Promise<RunningServer> {
   const pool = createPool(settings, log);
   await migrate(pool, log);
@@ -58,6 +66,7 @@ export async function startServer(
     pushGateway,
     mailer: createMailer(settings),
     throttle: createThrottle(pool),
+    fileReader: createFileReader(importThread),
     changes: await openChangeFeed({ settings, db, log }),
   };
   const worker = await startWorker(pool, services);

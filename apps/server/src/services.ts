@@ -1,6 +1,7 @@
 import type { Logger } from "pino";
 
 import type { Database } from "./db/tables";
+import type { FileReader } from "./features/imports/file-reader";
 import type { ChangeFeed } from "./features/live/change-feed";
 import type { PushGateway } from "./features/notifications/push-gateway";
 import type { Throttle } from "./http/throttle";
@@ -13,6 +14,7 @@ export interface Services {
   log: Logger;
   mailer: Mailer;
   throttle: Throttle;
+  fileReader: FileReader;
   changes: ChangeFeed;
   pushGateway?: PushGateway;
 }

@@ -9,6 +9,7 @@ export const LIMITS = {
   jsonBytes: 256 * 1024,
   fileBytes: 2 * 1024 * 1024,
   importRows: 5000,
+  importSeconds: 10,
   shortText: 200,
   lineupSize: { min: 1, max: 11 },
   budget: { min: 1, max: 1000 },

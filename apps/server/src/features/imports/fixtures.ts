@@ -12,11 +12,11 @@ import type { ImportProblem } from "@fantamates/domain/rules/imports/problems";
 
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
+import type { Services } from "../../services";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { addEvents } from "../events/add-events";
 import { moveEvents } from "../events/change-events";
 import { presentEvent, selectEvents } from "../events/stored-event";
-import { readFixturesFile } from "./readings";
 
 type Preview = Omit<FixturesPreview, "problems"> & { problems: ImportProblem<FixtureDraft>[] };
 
@@ -34,7 +34,7 @@ async function knownEvents(db: Database, teamId: string, now: Date): Promise<Kno
 }
 
 export async function previewFixtures(
-  db: Database,
+  { db, fileReader }: Services,
   { teamId, timeZone, now }: MemberCaller,
   file: Uint8Array,
   choices: Query<"previewFixtures">,
@@ -44,7 +44,7 @@ export async function previewFixtures(
     .select("name as teamName")
     .where("id", "=", teamId)
     .executeTakeFirstOrThrow(() => new ApiError("team_not_found"));
-  const reading = await readFixturesFile(file, { ...choices, teamName, timeZone, now });
+  const reading = await fileReader.fixtures(file, { ...choices, teamName, timeZone, now });
 
   const events = await knownEvents(db, teamId, now);
   const fixtures = recogniseFixtures(

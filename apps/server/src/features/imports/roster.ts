@@ -4,22 +4,21 @@ import { recognisePlayers } from "@fantamates/domain/rules/imports/known-players
 import type { ImportProblem } from "@fantamates/domain/rules/imports/problems";
 import type { PlayerDraft } from "@fantamates/domain/rules/imports/roster";
 
-import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
+import type { Services } from "../../services";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { addPlayers, updatePlayers } from "../roster/edit-members";
 import { readRoster } from "../roster/read-roster";
-import { readRosterFile } from "./readings";
 
 type Preview = Omit<RosterPreview, "problems"> & { problems: ImportProblem<PlayerDraft>[] };
 
 export async function previewRoster(
-  db: Database,
+  { db, fileReader }: Services,
   { teamId }: MemberCaller,
   file: Uint8Array,
   choices: Query<"previewRoster">,
 ): Promise<Preview> {
-  const reading = await readRosterFile(file, choices);
+  const reading = await fileReader.roster(file, choices);
   const { members, former } = await readRoster(db, teamId);
   return { ...reading, rows: recognisePlayers(reading.rows, [...members, ...former]) };
 }

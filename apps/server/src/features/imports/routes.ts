@@ -32,13 +32,13 @@ function worded<Draft>(
 export const importsHandlers: Handlers<typeof importsRoutes> = {
   async previewRoster({ services, caller, body, query, http }) {
     await services.throttle.spend(PREVIEWS, caller.userId);
-    const preview = await previewRoster(services.db, caller, body, query);
+    const preview = await previewRoster(services, caller, body, query);
     return { ...preview, problems: worded(preview.problems, http) };
   },
 
   async previewFixtures({ services, caller, body, query, http }) {
     await services.throttle.spend(PREVIEWS, caller.userId);
-    const preview = await previewFixtures(services.db, caller, body, query);
+    const preview = await previewFixtures(services, caller, body, query);
     return { ...preview, problems: worded(preview.problems, http) };
   },
 

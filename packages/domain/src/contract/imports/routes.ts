@@ -22,6 +22,7 @@ export const importsErrors = {
   import_format_unknown: 400,
   import_workbook_unreadable: 400,
   import_calendar_unreadable: 400,
+  import_repeat_impossible: 400,
   import_zone_unknown: 400,
   import_move_outdated: 409,
   import_too_many_rows: 413,
@@ -29,5 +30,5 @@ export const importsErrors = {
   import_too_many_cells: 413,
   import_unpacks_too_large: 413,
   import_endless_repeat: 413,
-  import_calendar_too_slow: 413,
+  import_too_slow: 413,
 } as const satisfies ErrorTable;

@@ -4,7 +4,7 @@ import { LONGEST_QUOTE } from "@fantamates/domain/rules/imports/problems";
 import { LIMITS } from "@fantamates/domain/rules/limits";
 import ICAL from "ical.js";
 
-import { refuseImpossibleRepeat } from "./calendar-repeats";
+import { isImpossible } from "./calendar-repeats";
 import { tooManyRows } from "./sheet-rows";
 
 export interface CalendarEntry {
@@ -40,12 +40,12 @@ function startsOf(event: ICAL.Component): ICAL.Time[] {
     .map((rule) => rule.getFirstValue())
     .filter((rule) => rule instanceof ICAL.Recur);
   if (rules.length === 0 && !event.hasProperty("rdate")) return [dtstart];
-  if (rules.some((rule) => !rule.isFinite())) {
-    const title = textOf(event, "summary").slice(0, LONGEST_QUOTE);
-    throw new ApiError("import_endless_repeat", { title, rows: LIMITS.importRows });
-  }
 
-  for (const rule of rules) refuseImpossibleRepeat(rule, dtstart);
+  const title = textOf(event, "summary").slice(0, LONGEST_QUOTE);
+  if (rules.some((rule) => !rule.isFinite()))
+    throw new ApiError("import_endless_repeat", { title, rows: LIMITS.importRows });
+  if (rules.some((rule) => isImpossible(rule, dtstart)))
+    throw new ApiError("import_repeat_impossible", { title });
 
   const expansion = new ICAL.RecurExpansion({ component: event, dtstart });
   // With dates alone and no rule, the expansion leaves out the first.
@@ -76,7 +76,7 @@ function startReader(): (
   };
 }
 
-export function eventsIn(text: string): ICAL.Component[] {
+function eventsIn(text: string): ICAL.Component[] {
   // A space before a line break belongs to the value only where the next line continues it.
   const parsed: unknown[][] = ICAL.parse(text.replace(/[ \t]{1,40}\n(?![ \t])/g, "\n"));
   const calendars = Array.isArray(parsed[0]) ? parsed : [parsed];
@@ -84,7 +84,8 @@ export function eventsIn(text: string): ICAL.Component[] {
 }
 
 /** Every occurrence in file order, with repeats written out and their exceptions applied. */
-export function calendarEntries(events: ICAL.Component[]): CalendarEntry[] {
+export function calendarEntries(text: string): CalendarEntry[] {
+  const events = eventsIn(text);
   if (events.length > LIMITS.importRows) throw tooManyRows();
 
   const occurrence = (event: ICAL.Component, start: ICAL.Time): string =>

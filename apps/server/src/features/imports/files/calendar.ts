@@ -1,30 +1,18 @@
-import { runInNewContext } from "node:vm";
-
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { FixtureField } from "@fantamates/domain/rules/imports/fields";
 import type { SheetRow } from "@fantamates/domain/rules/imports/table";
 import { toInstant } from "@fantamates/domain/rules/zoned-time";
 
-import { calendarEntries, type CalendarEntry, eventsIn } from "./calendar-entries";
-import { unworkableRepeats } from "./calendar-repeats";
+import { calendarEntries, type CalendarEntry } from "./calendar-entries";
 import { collectRow } from "./sheet-rows";
 
 const HEADER: FixtureField[] = ["date", "title", "place", "type", "status"];
-const READING_MS = 2000;
 
-/** A last resort, for slow repeats in great numbers or inside a time zone's description. */
-function entriesInTime(text: string): CalendarEntry[] {
+function entriesIn(text: string): CalendarEntry[] {
   try {
-    const events = eventsIn(text);
-    return runInNewContext(
-      "read()",
-      { read: () => calendarEntries(events) },
-      { timeout: READING_MS },
-    );
+    return calendarEntries(text);
   } catch (error) {
-    if (error instanceof ApiError) throw error;
-    const timedOut = Object(error).code === "ERR_SCRIPT_EXECUTION_TIMEOUT";
-    throw timedOut ? unworkableRepeats() : new ApiError("import_calendar_unreadable");
+    throw error instanceof ApiError ? error : new ApiError("import_calendar_unreadable");
   }
 }
 
@@ -39,7 +27,7 @@ function startText({ start, zone }: CalendarEntry): string {
 export function readCalendar(text: string): SheetRow[] {
   const rows: SheetRow[] = [];
   collectRow(rows, 0, HEADER);
-  entriesInTime(text).forEach((entry, index) => {
+  entriesIn(text).forEach((entry, index) => {
     const { title, place, category, status } = entry;
     collectRow(rows, index + 1, [startText(entry), title, place, category, status]);
   });
