@@ -50,6 +50,16 @@ describe("the inbox", () => {
     expect(await teamMailTo(coach)).toHaveLength(2);
   });
 
+  test("tells admins when a player who is called up leaves the team", async () => {
+    const { teamId, coach, player, addMatch } = await createClub(server);
+    const { memberId } = player;
+    const [matchId] = await Promise.all([addMatch(), addMatch()]);
+    await coach.api.setCallups({ teamId, matchId, body: { memberIds: [memberId] } });
+
+    await player.api.removeMember({ teamId, memberId });
+    expect(await unreadOf(coach)).toEqual(["called_player_out"]);
+  });
+
   test("counts unread notices by team, and not in a team that was left", async () => {
     const { teamId, coach, player, addMatch } = await createClub(server);
     const { api, memberId } = player;

@@ -2,24 +2,9 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 
 import type { Call } from "../../http/handler";
 import type { TeamWrite } from "../../team-lock/team-write";
-import { toNoticedEvent } from "../events/announce";
-import { requireEvent, type StoredEvent } from "../events/stored-event";
-import { notify } from "../notifications/notify";
+import { requireEvent } from "../events/stored-event";
 import { requireMembers } from "../roster/queries";
-import { selectInvitees } from "./invitees";
-
-/** Call it before storing an Out: one that only repeats the last answer is no news. */
-async function warnIfCalledUp(
-  write: TeamWrite,
-  match: StoredEvent,
-  memberId: string,
-): Promise<void> {
-  const { calledUp, answer } = await selectInvitees(write.db, write.team.id, match.id)
-    .where("m.id", "=", memberId)
-    .executeTakeFirstOrThrow();
-  if (calledUp && answer !== "out")
-    await notify(write, "admins", { kind: "called_player_out", event: toNoticedEvent(match) });
-}
+import { warnOfDropOut } from "./drop-outs";
 
 export async function setAvailability(
   write: TeamWrite,
@@ -39,7 +24,7 @@ export async function setAvailability(
       .execute();
     return;
   }
-  if (answer === "out" && event.startsAt > now) await warnIfCalledUp(write, event, params.memberId);
+  if (answer === "out") await warnOfDropOut(write, params.memberId, event.id);
   await db
     .insertInto("availability")
     .values({ ...whose, answer, reason })

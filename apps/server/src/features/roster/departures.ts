@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Member } from "@fantamates/domain/contract/roster/member";
 
 import type { TeamWrite } from "../../team-lock/team-write";
+import { warnOfDropOut } from "../availability/drop-outs";
 import { alignCallupsWithRoster } from "../callups/follow-roster";
 import { revokeFeed } from "../exports/feed-tokens";
 import { reviewLineups } from "../lineups/review";
@@ -31,6 +32,7 @@ export async function endMembership(
 ): Promise<void> {
   const { db, team } = write;
   await requireSuccessor(write, await requireMember(db, team.id, memberId));
+  if (how === "left") await warnOfDropOut(write, memberId);
   const { userId } = await db
     .updateTable("memberships")
     .set({ active: false, is_admin: false, removed: how === "removed", away: awayFrom(write.now) })
