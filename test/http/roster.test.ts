@@ -192,3 +192,19 @@ test("a team stops at 200 members, whichever way they come", async () => {
   ])
     expect(body.error.message).toBe("A team can have at most 200 members.");
 });
+
+test("someone who comes back has a locked cost only if they were there for a kickoff", async () => {
+  const { teamId, coach, picks, addMatch, kickOff } = await createClub(server);
+  const leavers = picks.slice(0, 2).map((memberId) => ({ teamId, memberId }));
+  for (const leaver of leavers) {
+    await coach.api.removeMember(leaver);
+    await kickOff(await addMatch());
+  }
+
+  const statuses: number[] = [];
+  for (const leaver of leavers) {
+    await coach.api.restoreMember(leaver);
+    statuses.push((await coach.attempt("updateMember", { ...leaver, body: { cost: 7 } })).status);
+  }
+  expect(statuses).toEqual([200, 409]);
+});

@@ -12,7 +12,14 @@ export async function readRoster(db: Database, teamId: string): Promise<Reply<"l
     .select(MEMBER_COLUMNS)
     .select((eb) => [
       "m.removed",
-      eb("m.joined_at", "<", lockingKickoff(eb.val(teamId))).as("costLocked"),
+      // Those who were never away share one look-up.
+      eb
+        .case()
+        .when("m.away", "=", "{}")
+        .then(eb("m.joined_at", "<", lockingKickoff(eb.val(teamId))))
+        .else(eb("m.joined_at", "<", lockingKickoff(eb.val(teamId), eb.ref("m.away"))))
+        .end()
+        .as("costLocked"),
     ])
     .where("m.team_id", "=", teamId)
     .orderBy("m.joined_at")

@@ -3,12 +3,17 @@ import { type Expression, expressionBuilder, type RawBuilder, sql } from "kysely
 import { databaseNow } from "../../db/expressions";
 import type { Tables } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { wasAwayAt } from "../roster/time-away";
 
 /**
  * The latest kickoff that holds a team's settings locked, or null while they are open.
  * A member who joined after it has not been through a kickoff, so their cost is still open.
+ * Given a member's `away`, it passes over the kickoffs for which they were out of the team.
  */
-export function lockingKickoff(teamId: Expression<string>): RawBuilder<Date | null> {
+export function lockingKickoff(
+  teamId: Expression<string>,
+  away?: Expression<string>,
+): RawBuilder<Date | null> {
   // Every write settles due matches first, so nobody joined since a kickoff still `scheduled`.
   const lockedAt = sql<Date>`case when kicked.status = 'scheduled' then ${databaseNow} else kicked.locked_at end`;
   const latest = expressionBuilder<Tables>()
@@ -27,7 +32,7 @@ export function lockingKickoff(teamId: Expression<string>): RawBuilder<Date | nu
         eb("running.window_opened_at", "<", lockedAt),
       ]),
     );
-  return sql`${latest}`;
+  return sql`${away ? latest.where((eb) => eb.not(wasAwayAt(away, lockedAt))) : latest}`;
 }
 
 export async function areSettingsLocked({ db, team }: TeamWrite): Promise<boolean> {
