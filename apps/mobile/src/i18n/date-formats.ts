@@ -1,7 +1,10 @@
-import { DAY_MS, daysBetween, MINUTE_MS } from "@fantamates/domain/rules/calendar-dates";
+import { daysBetween, MINUTE_MS } from "@fantamates/domain/rules/calendar-dates";
 import { formatInZone } from "@fantamates/domain/rules/zoned-format";
 import { dateIn, toLocal } from "@fantamates/domain/rules/zoned-time";
 import type { Locale } from "date-fns";
+import { millisecondsToHours } from "date-fns/millisecondsToHours";
+import { millisecondsToMinutes } from "date-fns/millisecondsToMinutes";
+import { millisecondsToSeconds } from "date-fns/millisecondsToSeconds";
 import type { TFunction } from "i18next";
 
 type Instant = string | Date;
@@ -27,18 +30,17 @@ export interface DateFormats {
   ago: (milliseconds: number) => string;
 }
 
-const SECOND_MS = 1000;
-const HOUR_MS = 60 * MINUTE_MS;
 const DAY = "EEE d MMM";
 const DATE = "d MMM yyyy";
 const NEAR_DAYS = ["yesterday", "today", "tomorrow"] as const;
 
 /** A length of time in days, hours and minutes, from the largest that it holds. */
 function partsOf(t: TFunction, milliseconds: number): string[] {
+  const hours = millisecondsToHours(milliseconds);
   const parts = [
-    ["days", Math.floor(milliseconds / DAY_MS)],
-    ["hours", Math.floor((milliseconds % DAY_MS) / HOUR_MS)],
-    ["minutes", Math.floor((milliseconds % HOUR_MS) / MINUTE_MS)],
+    ["days", Math.floor(hours / 24)],
+    ["hours", hours % 24],
+    ["minutes", millisecondsToMinutes(milliseconds) % 60],
   ] as const;
   const largest = parts.findIndex(([, amount]) => amount > 0);
   return parts
@@ -66,7 +68,7 @@ export function dateFormats(t: TFunction, locale: Locale, timeZone: string): Dat
       formatInZone(`${date}T12:00:00Z`, "UTC", shape, { locale }),
     duration(milliseconds) {
       if (milliseconds >= MINUTE_MS) return partsOf(t, milliseconds).join(" ");
-      const count = Math.max(0, Math.floor(milliseconds / SECOND_MS));
+      const count = Math.max(0, millisecondsToSeconds(milliseconds));
       return t("common.duration.seconds", { count });
     },
     ago(milliseconds) {
