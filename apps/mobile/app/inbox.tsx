@@ -1,4 +1,4 @@
-import { InboxScreen } from "../src/features/notifications/InboxScreen";
+import { NoticesScreen } from "../src/features/notifications/NoticesScreen";
 import { guarded } from "../src/shell/guarded";
 
-export default guarded("member", InboxScreen);
+export default guarded("member", NoticesScreen);

@@ -2,7 +2,7 @@ import { LargeHeader, Screen, type ScreenProps } from "@fantamates/ui";
 import type { ReactNode } from "react";
 
 import { useRefresh } from "../data/refresh";
-import { InboxBell } from "../features/notifications/InboxBell";
+import { NoticeBell } from "../features/notifications/NoticeBell";
 import { TeamSwitcher } from "../features/teams/TeamSwitcher";
 import { useDocumentTitle } from "./document-title";
 import { NewReleaseNote } from "./notes/NewReleaseNote";
@@ -28,7 +28,7 @@ export function TabScreen({ title, action, ...screen }: TabScreenProps): ReactNo
         trailing={
           <>
             {action}
-            <InboxBell />
+            <NoticeBell />
           </>
         }
       />

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useInbox } from "./inbox";
 
-export function InboxBell(): ReactNode {
+export function NoticeBell(): ReactNode {
   const { t } = useTranslation();
   const count = useInbox().data?.unread ?? 0;
   const label =

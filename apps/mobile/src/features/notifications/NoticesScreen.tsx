@@ -65,7 +65,7 @@ function Notices({ entries }: { entries: InboxEntry[] }): ReactNode {
   );
 }
 
-export function InboxScreen(): ReactNode {
+export function NoticesScreen(): ReactNode {
   const { t } = useTranslation();
   const inbox = useInbox();
   const settings = (
