@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { describe, expect, test } from "vitest";
 
 import { createClub } from "../support/club";
@@ -114,6 +116,12 @@ describe("a payment", () => {
     ).toBe(409);
     expect((await attempt("addPayment", { teamId, memberId: picks[0], body })).status).toBe(409);
     expect((await api.listFees({ teamId })).collected).toBe("20.00");
+  });
+
+  test("for a member who does not exist is refused", async () => {
+    const { teamId, attempt } = await setUp();
+    const call = { teamId, memberId: randomUUID(), body: aPayment("20") };
+    expect((await attempt("addPayment", call)).code).toBe("member_not_found");
   });
 
   test("can be corrected and deleted", async () => {

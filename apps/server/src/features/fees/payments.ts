@@ -3,6 +3,7 @@ import type { Body, Params } from "@fantamates/domain/contract/calls";
 
 import type { TeamWrite } from "../../team-lock/team-write";
 import { acceptOnce } from "../desk/receipts";
+import { requireMember } from "../roster/queries";
 import type { FeeKey } from "./ledger";
 import { putFee } from "./service";
 
@@ -15,6 +16,7 @@ export async function addPayment(
   key: FeeKey,
   payment: Body<"addPayment">,
 ): Promise<void> {
+  await requireMember(write.db, write.team.id, key.memberId, { former: true });
   const columns = columnsOf(payment);
   const entry = { id: payment.id, memberId: key.memberId, details: [key.seasonId, columns] };
   if (!(await acceptOnce(write.db, entry, "payment_already_recorded"))) return;
