@@ -184,6 +184,22 @@ describe("correcting", () => {
   });
 });
 
+test("a match still names staff who took part in it and have since left", async () => {
+  const { teamId, coach, player, ...game } = await createGame(server);
+  const physio = await coach.api.addMember({ teamId, body: { name: "Ada Neri", isStaff: true } });
+  await game.edit(player.memberId, { isStaff: true });
+  const matchId = await game.addMatch();
+  await game.save(matchId);
+  await coach.api.setCallups({ teamId, matchId, body: { memberIds: [physio.id] } });
+  await game.kickOff(matchId);
+  const staff = [player.memberId, physio.id];
+  for (const memberId of staff) await coach.api.removeMember({ teamId, memberId });
+
+  const { managers, callups, people } = await game.match(matchId, coach);
+  expect([...managers.map(({ memberId }) => memberId), ...callups]).toEqual(staff);
+  expect(people.map(({ id }) => id)).toEqual(expect.arrayContaining(staff));
+});
+
 test("Underdog goes by the cost when the lineup was saved", async () => {
   const game = await createGame(server);
   const matchId = await game.addMatch();

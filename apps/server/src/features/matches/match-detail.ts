@@ -10,7 +10,11 @@ import { matchPeople } from "./match-people";
 import { callupsOf, type MatchKey, settingsOf } from "./match-queries";
 import { matchSummaries } from "./match-summaries";
 
-const isInMatch = sql<boolean>`(m.active or frozen.role is not null or m.id = any(mine.picks || mine.reserves))`;
+// Kickoff freezes no staff, so those who have left since are found by their call-up or lineup.
+const isInMatch = sql<boolean>`(m.active or frozen.role is not null
+  or m.id = any(mine.picks || mine.reserves)
+  or exists(select from callups where event_id = e.id and membership_id = m.id)
+  or exists(select from lineups where event_id = sheet.event_id and membership_id = m.id and counts))`;
 
 const isLockedOrOwnerActive = sql<boolean>`(sheet.event_id is not null or
   (select active from memberships where id = lineups.membership_id))`;
