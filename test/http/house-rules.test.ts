@@ -101,7 +101,7 @@ describe("carry-over", () => {
 });
 
 describe("moving prices", () => {
-  async function afterOneMatch() {
+  async function afterOneMatch(thirdMatch: "scheduled" | "cancelled" = "scheduled") {
     const game = await threeMatches({
       budget: 50,
       houseRules: { movingPrices: true, carryOver: true },
@@ -114,6 +114,7 @@ describe("moving prices", () => {
     }
     await game.save(game.second, {}, coach);
     await game.save(game.third, {}, coach);
+    await game.change(game.third, { status: thirdMatch });
     await game.kickOff(game.first, 3);
     await game.publish(game.first, understudies);
 
@@ -146,6 +147,12 @@ describe("moving prices", () => {
       carriedOver: true,
       totalCost: 50,
     });
+  });
+
+  test("reach the lineups of a match that is called off until a new date is found", async () => {
+    const game = await afterOneMatch("cancelled");
+    await game.change(game.third, { status: "scheduled" });
+    expect((await game.match(game.third, game.coach)).needsResave).toBe(true);
   });
 });
 

@@ -25,11 +25,8 @@ export async function movePricesAfterMatch(write: TeamWrite): Promise<void> {
     .execute();
 
   // Only the next match is spared, or a whole season could be bought at its opening prices.
-  const laterMatches = teamMatches(db, team.id)
-    .select("e.id")
-    .where("e.status", "=", "scheduled")
-    .orderBy("e.starts_at")
-    .offset(1);
-  await chargeNewCosts(db, laterMatches, Object.keys(costs));
+  const unlocked = teamMatches(db, team.id).select("e.id").where("e.locked_at", "is", null);
+  const next = unlocked.where("e.status", "=", "scheduled").orderBy("e.starts_at").limit(1);
+  await chargeNewCosts(db, unlocked.where("e.id", "not in", next), Object.keys(costs));
   await reviewLineups(write);
 }
