@@ -60,6 +60,25 @@ describe("the player-of-the-match vote", () => {
     expect(await favourite()).toMatchObject({ memberIds: [forward], value: 1 });
     expect((await game.match(matchId)).points).toBe(30);
   });
+
+  test("sets aside early votes for someone who turns out not to have played", async () => {
+    const { matchId, teamId, coach, player, forward, keeper, ...game } = await gameWithMatch();
+    await game.kickOff(matchId);
+    await game.vote(player, forward);
+    await game.vote(await joinClub(server, game.code, "Enzo Riva"), forward);
+    await game.vote(coach, keeper);
+    await game.publish(matchId, { [forward]: { played: false } });
+    const whileOpen = await game.stories();
+    await game.kickOff(matchId, 49);
+
+    const winners = { memberIds: [keeper], value: 1 };
+    expect((await game.stories()).vote.winners).toEqual(winners);
+    expect((await coach.api.getSeasonStories({ teamId })).awards).toContainEqual({
+      kind: "favourite",
+      ...winners,
+    });
+    expect(whileOpen.vote).toMatchObject({ myVote: null, votesCast: 1 });
+  });
 });
 
 test("the most picked player shows from kickoff, and the best lineup once scored", async () => {

@@ -15,3 +15,12 @@ export function votePhase(status: EventStatus, kickoff: Date, now: Date): VotePh
   if (status === "cancelled" || now < kickoff) return "none";
   return now < voteClosesAt(kickoff) ? "open" : "closed";
 }
+
+/** Voting starts before the ratings say who played. From then on, votes for anyone else lapse. */
+export function voteCounts(
+  candidateId: string,
+  status: EventStatus,
+  playedIds: readonly string[],
+): boolean {
+  return status !== "scored" || playedIds.includes(candidateId);
+}

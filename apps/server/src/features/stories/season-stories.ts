@@ -6,7 +6,7 @@ import {
   type Period,
   seasonAwards,
 } from "@fantamates/domain/rules/awards";
-import { votePhase } from "@fantamates/domain/rules/match-vote";
+import { voteCounts, votePhase } from "@fantamates/domain/rules/match-vote";
 import { monthOf } from "@fantamates/domain/rules/months";
 import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
 import { rankManagers, type Tally } from "@fantamates/domain/rules/ranking";
@@ -50,10 +50,15 @@ function raceOf(
   return { kickoffs: scored.map((match) => match.startsAt), managers };
 }
 
+function voteWinners({ status, votes, appearances }: Match): string[] {
+  const playedIds = appearances.map(({ memberId }) => memberId);
+  return mostNamed(votes.filter((id) => voteCounts(id, status, playedIds)))?.memberIds ?? [];
+}
+
 function votesWon(matches: readonly Match[], now: Date): Feat[] {
   return matches
     .filter(({ status, startsAt }) => votePhase(status, new Date(startsAt), now) === "closed")
-    .flatMap((match) => mostNamed(match.votes)?.memberIds ?? [])
+    .flatMap(voteWinners)
     .map((memberId) => ({ memberId, value: 1 }));
 }
 

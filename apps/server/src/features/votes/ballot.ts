@@ -1,6 +1,6 @@
 import type { MatchVote } from "@fantamates/domain/contract/votes/schemas";
 import { mostNamed } from "@fantamates/domain/rules/awards";
-import { voteClosesAt, votePhase } from "@fantamates/domain/rules/match-vote";
+import { voteClosesAt, voteCounts, votePhase } from "@fantamates/domain/rules/match-vote";
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import { type Placeholders, precompile } from "../../db/precompile";
@@ -50,11 +50,14 @@ function candidatesOf({ status, roster, callups, played }: Ballot): string[] {
 export function voteAsSeenBy(memberId: string, ballot: Ballot, now: Date): MatchVote {
   const kickoff = new Date(ballot.startsAt);
   const phase = votePhase(ballot.status, kickoff, now);
-  const { votes } = ballot;
+  const candidates = candidatesOf(ballot);
+  const votes = ballot.votes.filter((vote) =>
+    voteCounts(vote.candidateId, ballot.status, candidates),
+  );
   return {
     phase,
     closesAt: voteClosesAt(kickoff).toISOString(),
-    candidates: phase === "open" ? candidatesOf(ballot).filter((id) => id !== memberId) : [],
+    candidates: phase === "open" ? candidates.filter((id) => id !== memberId) : [],
     myVote: votes.find((vote) => vote.voterId === memberId)?.candidateId ?? null,
     votesCast: votes.length,
     winners: phase === "closed" ? mostNamed(votes.map((vote) => vote.candidateId)) : null,
