@@ -54,6 +54,19 @@ describe("suggested prices", () => {
     expect(priced(7).p0).toBe(4);
   });
 
+  test("leave a lineup affordable on any budget that can buy one", () => {
+    const smallBudget = fc.integer({ min: classic.lineupSize, max: 40 });
+    const staysPlayable = fc.property(anyRoster, smallBudget, (roster, budget) => {
+      const settings = { ...classic, budget };
+      const players = roster.map((player) => ({ ...player, average: player.performance.vote }));
+      const ids = players.map(({ id }) => id);
+      const priced = playersNamed(ids, players, suggestPrices(players, settings));
+
+      expect(lineupObstacles(priced, settings)).toEqual([]);
+    });
+    fc.assert(staysPlayable, SEEDED);
+  });
+
   test("equal raising the spread step by step and listing every lineup", () => {
     const equalsBruteForce = fc.property(anyRoster, anySettings, (roster, settings) => {
       const players = roster.map(({ id, role, cost }) => ({ id, role, stars: (cost % 5) + 1 }));

@@ -1,4 +1,5 @@
 import { knapsackSteps } from "./knapsack";
+import { LIMITS } from "./limits";
 import { slotGroups, totalCost, type Costs, type LineupRules, type SlotGroup } from "./lineup";
 import type { Role } from "./roles";
 
@@ -40,8 +41,13 @@ function grade(players: readonly PlayerToPrice[]): Graded[] {
   }));
 }
 
-const priceAt = (spread: number, { quality }: Graded): number =>
-  Math.round(BASE_COST + spread * quality);
+const priceAt = (lowest: number, spread: number, { quality }: Graded): number =>
+  Math.round(lowest + spread * quality);
+
+/** Under the usual base only where the budget would buy no lineup at that. */
+function lowestPrice({ budget, lineupSize }: LineupRules): number {
+  return Math.max(LIMITS.cost.min, Math.min(BASE_COST, Math.floor(budget / lineupSize)));
+}
 
 /** Counts lineups by what they cost, without listing them. The last cell holds all over budget. */
 function affordableShare(groups: readonly SlotGroup<{ cost: number }>[], budget: number): number {
@@ -63,11 +69,15 @@ function affordableShare(groups: readonly SlotGroup<{ cost: number }>[], budget:
   return all === 0 ? 0 : 1 - (lineups[over] ?? 0) / all;
 }
 
-function chooseSpread(groups: readonly SlotGroup<Graded>[], budget: number): number {
+function chooseSpread(
+  groups: readonly SlotGroup<Graded>[],
+  lowest: number,
+  budget: number,
+): number {
   const pricedAt = (spread: number): SlotGroup<{ cost: number }>[] =>
     groups.map((group) => ({
       ...group,
-      players: group.players.map((player) => ({ cost: priceAt(spread, player) })),
+      players: group.players.map((player) => ({ cost: priceAt(lowest, spread, player) })),
     }));
   const bestLineupCost = (spread: number): number =>
     totalCost(pricedAt(spread).flatMap(({ slots, players }) => players.slice(0, slots)));
@@ -89,8 +99,11 @@ export function suggestPrices(players: readonly PlayerToPrice[], rules: LineupRu
   const groups = bySlot.every((group) => group.players.length >= group.slots)
     ? bySlot
     : [{ role: null, slots: rules.lineupSize, players: bestFirst }];
-  const spread = chooseSpread(groups, rules.budget);
-  return Object.fromEntries(bestFirst.map((player) => [player.id, priceAt(spread, player)]));
+  const lowest = lowestPrice(rules);
+  const spread = chooseSpread(groups, lowest, rules.budget);
+  return Object.fromEntries(
+    bestFirst.map((player) => [player.id, priceAt(lowest, spread, player)]),
+  );
 }
 
 /** Prices for those who joined after the rest were fixed: each stands as high among them as in quality. */
