@@ -4,11 +4,11 @@ import type { Member } from "@fantamates/domain/contract/roster/member";
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { alignCallupsWithRoster } from "../callups/follow-roster";
-import { mergeClubRecords } from "../desk/merge-records";
 import { notify } from "../notifications/notify";
 import { requireMember } from "../roster/queries";
-import { mergeGameRecords } from "../standings/merge";
 import { requireUnclaimed, setClaim, turnDown } from "./answers";
+import { mergeClubRecords } from "./merge-club-records";
+import { mergeGameRecords } from "./merge-game-records";
 import { type Merge, moveEventRows } from "./merges";
 
 /** The joiner's row stays behind, inactive, because locked matches still name it. */

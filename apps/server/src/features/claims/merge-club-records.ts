@@ -1,8 +1,8 @@
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
-import type { Merge } from "../claims/merges";
+import { setExemptions } from "../desk/exemptions";
 import { fromStored, toStored } from "../formations/stored-items";
-import { setExemptions } from "./exemptions";
+import type { Merge } from "./merges";
 
 async function mergeFees(db: Database, { joinerId, playerId }: Merge): Promise<void> {
   const fees = await db

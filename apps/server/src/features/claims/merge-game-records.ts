@@ -1,7 +1,7 @@
 import type { TeamWrite } from "../../team-lock/team-write";
-import { type Merge, moveEventRows } from "../claims/merges";
 import { reviewLineups } from "../lineups/review";
-import { rebuildStandings } from "./rebuild";
+import { rebuildStandings } from "../standings/rebuild";
+import { type Merge, moveEventRows } from "./merges";
 
 async function moveVotes({ db }: TeamWrite, { playerId, joinerId }: Merge): Promise<void> {
   const joiners = db.selectFrom("match_votes").select("event_id").where("voter_id", "=", joinerId);
