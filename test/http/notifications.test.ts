@@ -1,3 +1,4 @@
+import { dateIn, toInstantLeniently } from "@fantamates/domain/rules/zoned-time";
 import { forgetOldNoticesJob } from "@fantamates/server/features/notifications/jobs";
 import { remindJob } from "@fantamates/server/features/notifications/reminders";
 import { sendNoticesJob } from "@fantamates/server/features/notifications/send-notices";
@@ -290,6 +291,29 @@ describe("reminders", () => {
       { event: { id: matchId }, needsLineup: false, isOut: true },
       { event: { id: farOff }, needsLineup: true, isOut: false },
     ]);
+  });
+
+  test("come again when a match moves to another day in the team's zone", async () => {
+    const { teamId, coach, addMatch } = await createClub(server);
+    // Node knows this name for Sydney's zone, and PostgreSQL does not.
+    const timeZone = "AET";
+    await coach.api.updateTeam({ teamId, body: { timeZone } });
+    const startOn = (daysAgo: number, time: string) =>
+      toInstantLeniently(
+        { date: dateIn(inHours(-24 * daysAgo), timeZone), time },
+        timeZone,
+      ).toISOString();
+    const eventId = await addMatch();
+
+    async function remindersOnceMovedTo(startsAt: string) {
+      await coach.api.updateEvent({ teamId, eventId, body: { startsAt } });
+      await remindJob.run(server.services);
+      return unreadOf(coach);
+    }
+
+    expect(await remindersOnceMovedTo(startOn(5, "09:00"))).toEqual(["ratings_waiting"]);
+    expect(await remindersOnceMovedTo(startOn(5, "15:00"))).toHaveLength(1);
+    expect(await remindersOnceMovedTo(startOn(3, "09:00"))).toHaveLength(2);
   });
 
   test("do not ask for a lineup in a team that has no valid one", async () => {

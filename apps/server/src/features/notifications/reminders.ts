@@ -1,7 +1,7 @@
 import type { Notice } from "@fantamates/domain/contract/notifications/notice";
+import { dateIn } from "@fantamates/domain/rules/zoned-time";
 import { type Expression, sql, type SqlBool } from "kysely";
 
-import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import type { Job } from "../../jobs/job";
 import { adminsAnd, announceChange, type Audience, WHOLE_TEAM } from "../live/team-change";
@@ -38,51 +38,33 @@ const IS_DUE = {
 } satisfies Record<string, (eb: InvitationExpressions) => Expression<SqlBool>>;
 
 async function dueForMatches(db: Database, kind: keyof typeof IS_DUE): Promise<Reminder[]> {
-  // With the day in the key, a match postponed to another day is reminded of again.
-  const onceKey = sql<string>`concat_ws(':', ${sql.lit(kind)}, e.id, (e.starts_at at time zone t.time_zone)::date)`;
   const matches = await selectInvitations(db)
     .where("e.type", "=", sql.lit("match"))
     .where(sql<SqlBool>`e.status in ('scheduled', 'locked')`)
     .where(IS_DUE[kind])
     .innerJoin("teams as t", "t.id", "e.team_id")
-    .leftJoin("notifications as n", (join) =>
-      join
-        .onRef("n.team_id", "=", "t.id")
-        .on("n.once_key", "=", onceKey)
-        .onRef("n.user_id", "=", "m.user_id"),
-    )
-    .where("n.once_key", "is", null)
-    .select(["t.id as teamId", noticedEvent.as("event"), onceKey.as("onceKey")])
+    .select(["t.id as teamId", "t.time_zone as timeZone", noticedEvent.as("event")])
     .select((eb) => eb.fn.agg<string[]>("array_agg", ["m.id"]).as("memberIds"))
     .groupBy(["e.id", "t.id"])
     .execute();
-  return matches.map(({ event, ...due }) => ({
+  return matches.map(({ event, timeZone, ...due }) => ({
     ...due,
     notice: { kind, event },
+    // With the day in the key, a match postponed to another day is reminded of again.
+    // PostgreSQL cannot work the day out: it lacks some of the zone names that a team may have.
+    onceKey: `${kind}:${event.id}:${dateIn(event.startsAt, timeZone)}`,
     audience: WHOLE_TEAM,
   }));
 }
 
 async function dueForMedicals(db: Database): Promise<Reminder[]> {
-  const expiring = await expiringMedicals(db);
-  // A check is expiring for a month: without this, every run would open a transaction for each.
-  const sent = await db
-    .selectFrom("memberships as m")
-    .innerJoin("notifications as n", (join) =>
-      join.onRef("n.team_id", "=", "m.team_id").onRef("n.user_id", "=", "m.user_id"),
-    )
-    .select(["m.id", "n.once_key"])
-    .where("m.id", "=", anyOf(expiring.map(({ memberId }) => memberId)))
-    .where("n.once_key", "like", "medical_expiring:%")
-    .execute();
-  const told = new Set(sent.map(({ id, once_key }) => `${id} ${once_key}`));
-
-  return expiring.flatMap(({ teamId, memberId, expiresOn }) => {
-    const onceKey = `medical_expiring:${expiresOn}`;
-    if (told.has(`${memberId} ${onceKey}`)) return [];
-    const notice: Notice = { kind: "medical_expiring", expiresOn };
-    return { teamId, memberIds: [memberId], notice, onceKey, audience: adminsAnd(memberId) };
-  });
+  return (await expiringMedicals(db)).map(({ teamId, memberId, expiresOn }) => ({
+    teamId,
+    memberIds: [memberId],
+    notice: { kind: "medical_expiring", expiresOn },
+    onceKey: `medical_expiring:${expiresOn}`,
+    audience: adminsAnd(memberId),
+  }));
 }
 
 async function dueReminders(db: Database): Promise<Reminder[]> {
@@ -98,6 +80,27 @@ async function dueReminders(db: Database): Promise<Reminder[]> {
     ...(await dueForMatches(db, "ratings_waiting")),
     ...(await dueForMedicals(db)),
   ];
+}
+
+/** A reminder stays due for days: without this, every run would open a transaction for each. */
+async function stillToSend(db: Database, due: readonly Reminder[]): Promise<Reminder[]> {
+  const teamIds = due.map(({ teamId }) => teamId);
+  const onceKeys = due.map(({ onceKey }) => onceKey);
+  const sent = await db
+    .selectFrom("notifications as n")
+    .innerJoin("memberships as m", (join) =>
+      join.onRef("m.team_id", "=", "n.team_id").onRef("m.user_id", "=", "n.user_id"),
+    )
+    .select(["m.id", "n.once_key"])
+    .where(
+      sql<SqlBool>`(n.team_id, n.once_key) in (select * from unnest(${teamIds}::uuid[], ${onceKeys}::text[]))`,
+    )
+    .execute();
+  const told = new Set(sent.map(({ id, once_key }) => `${id} ${once_key}`));
+
+  return due.filter(({ memberIds, onceKey }) =>
+    memberIds.some((id) => !told.has(`${id} ${onceKey}`)),
+  );
 }
 
 async function send(
@@ -119,6 +122,7 @@ export const remindJob: Job = {
   name: "remind",
   schedule: "*/10 * * * *",
   async run({ db }) {
-    for (const reminder of await dueReminders(db)) await send(db, reminder);
+    const due = await dueReminders(db);
+    for (const reminder of await stillToSend(db, due)) await send(db, reminder);
   },
 };
