@@ -1,3 +1,4 @@
+import { grouped } from "./grouped";
 import { averageOf, sumPoints } from "./points";
 
 export const AWARD_KINDS = [
@@ -43,15 +44,9 @@ function leadersBy(
   feats: readonly Feat[],
   measure: (values: number[]) => number = sumPoints,
 ): Leaders | null {
-  const byMember = new Map<string, number[]>();
-  for (const { memberId, value } of feats) {
-    const values = byMember.get(memberId) ?? [];
-    values.push(value);
-    byMember.set(memberId, values);
-  }
-  const measured = [...byMember].map(([memberId, values]) => ({
+  const measured = [...grouped(feats, (feat) => feat.memberId)].map(([memberId, own]) => ({
     memberId,
-    value: measure(values),
+    value: measure(own.map((feat) => feat.value)),
   }));
   const value = Math.max(0, ...measured.map((entry) => entry.value));
   const memberIds = measured

@@ -2,6 +2,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Person } from "@fantamates/domain/contract/desk/person";
 import type { FeeStanding, MemberFee, TeamFees } from "@fantamates/domain/contract/fees/schemas";
 import { feeBalance, owesAnything } from "@fantamates/domain/rules/fees";
+import { grouped } from "@fantamates/domain/rules/grouped";
 import { sumAmounts, toCents } from "@fantamates/domain/rules/money";
 
 import type { Database } from "../../db/tables";
@@ -25,16 +26,13 @@ async function listStandings(
 ): Promise<(FeeStanding & { member: Person })[]> {
   const latestFirst = seasons.map(({ id }) => id);
   const earlier = new Set(latestFirst.slice(latestFirst.indexOf(season.id) + 1));
-  const arrears = new Map<string, FeeStanding["arrears"]>();
-  for (const { memberId, ...debt } of await listDebts(db, scope)) {
-    if (earlier.has(debt.season.id))
-      arrears.set(memberId, [...(arrears.get(memberId) ?? []), debt]);
-  }
+  const debts = (await listDebts(db, scope)).filter((debt) => earlier.has(debt.season.id));
+  const arrears = grouped(debts, (debt) => debt.memberId);
 
   const rows = await listFeeRows(db, season.id, scope);
   return rows.map(({ amountDue, amountPaid, exempt, ...member }) => ({
     ...feeBalance(amountDue, amountPaid),
-    arrears: arrears.get(member.id) ?? [],
+    arrears: arrears.get(member.id)?.map(({ memberId: _memberId, ...debt }) => debt) ?? [],
     exempt,
     member,
   }));

@@ -6,6 +6,7 @@ import {
   type Period,
   seasonAwards,
 } from "@fantamates/domain/rules/awards";
+import { grouped } from "@fantamates/domain/rules/grouped";
 import { voteCounts, votePhase } from "@fantamates/domain/rules/match-vote";
 import { monthOf } from "@fantamates/domain/rules/months";
 import { averageOf, sumPoints } from "@fantamates/domain/rules/points";
@@ -69,11 +70,7 @@ function monthsOf(
   { now, timeZone }: MemberCaller,
 ): SeasonStories["months"] {
   const monthAt = (instant: string | Date): string => monthOf(dateIn(instant, timeZone));
-  const byMonth = new Map<string, Match[]>();
-  for (const match of scored.toReversed()) {
-    const month = monthAt(match.startsAt);
-    byMonth.set(month, [...(byMonth.get(month) ?? []), match]);
-  }
+  const byMonth = grouped(scored.toReversed(), (match) => monthAt(match.startsAt));
   return [...byMonth].map(([month, matches]) => ({
     month,
     finished: isSeasonOver || month < monthAt(now),

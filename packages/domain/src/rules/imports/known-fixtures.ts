@@ -1,4 +1,5 @@
 import type { EventType } from "../event-status";
+import { grouped } from "../grouped";
 import { bareClubKey, clubMatcher } from "./club-names";
 import { keyOf } from "./text";
 
@@ -32,20 +33,6 @@ const MOST_MEETINGS = 60;
 
 const slotOf = ({ type, startsAt }: Listed): string =>
   `${type} ${Math.floor(Date.parse(startsAt) / 60_000)}`;
-
-function grouped<Item>(
-  items: readonly Item[],
-  groupOf: (item: Item) => string,
-): Map<string, Item[]> {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = groupOf(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return groups;
-}
 
 /** At one kickoff, a match with no opponent named is the same match. */
 function sameOpponentAs({ opponent }: Listed): (other: Listed) => boolean {
