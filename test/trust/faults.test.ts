@@ -182,6 +182,26 @@ test("a database outage in the middle of a job ends neither the process nor its 
   expect(await running.kill("SIGTERM")).toBe(0);
 });
 
+test("a mail whose process was killed is sent minutes later, and one under way is left alone", async () => {
+  const onRcptTo = vi.fn();
+  const { db, mailbox, start } = await createDeployment({ onRcptTo });
+  const doomed = await start();
+  const [late, recent] = [await signUp(doomed), await signUp(doomed)];
+  await expect.poll(() => onRcptTo).toHaveBeenCalledTimes(2);
+  await doomed.kill("SIGKILL");
+  onRcptTo.mockImplementation((_address, _session, accept) => accept());
+
+  await sql`update graphile_worker._private_jobs
+    set locked_at = now() - interval '4 minutes', locked_by = 'an earlier process'
+    where payload->'mail'->>'to' = ${late.email}`.execute(db);
+  await start();
+
+  expect((await mailbox.nextTo(late.email)).text).toContain("token=");
+  const tries = async () => (await sql`select attempts from graphile_worker.jobs`.execute(db)).rows;
+  await expect.poll(tries).toEqual([{ attempts: 1 }]);
+  expect(mailbox.allTo(recent.email)).toEqual([]);
+});
+
 test("on SIGTERM a request under way is finished before the process ends", async () => {
   const { db, start } = await createDeployment();
   const running = await start();

@@ -8,6 +8,7 @@ import { accountJobs } from "../features/accounts/jobs";
 import { notificationJobs } from "../features/notifications/jobs";
 import { sendMailJob } from "../mail/queue-mail";
 import type { Services } from "../services";
+import { keepFreeingAbandonedJobs } from "./abandoned-jobs";
 import type { Job } from "./job";
 import { tidyUpJob } from "./tidy-up";
 import { workerLogger } from "./worker-log";
@@ -60,9 +61,11 @@ export async function startWorker(
     return keepRunning(await startRunner(pool, services).catch(() => undefined));
   }
 
+  const stopFreeing = await keepFreeingAbandonedJobs(services);
   const running = keepRunning(await startRunner(pool, services));
   return {
     stop() {
+      stopFreeing();
       stopping.abort();
       return running;
     },

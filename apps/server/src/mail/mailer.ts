@@ -6,7 +6,8 @@ import { asHtml, asPlainText, type Mail } from "./mail";
 const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/i;
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /** Every try with one `id` has the same Message-ID, by which a mailbox knows a repeat. */
+  send(mail: Mail, id?: string): Promise<void>;
 }
 
 /** nodemailer reads its options from the URL's query, so whatever is set there stands. */
@@ -33,9 +34,11 @@ export function createMailer({
   mailFrom,
 }: Pick<Settings, "smtpUrl" | "mailFrom">): Mailer {
   const transport = createTransport(withSafeDefaults(smtpUrl));
+  const domain = mailFrom.replace(/^.*@|>$/g, "");
   return {
-    async send(mail) {
+    async send(mail, id) {
       await transport.sendMail({
+        messageId: id && `<${id}@${domain}>`,
         from: mailFrom,
         to: { name: "", address: mail.to },
         subject: mail.subject,

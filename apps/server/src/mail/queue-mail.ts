@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Database } from "../db/tables";
 import { dropJobsTagged, type Job, queueJob } from "../jobs/job";
 import { digestOf } from "../secrets";
@@ -8,11 +10,11 @@ function isUnknownRecipient(error: unknown): boolean {
   return error.command === "RCPT TO" && Number(error.responseCode) >= 500;
 }
 
-export const sendMailJob: Job<{ mail: Mail; uselessAfter?: string }> = {
+export const sendMailJob: Job<{ mail: Mail; id?: string; uselessAfter?: string }> = {
   name: "send_mail",
-  async run({ mailer, log }, { mail, uselessAfter }) {
+  async run({ mailer, log }, { mail, id, uselessAfter }) {
     if (uselessAfter && new Date(uselessAfter) < new Date()) return;
-    await mailer.send(mail).catch((err: unknown) => {
+    await mailer.send(mail, id).catch((err: unknown) => {
       if (!isUnknownRecipient(err)) throw err;
       log.warn({ err }, "the mail server refused a recipient");
     });
@@ -26,7 +28,7 @@ export function queueMail(db: Database, mail: Mail, uselessAfter?: Date): Promis
   return queueJob(
     db,
     sendMailJob,
-    { mail, uselessAfter: uselessAfter?.toISOString() },
+    { mail, id: randomUUID(), uselessAfter: uselessAfter?.toISOString() },
     tagOf(mail.to),
   );
 }
