@@ -3,6 +3,7 @@ import { z } from "zod";
 import { LANGUAGES } from "../rules/languages";
 import { LIMITS } from "../rules/limits";
 import { ROLES } from "../rules/roles";
+import { isTimeZone } from "../rules/zone-names";
 import type { MessageValues } from "./api-error";
 import type { ErrorCode } from "./errors";
 
@@ -98,16 +99,6 @@ export const instant = z
 export const calendarDate = z.iso
   .date({ error: "date_invalid" })
   .refine(hasPlausibleYear, problem("date_invalid"));
-
-function isTimeZone(name: string): boolean {
-  try {
-    new Intl.DateTimeFormat("en", { timeZone: name }).format();
-    // Newer engines also take offsets such as +01:00, which know no clock change.
-    return /^[A-Za-z]/.test(name);
-  } catch {
-    return false;
-  }
-}
 
 export const timeZone = line({ min: 1, max: 64 }).refine(isTimeZone, problem("time_zone_invalid"));
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from "./calendar-dates";
+import { zoneNameHere } from "./zone-names";
 
 /** What a wall clock shows: `2027-03-23` and `20:30`. */
 export interface LocalTime {
@@ -15,7 +16,7 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
   const clock =
     clocks.get(key) ??
     new Intl.DateTimeFormat("en-US", {
-      timeZone,
+      timeZone: zoneNameHere(timeZone),
       hourCycle: "h23",
       year: "numeric",
       month: "numeric",
@@ -31,7 +32,8 @@ function clockOf(timeZone: string): Intl.DateTimeFormat {
 function wallClockAt(instant: number, timeZone: string): number {
   const parts = clockOf(timeZone).formatToParts(instant);
   const read = (type: string): number => Number(parts.find((part) => part.type === type)?.value);
-  return Date.UTC(read("year"), read("month") - 1, read("day"), read("hour"), read("minute"));
+  // Hermes on Android calls the hour after midnight 24, whichever cycle is asked for.
+  return Date.UTC(read("year"), read("month") - 1, read("day"), read("hour") % 24, read("minute"));
 }
 
 export function toLocal(instant: Date | string, timeZone: string): LocalTime {
