@@ -1,14 +1,13 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 
-import { ROUTE_FILES } from "../support/route-files";
+import { addressOf, SCREEN_FILES } from "../support/route-files";
 import { furnishClub, type FurnishedClub } from "../trust/support/furnished-club";
 import { shown, tap } from "./support/device";
 import { expect, test } from "./support/fixtures";
 
-const SCREENS = ROUTE_FILES.filter((file) => !file.endsWith("_layout.tsx"));
-const SIGNED_OUT = SCREENS.filter((file) => file.includes("(auth)"));
-const SIGNED_IN = SCREENS.filter((file) => !SIGNED_OUT.includes(file));
+const SIGNED_OUT = SCREEN_FILES.filter((file) => file.includes("(auth)"));
+const SIGNED_IN = SCREEN_FILES.filter((file) => !SIGNED_OUT.includes(file));
 // The signed-in screens are dealt out among these, so that axe measures both palettes.
 const ROUNDS = ["light", "dark", "light", "dark"] as const;
 
@@ -26,17 +25,6 @@ const WAYS_OUT: Record<string, string[]> = {
 function paramsFor(file: string, { ids, code, scoredId }: FurnishedClub) {
   // Before kickoff there is nothing to rate.
   return { ...ids, code, matchId: file.endsWith("ratings.tsx") ? scoredId : ids.matchId };
-}
-
-function addressOf(file: string, params: Record<string, string>) {
-  const path = file
-    .replace(/^\.|\/\(\w+\)|(\/index)?\.tsx$/g, "")
-    .replace("+not-found", "nowhere")
-    .replace(/\[(\w+)]/g, (_, name: string) => {
-      expect(params, `a value for ${file}`).toHaveProperty(name);
-      return params[name]!;
-    });
-  return path || "/";
 }
 
 const pathOf = (page: Page) => new URL(page.url()).pathname;

@@ -4,7 +4,7 @@ import { BackHandler, Platform } from "react-native";
 
 import { goBack } from "./navigation";
 
-/** Left to itself, Android's Back closes the app from a screen that a link opened. */
+/** Makes Android's Back lead where the arrow in the screen's header does. */
 export function useHardwareBack(fallback?: string): void {
   useFocusEffect(
     useCallback(() => {

@@ -3,10 +3,12 @@ import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { hide as hideSplashScreen } from "expo-splash-screen";
 import { useDeferredValue, useEffect, useMemo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { Platform } from "react-native";
 
 import { useSignOutSync } from "../../data/sync/sign-out-sync";
 import { useOptionalAccount } from "../../state/runtime";
 import { AccountChores } from "../AccountChores";
+import { BackBeforeExit } from "../BackBeforeExit";
 import { withCrashBoundary } from "../CrashBoundary";
 
 function Screens(): ReactNode {
@@ -23,6 +25,7 @@ function Screens(): ReactNode {
   return (
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false }} screenLayout={withCrashBoundary} />
+      {Platform.OS === "android" && <BackBeforeExit />}
       {account && hasPainted && <AccountChores key={account.id} />}
     </ThemeProvider>
   );
