@@ -3,7 +3,12 @@ import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
 import sharp from "sharp";
 
-import { newAddress, nextConfirmation, nextMagicLink } from "../support/account-mail";
+import {
+  newAddress,
+  nextAddressCode,
+  nextConfirmation,
+  nextMagicLink,
+} from "../support/account-mail";
 import { PASSWORD, signUp } from "../support/club";
 import { expect, test } from "./support/fixtures";
 
@@ -13,7 +18,7 @@ const tap = (page: Page, name: string | RegExp) =>
   page.getByRole("button", { name, exact: true }).last().click();
 const stored = (page: Page) => page.evaluate(() => JSON.stringify(localStorage));
 
-test("register with a slip in the address, correct it, and confirm it on another device", async ({
+test("register with a slip in the address, correct it, confirm it elsewhere, and later change it", async ({
   page,
   server,
   newDevice,
@@ -40,7 +45,14 @@ test("register with a slip in the address, correct it, and confirm it on another
   await expect(heading(laptop, "Address confirmed")).toBeVisible();
 
   await page.goto("/account");
-  await expect(page.getByText("Confirmed", { exact: true })).toBeVisible();
+  const next = newAddress();
+  await tap(page, /Confirmed$/);
+  await field(page, "New email").fill(next);
+  await field(page, "Password").fill(PASSWORD);
+  await tap(page, "Send the code");
+  await field(page, "Code from the email").fill(await nextAddressCode(server.mailbox, next));
+  await tap(page, "Change the address");
+  await expect(page.getByRole("button", { name: `${next} Confirmed` })).toBeVisible();
 });
 
 test("sign in with the address as typed, then sign out everywhere", async ({ page, club }) => {

@@ -21,6 +21,7 @@ test.each([
   ["PUBLIC_URL", "https://club.example/app"],
   ["SMTP_URL", "localhost:25"],
   ["MAIL_FROM", "Fantamates"],
+  ["OPERATOR_EMAIL", "the secretary"],
   ["TRUSTED_PROXIES", "-1"],
 ])("%s cannot be %s", (name, value) => {
   expect(() => readSettings({ ...good, [name]: value })).toThrow(`${name} must be`);
@@ -32,6 +33,16 @@ test("one proxy is trusted behind https, and none otherwise", () => {
     trustedProxies: 0,
     publicUrl: "http://localhost:3000",
   });
+});
+
+test("the operator is the server's host and sender, until the club names itself", () => {
+  expect(readSettings(good).operator).toEqual({
+    name: "fantamates.test",
+    email: "team@fantamates.test",
+  });
+  const [name, email] = ["ASD Aurora", "secretary@aurora.example"];
+  const named = readSettings({ ...good, OPERATOR_NAME: name, OPERATOR_EMAIL: email });
+  expect(named.operator).toEqual({ name, email });
 });
 
 test("a bad setting stops the start, by name", async () => {

@@ -93,9 +93,39 @@ test("an unconfirmed address can be sent its link again", async () => {
   expect(await screen.findByText(/^Sent/)).toBeOnTheScreen();
 });
 
-test("the privacy page needs no account", async () => {
-  await openApp("/privacy", { as: null });
+test("an account with no password proves its old address, then its new one", async () => {
+  const user = { ...USER, hasPassword: false };
+  const email = "carla@new.example";
+  const app = await openApp("/account/email", {
+    script: {
+      getMe: { user, memberships: [] },
+      requestEmailChange: () => Promise.reject(new ApiError("mailed_code_needed")),
+      requestMagicLink: () => undefined,
+      verifyMagicLink: { ...SIGNED_IN, isNewAccount: false, passwordRevoked: false },
+      confirmEmailChange: { ...user, email },
+    },
+  });
+  await type("New email", email);
+  await tap("Send the code");
+  await tap("Email me a code");
+  app.script.requestEmailChange = () => undefined;
+  await type("Code from the email", "111111");
+  await tap("Continue");
+
+  await screen.findByText(/code that we sent to carla@new/);
+  await type("Code from the email", "222222");
+  await tap("Change the address");
+  expect(await screen.findByText("Address changed")).toBeOnTheScreen();
+  expect(app.callsTo("confirmEmailChange")).toEqual([{ body: { email, code: "222222" } }]);
+});
+
+test("the privacy page needs no account, and names who runs the server", async () => {
+  const getOperator = { name: "ASD Aurora", email: "secretary@aurora.example" };
+  await openApp("/privacy", { as: null, script: { getOperator } });
   expect(await screen.findByText("Who sees what")).toBeOnTheScreen();
+  expect(await screen.findByRole("button", { name: /secretary@aurora/ })).toHaveTextContent(
+    /ASD Aurora/,
+  );
 });
 
 test("one's data is handed over as a file", async () => {

@@ -29,3 +29,8 @@ export async function confirmAddress(
   const { token } = await nextConfirmation(mailbox, email);
   await api.confirmEmail({ body: { token } });
 }
+
+export async function nextAddressCode(mailbox: Inbox, email: string) {
+  const { text = "" } = await mailbox.nextTo(email, /^Your new address/);
+  return /^\d{6}$/m.exec(text)![0];
+}

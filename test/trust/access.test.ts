@@ -50,6 +50,7 @@ test("these routes alone need no sign-in", () => {
       "getAvatar",
       "getHealth",
       "getInvitation",
+      "getOperator",
       "login",
       "readCalendarFeed",
       "refreshSession",

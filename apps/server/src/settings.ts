@@ -26,6 +26,14 @@ const environment = z.object({
     .string()
     .regex(/^([^<>\s@]+@[^<>\s@]+|[^<>\r\n]*<[^<>\s@]+@[^<>\s@]+>)$/)
     .describe("a sender such as Fantamates <team@example.com>"),
+  OPERATOR_NAME: z
+    .string()
+    .trim()
+    .min(1)
+    .max(200)
+    .optional()
+    .describe("a name of up to 200 characters"),
+  OPERATOR_EMAIL: z.email().optional().describe("an email address"),
   TRUSTED_PROXIES: count.optional().describe("a whole number"),
   DATABASE_POOL_SIZE: count.pipe(z.number().min(3)).default(10).describe("3 or more"),
   LOG_LEVEL: z
@@ -59,6 +67,8 @@ export interface Settings {
   publicUrl: string;
   smtpUrl: string;
   mailFrom: string;
+  /** Who answers for the data, as the privacy page names them. */
+  operator: { name: string; email: string };
   trustedProxies: number;
   logLevel: string;
   iosAppId?: string;
@@ -89,6 +99,10 @@ export function readSettings(variables: Record<string, string | undefined>): Set
     publicUrl: data.PUBLIC_URL,
     smtpUrl: data.SMTP_URL,
     mailFrom: data.MAIL_FROM,
+    operator: {
+      name: data.OPERATOR_NAME ?? new URL(data.PUBLIC_URL).hostname,
+      email: data.OPERATOR_EMAIL ?? data.MAIL_FROM.replace(/^.*<|>$/g, ""),
+    },
     trustedProxies: data.TRUSTED_PROXIES ?? (data.PUBLIC_URL.startsWith("https:") ? 1 : 0),
     logLevel: data.LOG_LEVEL,
     iosAppId: data.IOS_APP_ID,

@@ -31,6 +31,8 @@ function sampleBodies(club: FurnishedClub): { [Name in RouteName]?: BodyInput<Na
     setPassword: { password: PASSWORD, currentPassword: PASSWORD },
     correctEmail: { email: "other@example.com" },
     confirmEmail: { token: "unknown" },
+    requestEmailChange: { email: "moved@example.com", password: PASSWORD },
+    confirmEmailChange: { email: "moved@example.com", code: "123456" },
     deleteAccount: { password: "not the password" },
     markNotificationsRead: {},
     setMailSwitches: { lineups: false },

@@ -11,6 +11,7 @@ import * as notifications from "./20270108120700-notifications";
 import * as limits from "./20270108120800-limits";
 import * as timeAway from "./20270108150500-time-away";
 import * as deletedIds from "./20270108150510-deleted-ids";
+import * as addressChanges from "./20270108160000-address-changes";
 
 /** Run in the order of their names. Once released, a migration is never edited. */
 export const migrations: Record<string, Migration> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, Migration> = {
   "20270108120800-limits": limits,
   "20270108150500-time-away": timeAway,
   "20270108150510-deleted-ids": deletedIds,
+  "20270108160000-address-changes": addressChanges,
 };

@@ -36,6 +36,16 @@ export interface AccountsTables {
     user_id: string;
     expires_at: Date;
   };
+  /** A new address that awaits its code, from the sign-in that asked for it. */
+  address_changes: {
+    id: Generated<string>;
+    user_id: string;
+    family_hash: Buffer;
+    email: string;
+    code_hash: Buffer;
+    code_tries: Generated<number>;
+    expires_at: Date;
+  };
   avatars: {
     user_id: string;
     file_name: string;

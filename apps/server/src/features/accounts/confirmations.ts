@@ -10,6 +10,7 @@ import { digestOf, newSecret } from "../../secrets";
 import type { Settings } from "../../settings";
 import {
   type Account,
+  type AccountWrite,
   asUser,
   findAccount,
   ownAccount,
@@ -67,6 +68,17 @@ function asTakenAddress(error: unknown): never {
   throw isTaken ? new ApiError("email_taken") : error;
 }
 
+/** Nothing that was mailed to the old address works afterwards. */
+export async function replaceAddress(
+  { db, account }: AccountWrite,
+  email: string,
+): Promise<Account> {
+  await voidMagicLinks(db, account.email);
+  for (const table of ["email_confirmations", "address_changes", "unsubscribe_tokens"] as const)
+    await db.deleteFrom(table).where("user_id", "=", account.id).execute();
+  return updateAccount(db, account.id, { email }).catch(asTakenAddress);
+}
+
 export async function correctEmail(call: Call<"correctEmail">): Promise<User> {
   const { throttle, settings } = call.services;
   const { email } = call.body;
@@ -76,12 +88,10 @@ export async function correctEmail(call: Call<"correctEmail">): Promise<User> {
   if (email !== before.email) await refuseTakenAddress(call.services.db, email);
   await throttle.spend(ACCOUNT_LIMITS.confirmationsToAddress, email);
 
-  return writeAccount(call, async ({ db, account }) => {
-    refuseConfirmed(account);
-    await voidMagicLinks(db, account.email);
-    await db.deleteFrom("email_confirmations").where("user_id", "=", account.id).execute();
-    const corrected = await updateAccount(db, account.id, { email }).catch(asTakenAddress);
-    await mailConfirmation(db, settings, corrected);
+  return writeAccount(call, async (write) => {
+    refuseConfirmed(write.account);
+    const corrected = await replaceAddress(write, email);
+    await mailConfirmation(write.db, settings, corrected);
     return asUser(corrected);
   });
 }

@@ -8,6 +8,7 @@ export const forgetExpiredTokens: Job = {
     await db.deleteFrom("sessions").where("refresh_expires_at", "<", databaseNow).execute();
     await db.deleteFrom("magic_links").where("expires_at", "<", databaseNow).execute();
     await db.deleteFrom("email_confirmations").where("expires_at", "<", databaseNow).execute();
+    await db.deleteFrom("address_changes").where("expires_at", "<", databaseNow).execute();
   },
 };
 

@@ -20,7 +20,7 @@ export interface MagicLink {
   token_hash: Buffer;
 }
 
-function newCode(): string {
+export function newCode(): string {
   return String(randomInt(10 ** MAGIC_LINK.codeDigits)).padStart(MAGIC_LINK.codeDigits, "0");
 }
 

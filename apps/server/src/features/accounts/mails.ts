@@ -33,3 +33,26 @@ export function confirmationMail({ email, language }: Recipient, url: string): M
     footnote: t("accounts.mail.confirm.footnote"),
   };
 }
+
+export function newAddressMail({ email, language }: Recipient, code: string): Mail {
+  const { t } = translators[language];
+  return {
+    to: email,
+    subject: t("accounts.mail.newAddress.subject"),
+    paragraphs: [t("accounts.mail.newAddress.body", { minutes: MAGIC_LINK.minutes })],
+    code,
+    footnote: t("accounts.mail.signIn.footnote"),
+  };
+}
+
+export function addressChangedMail({ email, language }: Recipient, contact: string): Mail {
+  const { t } = translators[language];
+  return {
+    to: email,
+    subject: t("accounts.mail.addressChanged.subject"),
+    paragraphs: [
+      t("accounts.mail.addressChanged.body"),
+      t("accounts.mail.addressChanged.notYou", { contact }),
+    ],
+  };
+}

@@ -70,23 +70,23 @@ export async function login(call: Call<"login">): Promise<SignedIn> {
     .execute(async (db) => startSession(db, await lockAuthenticated(db, checked)));
 }
 
-/** A phone left unlocked must not be enough to take an account over, or to delete it. */
+/** A phone left unlocked must not be enough to take an account over. */
 export async function proveOwnership(
   call: UserCall & { http: Http },
   password: string | undefined,
-): Promise<void> {
-  const { email, password_hash } = await ownAccount(call);
-  if (password_hash === null) return;
-  if (password !== undefined) {
-    await authenticate(call, { email, password }, "password_wrong");
-    return;
-  }
+): Promise<Account> {
+  const account = await ownAccount(call);
+  const hasPassword = account.password_hash !== null;
+  if (hasPassword && password !== undefined)
+    return authenticate(call, { email: account.email, password }, "password_wrong");
+
   const session = await call.services.db
     .selectFrom("sessions")
     .select("by_magic_link")
     .where("id", "=", call.caller.sessionId)
     .executeTakeFirst();
-  if (!session?.by_magic_link) throw new ApiError("password_needed");
+  if (session?.by_magic_link) return account;
+  throw new ApiError(hasPassword ? "password_needed" : "mailed_code_needed");
 }
 
 export async function setPassword(call: Call<"setPassword">): Promise<void> {

@@ -3,6 +3,7 @@ import type { accountsRoutes } from "@fantamates/domain/contract/accounts/routes
 import type { Handlers } from "../../http/handler";
 import { listMemberships } from "../teams/memberships";
 import { asUser, ownAccount, writeAccount } from "./account";
+import { confirmEmailChange, requestEmailChange } from "./address-change";
 import {
   confirmEmail,
   confirmEmailWithPassword,
@@ -28,6 +29,10 @@ export const accountsHandlers: Handlers<typeof accountsRoutes> = {
   resendConfirmation,
   confirmEmail,
   confirmEmailWithPassword,
+  requestEmailChange,
+  confirmEmailChange,
+
+  getOperator: async ({ services }) => services.settings.operator,
 
   refreshSession: ({ services, body }) => refreshSession(services.db, body.refreshToken),
 
@@ -55,7 +60,8 @@ export const accountsHandlers: Handlers<typeof accountsRoutes> = {
   }),
 
   async deleteAccount(call) {
-    await proveOwnership(call, call.body.password);
+    // Someone with no password may have lost their mailbox too, and must still be able to leave.
+    if ((await ownAccount(call)).password_hash) await proveOwnership(call, call.body.password);
     await writeAccount(call, deleteAccount);
   },
 };

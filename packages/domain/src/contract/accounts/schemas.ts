@@ -11,7 +11,7 @@ const password = z.string().min(LIMITS.password.min).max(LIMITS.password.max);
 const secret = z.string().min(1).max(LIMITS.password.max);
 const currentPassword = secret
   .optional()
-  .describe("Not needed by an account without one, or in the hour after a magic-link sign-in.");
+  .describe("Not needed in the hour after a magic-link sign-in.");
 
 const signInCode = z
   .string()
@@ -83,6 +83,10 @@ export const accountsSchemas = {
     summary: "Sign a device out without its tokens. The answer is the same for every key.",
     body: z.object({ key: secret.describe("What follows the dot in its refresh token.") }),
   },
+  getOperator: {
+    summary: "Who runs this server and holds its accounts, and where to write to them.",
+    reply: z.object({ name: z.string(), email: z.string() }),
+  },
   getMe: {
     summary: "The caller's account and teams.",
     reply: z.object({ user, memberships: z.array(membership) }),
@@ -108,6 +112,15 @@ export const accountsSchemas = {
   confirmEmail: {
     summary: "Confirm the caller's address with the mailed token.",
     body: z.object({ token: secret }),
+    reply: user,
+  },
+  requestEmailChange: {
+    summary: "Mail a code to a new address. Nothing changes until that code is given.",
+    body: z.object({ email, password: currentPassword }),
+  },
+  confirmEmailChange: {
+    summary: "Move to the new address, sign out every other device, and tell the old address.",
+    body: z.object({ email, code: signInCode }),
     reply: user,
   },
   downloadOwnData: {

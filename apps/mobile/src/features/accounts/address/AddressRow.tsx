@@ -26,8 +26,8 @@ export function AddressRow(): ReactNode {
           )}
         </>
       }
-      chevron={!emailConfirmed}
-      onPress={emailConfirmed ? undefined : () => router.push("/account/email")}
+      chevron
+      onPress={() => router.push("/account/email")}
     />
   );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { StackScreen } from "../../../shell/StackScreen";
+import { Operator } from "./Operator";
 import { Topic } from "./Topic";
 
 export function PrivacyScreen(): ReactNode {
@@ -32,6 +33,7 @@ export function PrivacyScreen(): ReactNode {
           onPress={() => router.dismissTo("/account")}
         />
       </Section>
+      <Operator />
     </StackScreen>
   );
 }

@@ -13,7 +13,7 @@ import type { MagicSignIn } from "../magic-link/magic-sign-in";
 /** Lets someone who is signed in give a mailed code where their password is asked for. */
 export function ForgottenPassword({ onProved }: { onProved: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { email } = useMe().user;
+  const { email, hasPassword } = useMe().user;
   const { signIn } = useSession();
   const queryClient = useQueryClient();
   const request = useApiAction("requestMagicLink");
@@ -29,8 +29,8 @@ export function ForgottenPassword({ onProved }: { onProved: () => void }): React
   return (
     <>
       <Button
-        variant="quiet"
-        label={t("accounts.password.forgotten")}
+        variant={hasPassword ? "quiet" : "secondary"}
+        label={t(hasPassword ? "accounts.password.forgotten" : "accounts.password.sendCode")}
         onPress={async () => setAsking(await request.run({ body: { email } }))}
         busy={request.isPending}
       />
