@@ -1,10 +1,10 @@
 import type { CallupSheet, Candidate } from "@fantamates/domain/contract/callups/schemas";
-import { screen } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { Linking, Share } from "react-native";
 
 import cases from "../cases/rules.json";
 import { asInvitee, FIXTURE } from "./support/events";
-import { aMember, uuid } from "./support/fixtures";
+import { aMember, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
 import { pick } from "./support/pickers";
 import { tap } from "./support/tap";
@@ -95,6 +95,23 @@ test("the ticks outlast a meeting after kickoff and a lack of signal", async () 
     memberIds: [uuid(1), uuid(2)],
     meetAt: "2100-01-10T13:00:00.000Z",
   });
+});
+
+test("ticks keep whom another admin has called up since, and drop whoever has left", async () => {
+  const app = await openApp(PAGE, { script: { getCallupSheet: SHEET, setCallups: undefined } });
+  await tap(/Gigi Ferri/, "checkbox");
+  await tap(/Samir Haddad/, "checkbox");
+  app.script.getCallupSheet = {
+    ...SHEET,
+    candidates: SHEET.candidates.slice(1),
+    calledUp: [uuid(3)],
+  };
+  app.announceChange(TEAM.id);
+  await waitFor(() => expect(screen.queryByText("Gigi Ferri")).toBeNull());
+
+  await tap("Save");
+  await screen.findByText("Call-up saved");
+  expect(app.callsTo("setCallups")[0]?.body.memberIds.sort()).toEqual([uuid(2), uuid(3)]);
 });
 
 test("the call-up names those on it who have answered Out", async () => {

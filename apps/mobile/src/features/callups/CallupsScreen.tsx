@@ -24,7 +24,7 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
   const { match } = sheet;
   const candidates = useLatestAnswers(match.id, sheet.candidates);
   const checklist = useChecklist(sheet);
-  const { ticked, edit } = checklist;
+  const { ticked, tickOnly } = checklist;
   const squad = candidates.filter(({ id }) => ticked.has(id));
   // From the stored call-up, so that ticking never moves the list under the thumb.
   const dropouts = candidates
@@ -33,9 +33,7 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
 
   function shortcut(label: string, isChosen: (candidate: Candidate) => boolean): ReactNode {
     const ids = candidates.filter(isChosen).map(({ id }) => id);
-    return (
-      ids.length > 0 && <Chip grow label={label} onPress={() => edit({ ticked: new Set(ids) })} />
-    );
+    return ids.length > 0 && <Chip grow label={label} onPress={() => tickOnly(ids)} />;
   }
 
   return (
@@ -61,7 +59,7 @@ function Callups({ sheet }: { sheet: CallupSheet }): ReactNode {
               label={t("events.fields.meetTime")}
               value={checklist.meetTime}
               error={checklist.meetingProblem}
-              onChange={(meetTime) => edit({ meetTime })}
+              onChange={checklist.setMeetTime}
             />
             <XStack gap={space.sm}>
               {shortcut(t("callups.everyoneIn"), ({ answer }) => answer === "in")}
