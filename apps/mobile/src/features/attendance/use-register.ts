@@ -52,9 +52,11 @@ export function useRegister({ training, members }: AttendanceSheet): Register {
   );
 
   const queued = marksIn(write.body);
-  const edited = { ...marksIn(write.refusedBody), ...draft };
+  const refused = marksIn(write.refusedBody);
   const savedMarkOf = ({ id, present }: Attendee): boolean | null => queued[id] ?? present;
-  const markOf = (member: Attendee): boolean | null => edited[member.id] ?? savedMarkOf(member);
+  const markUnder = (marks: Marks | undefined, member: Attendee): boolean | null =>
+    marks?.[member.id] ?? refused[member.id] ?? savedMarkOf(member);
+  const markOf = (member: Attendee): boolean | null => markUnder(draft, member);
 
   function stateOf(): Register["state"] {
     if (members.some((member) => markOf(member) !== savedMarkOf(member))) return "unsaved";
@@ -85,7 +87,13 @@ export function useRegister({ training, members }: AttendanceSheet): Register {
     markOf,
     mark(chosen, isPresent) {
       const marks = Object.fromEntries(chosen.map((member) => [member.id, isPresent(member)]));
-      setDraft((earlier) => ({ ...earlier, ...marks }));
+      setDraft((earlier) => {
+        const next = { ...earlier, ...marks };
+        const changesAnything = members.some(
+          (member) => markUnder(next, member) !== markUnder(undefined, member),
+        );
+        return changesAnything ? next : undefined;
+      });
     },
     save,
     discard() {
