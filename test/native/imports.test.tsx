@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { getDocumentAsync } from "expo-document-picker";
 import { openURL } from "expo-linking";
 import { shareAsync } from "expo-sharing";
@@ -6,6 +6,7 @@ import { Share } from "react-native";
 
 import { inHours, SQUAD, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
+import { tap } from "./support/tap";
 
 const mockDisk = new Map<string, string | Uint8Array>();
 
@@ -29,11 +30,6 @@ jest.mock("expo-file-system", () => {
 const BYTES = Uint8Array.of(1, 2, 3);
 const LAYOUT = { sheet: "", sheets: [], columns: [], problems: [] };
 const OUTCOME = { added: 1, changed: 0, skipped: 0 };
-
-async function press(name: string, role = "button") {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
 
 function offerFile(size: number) {
   const file = { name: "list.csv", uri: "file://cache/list.csv", size, lastModified: 0 };
@@ -61,14 +57,18 @@ test("a picked roster is previewed, and only its ticked rows are imported", asyn
   });
 
   offerFile(3_000_000);
-  await press("Choose a file");
+  await tap("Choose a file");
   expect(await screen.findByText("The file is over the limit of 2 MB.")).toBeOnTheScreen();
 
   offerFile(3);
-  await press("Choose a file");
-  await press("Untick all");
-  await press("Ugo Re", "checkbox");
-  await press("Import 1 player");
+  await tap("Choose a file");
+  await tap("Edit row 2");
+  fireEvent.changeText(screen.getByLabelText("Full name"), "Ada Neri");
+  await tap("Close");
+  await tap("Discard changes");
+  await tap("Untick all");
+  await tap("Ugo Re", "checkbox");
+  await tap("Import 1 player");
   expect(await screen.findByText("1 added")).toBeOnTheScreen();
   expect(app.callsTo("previewRoster")).toMatchObject([
     { body: BYTES, query: { filename: "list.csv" } },
@@ -80,9 +80,11 @@ test("a picked roster is previewed, and only its ticked rows are imported", asyn
 test("a pasted list stays in its field when there is no connection", async () => {
   await openApp("/manage/import-roster");
   fireEvent.changeText(await screen.findByLabelText("Or paste a list from your chat"), "1. Ugo Re");
-  await press("Read the list");
+  await tap("Read the list");
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   expect(screen.getByDisplayValue("1. Ugo Re")).toBeOnTheScreen();
+  await tap("Back");
+  expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
 });
 
 test("a past match is left out until it is ticked, and then asked about", async () => {
@@ -104,19 +106,19 @@ test("a past match is left out until it is ticked, and then asked about", async 
   });
 
   offerFile(3);
-  await press("Choose a file");
+  await tap("Choose a file");
   expect(await screen.findByText("No rows are ticked yet")).toBeOnTheScreen();
-  await press("vs Old Boys", "checkbox");
-  await press("Import 1 fixture");
+  await tap("vs Old Boys", "checkbox");
+  await tap("Import 1 fixture");
   expect(await screen.findByText("Import past matches?")).toBeOnTheScreen();
   expect(app.callsTo("importFixtures")).toEqual([]);
-  await press("Import anyway");
+  await tap("Import anyway");
   expect(await screen.findByText("1 added")).toBeOnTheScreen();
 });
 
 test("an export goes to the share sheet as a file that Excel reads", async () => {
   await openApp("/manage/export", { script: { exportFees: "Name,Due" } });
-  await press("Export Fees");
+  await tap("Export Fees");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
   const [uri, options] = jest.mocked(shareAsync).mock.calls[0]!;
@@ -131,8 +133,8 @@ test("a calendar feed is handed to the calendar app, or says that none took it",
     script: { getCalendarFeed: { active: false }, createCalendarFeed },
   });
 
-  await press("Get my link");
-  await press("Open in my calendar app");
+  await tap("Get my link");
+  await tap("Open in my calendar app");
   expect(openURL).toHaveBeenCalledWith("webcal://fantamates.test/feeds/abc/calendar.ics");
   expect(await screen.findByText(/No calendar app took the link/)).toBeOnTheScreen();
 });
@@ -143,10 +145,10 @@ test("with no answers, fair sides are made of players chosen by hand, and shared
   const getSidesPlayers = { startsAt: inHours(5), place: "Pitch #3", players };
   await openApp(`/event/${uuid(90)}/sides`, { script: { getSidesPlayers } });
 
-  await press("Choose players");
-  for (const { name } of players) await press(name, "checkbox");
-  await press("Split 2 players");
-  await press("Share the sides");
+  await tap("Choose players");
+  for (const { name } of players) await tap(name, "checkbox");
+  await tap("Split 2 players");
+  await tap("Share the sides");
   await waitFor(() =>
     expect(share).toHaveBeenCalledWith({
       message: expect.stringMatching(/Pitch #3\n\nBibs:\n1\. .+\n\nShirts:\n1\. .+$/),

@@ -10,6 +10,7 @@ import { useAskToDiscard } from "./leave-guard";
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
   form: ApiForm<Values>;
+  submitLabel?: string;
   onClose: () => void;
   children: ReactNode;
 }
@@ -18,6 +19,7 @@ interface FormSheetProps<Values extends FieldValues> {
 export function FormSheet<Values extends FieldValues>({
   title,
   form,
+  submitLabel,
   onClose,
   children,
 }: FormSheetProps<Values>): ReactNode {
@@ -34,7 +36,13 @@ export function FormSheet<Values extends FieldValues>({
       open
       title={title}
       onClose={() => void close()}
-      footer={<MainAction label={t("common.save")} busy={isSubmitting} onPress={form.submit} />}
+      footer={
+        <MainAction
+          label={submitLabel ?? t("common.save")}
+          busy={isSubmitting}
+          onPress={form.submit}
+        />
+      }
     >
       <FormProblem form={form} />
       {children}

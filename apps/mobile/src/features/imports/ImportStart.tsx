@@ -3,6 +3,7 @@ import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useLeaveGuard } from "../../forms/leave-guard";
 import { useErrorText } from "../../i18n/error-text";
 import { StackScreen } from "../../shell/StackScreen";
 import type { FilePreview } from "./file-preview";
@@ -13,6 +14,7 @@ interface ImportStartProps {
   source: Pick<FilePreview<unknown, unknown>, "error" | "isReading" | "pick">;
   /** Takes the place of "Choose a file". */
   action?: { label: string; onPress: () => void };
+  hasTyped?: boolean;
   children?: ReactNode;
 }
 
@@ -21,10 +23,12 @@ export function ImportStart({
   icon,
   source,
   action,
+  hasTyped = false,
   children,
 }: ImportStartProps): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
+  useLeaveGuard(hasTyped);
   const chooseFile = { label: t("imports.chooseFile"), icon: FileUp, onPress: source.pick };
   const footer = (
     <>

@@ -23,6 +23,7 @@ export function ImportRosterScreen(): ReactNode {
   const preview = source.shown?.preview;
   if (preview) return <RosterReview key={preview.sheet} source={source} preview={preview} />;
 
+  const hasTyped = pasted.trim() !== "";
   const readList = {
     label: t("imports.roster.readList"),
     onPress: () =>
@@ -36,7 +37,8 @@ export function ImportRosterScreen(): ReactNode {
       subject="roster"
       icon={Users}
       source={source}
-      action={pasted.trim() ? readList : undefined}
+      action={hasTyped ? readList : undefined}
+      hasTyped={hasTyped}
     >
       <TextField
         multiline

@@ -6,10 +6,10 @@ import { useTranslation } from "react-i18next";
 
 import { useApiForm } from "../../../forms/api-form";
 import { FormSegmentedField, FormSwitchRow, FormTextField } from "../../../forms/fields";
+import { FormSheet } from "../../../forms/FormSheet";
 import { typedNumber } from "../../../forms/typed-number";
 import { useRoleOptions } from "../../roster/role-options";
 import type { LineEditorProps } from "../ImportReview";
-import { LineSheet } from "../LineSheet";
 
 type Typed = Omit<PlayerDraft, "cost"> & { cost: string };
 
@@ -36,7 +36,7 @@ export function PlayerEditor({
   const { control } = form;
 
   return (
-    <LineSheet title={title} form={form} onClose={onClose}>
+    <FormSheet title={title} form={form} submitLabel={t("common.done")} onClose={onClose}>
       <FormTextField
         control={control}
         name="name"
@@ -64,6 +64,6 @@ export function PlayerEditor({
           subtitle={t("imports.roster.staffHint")}
         />
       </RowGroup>
-    </LineSheet>
+    </FormSheet>
   );
 }
