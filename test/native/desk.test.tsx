@@ -9,6 +9,7 @@ import { Share } from "react-native";
 import { inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
 import { pick } from "./support/pickers";
+import { slowReply } from "./support/slow-reply";
 import { tap } from "./support/tap";
 
 const season = { id: TEAM.seasonId, label: TEAM.season };
@@ -99,6 +100,16 @@ describe("a member's fee", () => {
     const [first, second] = app.callsTo("addPayment");
     expect(first).toMatchObject({ memberId: PLAYER.id, body: { amount: "12,50" } });
     expect(second).toEqual(first);
+  });
+
+  test("keeps a payment's sheet open until its save has ended", async () => {
+    const adding = slowReply(FEE);
+    await openApp(address, { script: { getFee: FEE, addPayment: adding.call } });
+    await tap("Add payment");
+    await tap("Save");
+    await tap("Close");
+    await adding.timeOut();
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
 
   test("asks before a payment is deleted", async () => {
@@ -210,6 +221,19 @@ describe("attendance", () => {
     expect(await screen.findByText("This training was cancelled.")).toBeOnTheScreen();
     expect(screen.getByText("Not saved yet")).toBeOnTheScreen();
     expect(screen.getByRole("checkbox", { name: "Samir Haddad" })).toBeChecked();
+  });
+
+  test("that is ticked and unticked goes on following another admin's marks", async () => {
+    const sheetWith = (present: boolean) => ({
+      training,
+      members: [{ ...SQUAD[0], ...unmarked, present }],
+    });
+    const app = await openApp(address, { script: { getAttendance: sheetWith(false) } });
+    await tap(/Gigi Ferri/, "checkbox");
+    await tap(/Gigi Ferri/, "checkbox");
+    app.script.getAttendance = sheetWith(true);
+    app.announceChange(TEAM.id);
+    expect(await screen.findByText("1 of 1 present")).toBeOnTheScreen();
   });
 
   test("has a season view of who comes, and of each training", async () => {

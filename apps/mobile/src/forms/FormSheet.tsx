@@ -24,11 +24,11 @@ export function FormSheet<Values extends FieldValues>({
   children,
 }: FormSheetProps<Values>): ReactNode {
   const { t } = useTranslation();
-  const askToDiscard = useAskToDiscard();
   const { isDirty, isSubmitting } = form.formState;
+  const askToDiscard = useAskToDiscard(isSubmitting);
 
   async function close(): Promise<void> {
-    if (!isDirty || (await askToDiscard())) onClose();
+    if (!(isDirty || isSubmitting) || (await askToDiscard())) onClose();
   }
 
   return (

@@ -1,4 +1,4 @@
-import { useConfirm } from "@fantamates/ui";
+import { useConfirm, useToast } from "@fantamates/ui";
 import { useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
 import { useEffect, useEffectEvent, useRef } from "react";
@@ -7,18 +7,27 @@ import { Platform } from "react-native";
 
 import { guardBrowserExits } from "./browser-exits";
 
-/** Resolves to true when the person agrees to lose their changes. */
-export function useAskToDiscard(): () => Promise<boolean> {
+/**
+ * Resolves to true when the person agrees to lose their changes. A save that is on its way is
+ * waited for instead, since it can be neither taken back nor counted on.
+ */
+export function useAskToDiscard(isSaving = false): () => Promise<boolean> {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  return () =>
-    confirm({
+  const toast = useToast();
+  return async () => {
+    if (isSaving) {
+      toast(t("common.leave.saving"), "warning");
+      return false;
+    }
+    return confirm({
       title: t("common.leave.title"),
       message: t("common.leave.message"),
       confirmLabel: t("common.leave.discard"),
       cancelLabel: t("common.leave.stay"),
       destructive: true,
     });
+  };
 }
 
 /**
