@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useLeaveGuard } from "../../forms/leave-guard";
 import { useErrorText } from "../../i18n/error-text";
-import { goBack } from "../../shell/navigation";
+import { useCloseScreen } from "../../shell/navigation";
 import type { FilePreview } from "./file-preview";
 import type { ImportLines } from "./import-lines";
 
@@ -27,6 +27,7 @@ export function ImportAction<Values>({
   const { t } = useTranslation();
   const errorText = useErrorText();
   const toast = useToast();
+  const closeScreen = useCloseScreen("/manage");
   const isImported = useRef(false);
   useLeaveGuard(lines.hasChanges, () => isImported.current);
 
@@ -36,7 +37,7 @@ export function ImportAction<Values>({
       if (!outcome) return;
       isImported.current = true;
       toast(t(outcome.changed > 0 ? "imports.addedAndChanged" : "imports.added", outcome));
-      goBack("/manage");
+      closeScreen();
     },
   });
   const error = source.error ?? importing.error;

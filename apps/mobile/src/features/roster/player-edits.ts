@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 
 import { useTeamAction } from "../../data/team-queries";
 import { useLeaveGuard } from "../../forms/leave-guard";
-import { goBack } from "../../shell/navigation";
+import { useCloseScreen } from "../../shell/navigation";
 
 type EditedField = "role" | "cost";
 
@@ -24,6 +24,7 @@ export function usePlayerEdits<Player extends PricedPlayer, Field extends Edited
 ): PlayerEdits<Player, Field> {
   const { t } = useTranslation();
   const toast = useToast();
+  const closeScreen = useCloseScreen("/manage");
   const update = useTeamAction("updatePlayers");
   const [edits, setEdits] = useState<Record<string, PricedPlayer[Field]>>({});
   const isSaved = useRef(false);
@@ -42,7 +43,7 @@ export function usePlayerEdits<Player extends PricedPlayer, Field extends Edited
       isSaved.current = await update.run({ body: { changes } });
       if (!isSaved.current) return;
       toast(t("common.saved"));
-      goBack("/manage");
+      closeScreen();
     },
   };
 }

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useHasPassed } from "../../../data/server-time";
 import { useTeamAction } from "../../../data/team-queries";
-import { goBack } from "../../../shell/navigation";
+import { useCloseScreen } from "../../../shell/navigation";
 import { countInScope, type EventInScope } from "./event-in-scope";
 
 /** Cancels the event, or restores it when it is cancelled. */
@@ -14,6 +14,7 @@ export function CancelEvent({ event, scope }: EventInScope): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
+  const closeScreen = useCloseScreen(`/event/${event.id}`);
   const update = useTeamAction("updateEvent");
   const hasKickedOff = useHasPassed(event.startsAt) && event.type === "match";
   const count = countInScope({ event, scope });
@@ -31,7 +32,7 @@ export function CancelEvent({ event, scope }: EventInScope): ReactNode {
     });
     if (!agreed || !(await setStatus("cancelled"))) return;
     toast(t("events.cancel.done", { count }));
-    goBack(`/event/${event.id}`);
+    closeScreen();
   }
 
   // The editor stays open, since a restored event often needs a new date.

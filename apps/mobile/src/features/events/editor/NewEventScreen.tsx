@@ -9,7 +9,7 @@ import { useMembership } from "../../../data/membership";
 import { useTeamMutation } from "../../../data/team-queries";
 import { newId } from "../../../device/ids";
 import { useApiForm } from "../../../forms/api-form";
-import { goBack } from "../../../shell/navigation";
+import { useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
 import { BLANK_EVENT, type EventValues, FIELD_FOR, toNewEvent } from "./event-values";
 import { EventFields } from "./EventFields";
@@ -28,6 +28,7 @@ export function NewEventScreen(): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMembership().team;
   const toast = useToast();
+  const closeScreen = useCloseScreen("/calendar");
   const create = useTeamMutation("createEvent");
   // One id for every try, so that saving again after a lost reply adds no second event.
   const [id] = useState(newId);
@@ -39,7 +40,7 @@ export function NewEventScreen(): ReactNode {
     onSubmit: (body) => create.mutateAsync({ body }),
     onDone({ type, seriesId }) {
       toast(t(`events.editor.added.${seriesId ? "series" : type}`));
-      goBack("/calendar");
+      closeScreen();
     },
   });
 

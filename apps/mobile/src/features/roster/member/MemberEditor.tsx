@@ -14,7 +14,7 @@ import {
   FormTextField,
 } from "../../../forms/fields";
 import { typedNumber } from "../../../forms/typed-number";
-import { goBack, startAfresh } from "../../../shell/navigation";
+import { startAfresh, useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
 import { LinkMemberRow } from "../../claims/LinkMemberRow";
 import { LeaveTeamButton } from "../../teams/LeaveTeamButton";
@@ -26,6 +26,7 @@ import { RemoveMemberButton } from "./RemoveMemberButton";
 export function MemberEditor({ member }: { member: RosterMember }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const closeScreen = useCloseScreen("/manage/roster");
   const roleOptions = useRoleOptions();
   const isOwn = useMembership().member.id === member.id;
   const { name, role, isAdmin, isStaff, hasAccount, costLocked } = member;
@@ -37,7 +38,7 @@ export function MemberEditor({ member }: { member: RosterMember }): ReactNode {
     onDone: (saved) => {
       toast(t("common.saved"));
       if (isOwn && !saved.isAdmin) startAfresh("/");
-      else goBack("/manage/roster");
+      else closeScreen();
     },
     fieldFor: { cost_locked: "cost" },
   });

@@ -9,7 +9,7 @@ import { useMembership } from "../../../data/membership";
 import { useTeamMutation, useTeamQuery } from "../../../data/team-queries";
 import { useApiForm } from "../../../forms/api-form";
 import { FormChoiceField, FormProblem, FormTextField } from "../../../forms/fields";
-import { goBack } from "../../../shell/navigation";
+import { useCloseScreen } from "../../../shell/navigation";
 import { QueryView } from "../../../shell/QueryView";
 import { StackScreen } from "../../../shell/StackScreen";
 
@@ -24,6 +24,7 @@ function zoneOptions(current: string, listed: readonly string[]): Option<string>
 export function TeamDetailsScreen(): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const closeScreen = useCloseScreen("/manage");
   const confirm = useConfirm();
   const { name, season, timeZone, currency } = useMembership().team;
   const options = useTeamQuery("getTeamOptions");
@@ -52,7 +53,7 @@ export function TeamDetailsScreen(): ReactNode {
     onSubmit: saveDetails,
     onDone: () => {
       toast(t("common.saved"));
-      goBack("/manage");
+      closeScreen();
     },
     fieldFor: { season_label_taken: "season", currency_has_amounts: "currency" },
   });

@@ -9,7 +9,7 @@ import { useMembership } from "../../../data/membership";
 import { useTeamMutation } from "../../../data/team-queries";
 import { type ApiForm, useApiForm } from "../../../forms/api-form";
 import { FormProblem } from "../../../forms/fields";
-import { goBack } from "../../../shell/navigation";
+import { useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
 import { LockNotice } from "../lock/LockNotice";
 import { HouseRulesSection } from "./HouseRulesSection";
@@ -36,6 +36,7 @@ function SaveSettings({ form }: { form: ApiForm<GameSettings> }): ReactNode {
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
+  const closeScreen = useCloseScreen("/manage");
   const { team } = useMembership();
   const { budget, lineupSize, roleSlots, scoring, modifiers, houseRules } = team;
   const save = useTeamMutation("updateSettings");
@@ -45,7 +46,7 @@ export function SettingsScreen(): ReactNode {
     onSubmit: (body) => save.mutateAsync({ body }),
     onDone: () => {
       toast(t("settings.saved"));
-      goBack("/manage");
+      closeScreen();
     },
   });
 
