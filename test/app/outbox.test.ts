@@ -1,7 +1,7 @@
 import { NoAnswerError } from "@fantamates/client";
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Api } from "@fantamates/domain/contract/calls";
-import { withWrite } from "@fantamates/mobile/src/state/outbox/entries";
+import { withDismissal, withWrite } from "@fantamates/mobile/src/state/outbox/entries";
 import { openOutbox } from "@fantamates/mobile/src/state/outbox/outbox";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -143,6 +143,19 @@ test("a refusal outlives a restart with its reason, and is not sent again", asyn
   expect(device.entries()).toMatchObject([
     { refusal: { code: "lineup_locked", details: { earlierLineupStands: true } } },
   ]);
+});
+
+test.each([
+  ["lineup_budget", 1],
+  ["lineup_locked", 0],
+  ["answer_too_late", 0],
+  ["answer_to_cancelled", 0],
+] as const)("dismissing %s leaves %i to mend", async (code, left) => {
+  const device = await pitchSide();
+  device.network.refusals.set("derby", new ApiError(code));
+  await device.save("derby");
+  await device.drain("good");
+  expect(withDismissal(device.entries(), device.entries()[0]!)).toHaveLength(left);
 });
 
 test("a write that the server chokes on waits, without holding up the others", async () => {

@@ -79,6 +79,16 @@ test("the server hears of that sign-out when the signal returns, even after a re
   expect(app.callsTo("signOutByKey")[1]).toEqual({ body: { key: "key" } });
 });
 
+test.each([
+  ["ratings", "Sign out anyway"],
+  ["sides", "Sign in"],
+])("signing out with a draft of %s leads to %s", async (kind, next) => {
+  await AsyncStorage.setItem(`account/${USER.id}/draft/${TEAM.id}/${kind}:${uuid(1)}`, "{}");
+  await openApp("/account");
+  await userEvent.press(await screen.findByRole("button", { name: "Sign out" }));
+  expect(await screen.findByRole("button", { name: next })).toBeOnTheScreen();
+});
+
 test("signing out wipes a session that the server has just ended", async () => {
   await AsyncStorage.setItem(`account/${USER.id}/outbox`, "[]");
   const app = await openApp("/account");

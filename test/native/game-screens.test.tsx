@@ -161,6 +161,15 @@ test.each([
   expect(await screen.findByText(text)).toBeOnTheScreen();
 });
 
+test("Match Detail shows an Out and its reason that are still to be sent", async () => {
+  await openApp(`/match/${MATCH.id}`, { script: { getMatch: MATCH } });
+  await tap(/^Out: /);
+  await tap(/Add a reason/);
+  fireEvent.changeText(screen.getByLabelText("Reason"), "Sore ankle");
+  await tap("Save");
+  expect(await screen.findByText("Sore ankle")).toBeOnTheScreen();
+});
+
 test("Ratings Entry scores as it goes, and publishes", async () => {
   const app = await openApp(`/match/${MATCH.id}/ratings`, {
     script: {
