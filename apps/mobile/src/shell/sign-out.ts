@@ -3,15 +3,13 @@ import { useTranslation } from "react-i18next";
 
 import { useErrorText } from "../i18n/error-text";
 import type { Account } from "../state/account";
+import { hasUnsentDraft } from "../state/draft-store";
 import { useAccount } from "../state/runtime";
 import { useSession } from "../state/session";
 
 async function hasUnsentWork({ outbox, drafts }: Account): Promise<boolean> {
   const entries = await outbox.update((stored) => stored);
-  return (
-    entries.some(({ state }) => state !== "accepted") ||
-    Object.values(drafts.store.getState()).some((draft) => draft !== undefined)
-  );
+  return entries.some(({ state }) => state !== "accepted") || hasUnsentDraft(drafts);
 }
 
 export function useSignOut(): (options?: { everywhere?: boolean }) => Promise<void> {

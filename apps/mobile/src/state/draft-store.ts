@@ -15,6 +15,13 @@ export function draftKey(teamId: string, name: string): string {
   return `${PREFIX}${teamId}/${name}`;
 }
 
+/** Fair sides are kept as a draft, but are finished on the device and never sent. */
+export function hasUnsentDraft({ store }: Drafts): boolean {
+  return Object.entries(store.getState()).some(
+    ([key, draft]) => draft !== undefined && !key.includes("/sides:"),
+  );
+}
+
 /** Each draft is stored by itself, so that one browser tab never writes over another's. */
 export async function openDrafts(
   storage: AccountStorage,

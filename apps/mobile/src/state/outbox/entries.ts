@@ -75,9 +75,16 @@ export function withChange(entries: Entry[], id: string, change: Partial<Entry>)
   return entries.map((entry) => (entry.id === id ? { ...entry, ...change } : entry));
 }
 
+const BEYOND_MENDING: ErrorCode[] = [
+  "lineup_locked",
+  "answer_too_late",
+  "answer_to_cancelled",
+  "event_not_found",
+];
+
 /** A refused write stays as its form's draft, unless it could never be sent again. */
 export function withDismissal(entries: Entry[], { id, refusal }: Entry): Entry[] {
-  return refusal?.code === "lineup_locked" || refusal?.code === "event_not_found"
+  return refusal && BEYOND_MENDING.includes(refusal.code)
     ? entries.filter((entry) => entry.id !== id)
     : withChange(entries, id, { refusal: undefined });
 }
