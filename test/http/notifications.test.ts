@@ -101,6 +101,36 @@ describe("the inbox", () => {
     expect((await coach.api.listNotifications()).unread).toBe(0);
   });
 
+  test("drops a reminder once it has been met", async () => {
+    const { teamId, coach, player, picks, addMatch, kickOff } = await createClub(server);
+    const matchId = await addMatch(inHours(20));
+    await remindJob.run(server.services);
+    await player.api.saveLineup({ teamId, matchId, body: { picks, modifier: "none" } });
+    expect(await unreadOf(player)).toEqual(["answer_missing"]);
+    await player.api.setAvailability({
+      teamId,
+      eventId: matchId,
+      memberId: player.memberId,
+      body: { answer: "in" },
+    });
+    expect(await unreadOf(player)).toEqual([]);
+
+    await kickOff(matchId, 3);
+    await remindJob.run(server.services);
+    expect(await unreadOf(coach)).toEqual(["ratings_waiting", "answer_missing", "lineup_missing"]);
+    const ratings = [{ memberId: player.memberId, played: true, vote: 6 }];
+    await coach.api.publishRatings({ teamId, matchId, body: { ratings } });
+    expect(await unreadOf(coach)).not.toContain("ratings_waiting");
+  });
+
+  test("mails a match that is postponed after kickoff, however far", async () => {
+    const { teamId, coach, player, addMatch } = await createClub(server);
+    await confirmAddress(mailbox, player);
+    const eventId = await addMatch(inHours(-0.2));
+    await coach.api.updateEvent({ teamId, eventId, body: { startsAt: inHours(24 * 30) } });
+    expect(await teamMailTo(player)).toEqual(["ASD Aurora: Match postponed"]);
+  });
+
   test("one change to many events is one notice and one mail", async () => {
     const { teamId, coach, player } = await createClub(server);
     await confirmAddress(mailbox, player);

@@ -17,6 +17,7 @@ import Shirt from "lucide-react-native/icons/shirt";
 import Star from "lucide-react-native/icons/star";
 import Trophy from "lucide-react-native/icons/trophy";
 import UserCheck from "lucide-react-native/icons/user-check";
+import UserPlus from "lucide-react-native/icons/user-plus";
 import UserX from "lucide-react-native/icons/user-x";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -44,6 +45,7 @@ const LOOKS: Record<NoticeKind, { icon: LucideIcon; tone: Tone }> = {
   medical_expiring: { icon: HeartPulse, tone: "warning" },
   season_started: { icon: Flag, tone: "good" },
   transfer_window_opened: { icon: ArrowLeftRight, tone: "info" },
+  member_joined: { icon: UserPlus, tone: "info" },
   claim_requested: { icon: UserCheck, tone: "warning" },
   claim_confirmed: { icon: UserCheck, tone: "good" },
   claim_declined: { icon: UserX, tone: "neutral" },

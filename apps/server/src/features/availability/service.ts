@@ -3,6 +3,7 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Call } from "../../http/handler";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { requireEvent } from "../events/stored-event";
+import { withdrawNotices } from "../notifications/withdraw";
 import { requireMembers } from "../roster/queries";
 import { warnOfDropOut } from "./drop-outs";
 
@@ -30,4 +31,9 @@ export async function setAvailability(
     .values({ ...whose, answer, reason })
     .onConflict((row) => row.columns(["event_id", "membership_id"]).doUpdateSet({ answer, reason }))
     .execute();
+  await withdrawNotices(
+    write,
+    { kind: "answer_missing", event: { id: event.id } },
+    whose.membership_id,
+  );
 }

@@ -10,6 +10,7 @@ import { excluded } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { earlierReply, rememberReply, type SaveKey } from "../matches/accepted-saves";
 import { type MatchKey, pickablePlayers, teamMatches } from "../matches/match-queries";
+import { withdrawNotices } from "../notifications/withdraw";
 import { savedLineups } from "./stored-lineups";
 
 type Saved = Reply<"saveLineup">;
@@ -72,10 +73,11 @@ const storeLineup = precompile(
 );
 
 export async function saveLineup(
-  { db, team, now }: TeamWrite,
+  write: TeamWrite,
   owner: { matchId: string; memberId: string },
   { saveId, baseVersion, ...choice }: Body<"saveLineup">,
 ): Promise<Saved> {
+  const { db, team, now } = write;
   const lineup = choice.modifier === "none" ? { ...choice, modifierTarget: null } : choice;
   const key = { ...owner, teamId: team.id, saveId: saveId ?? null };
   const named = [...lineup.picks, ...lineup.reserves];
@@ -101,5 +103,9 @@ export async function saveLineup(
   };
   const costs = playersNamed(named, pickable).map((player) => player.cost);
   await storeLineup(db, { ...key, ...lineup, ...reply, costs, now, reply });
+  if (!stored || stored.needsResave) {
+    const kind = stored ? "lineup_needs_resave" : "lineup_missing";
+    await withdrawNotices(write, { kind, event: { id: owner.matchId } }, owner.memberId);
+  }
   return reply;
 }

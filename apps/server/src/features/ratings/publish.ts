@@ -11,6 +11,7 @@ import { earlierReply, type SaveKey } from "../matches/accepted-saves";
 import { matchPeople } from "../matches/match-people";
 import { callupsOf, MATCH_HEADER, type MatchKey, teamMatches } from "../matches/match-queries";
 import { notify } from "../notifications/notify";
+import { withdrawNotices } from "../notifications/withdraw";
 import { rebuildStandings } from "../standings/rebuild";
 import { movePricesAfterMatch } from "./price-moves";
 import { storeScores } from "./store-scores";
@@ -92,6 +93,7 @@ export async function publishRatings(
   if (isFirst && settings.houseRules.movingPrices && seasonId === team.seasonId) {
     await movePricesAfterMatch(write);
   }
+  if (isFirst) await withdrawNotices(write, { kind: "ratings_waiting", event: { id } });
   await notify(write, "team", {
     kind: isFirst ? "scores_published" : "scores_corrected",
     event: { id, type: "match", startsAt, opponent },

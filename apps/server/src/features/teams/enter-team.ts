@@ -12,6 +12,7 @@ import { repeatableId } from "../../db/repeatable-id";
 import type { Database, Tables } from "../../db/tables";
 import { lockTeam } from "../../team-lock/lock-team";
 import { lockAccount } from "../accounts/account";
+import { notify } from "../notifications/notify";
 import { resumeMembership } from "../roster/departures";
 import { requireRoomForTeam, requireRoomInTeam } from "../roster/limits";
 import { unusedInviteCode } from "./invite-codes";
@@ -86,5 +87,9 @@ export async function joinTeam(db: Database, userId: string, teamId: string): Pr
     if (earlier) await resumeMembership(write, earlier.id);
     else await db.insertInto("memberships").values(membership).execute();
   }
-  return readMembership(db, { userId, teamId });
+  const joined = await readMembership(db, { userId, teamId });
+  // Before the first kickoff, admins are expecting a whole squad.
+  if (!earlier && joined.team.settingsLocked)
+    await notify(write, "admins", { kind: "member_joined", memberId: joined.member.id });
+  return joined;
 }

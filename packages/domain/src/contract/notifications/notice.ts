@@ -37,6 +37,7 @@ export const notice = z.discriminatedUnion("kind", [
     count: z.number().optional().describe("How many events changed together, from `event` on."),
   }),
   z.object({ kind: z.literal("medical_expiring"), expiresOn: calendarDate }),
+  z.object({ kind: z.literal("member_joined"), memberId: id }),
   z.object({ kind: z.literal("season_started"), season: z.string() }),
   z.object({
     kind: z.enum([

@@ -23,7 +23,9 @@ export function mailTopicOf(notice: Notice, now: Date): MailTopic | null {
   const topic = TOPIC_BY_KIND[notice.kind];
   if (!topic || !("event" in notice)) return null;
 
-  const horizon = topic === "eventChanges" ? millisecondsInWeek : Infinity;
+  // A reopened match was due already, however far away its new date is.
+  const mayWait = topic === "eventChanges" && notice.kind !== "match_reopened";
+  const horizon = mayWait ? millisecondsInWeek : Infinity;
   const cannotWait = (startsAt: string): boolean => {
     const wait = Date.parse(startsAt) - now.getTime();
     return wait > 0 && wait <= horizon;

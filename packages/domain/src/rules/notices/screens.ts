@@ -11,6 +11,7 @@ const WITHOUT_EVENT = {
 
 /** The address of the screen that a notice opens, from the inbox, a mail or the lock screen. */
 export function screenOf(notice: Notice): string {
+  if (notice.kind === "member_joined") return `/manage/roster/${notice.memberId}`;
   if (!("event" in notice)) return WITHOUT_EVENT[notice.kind];
 
   const { kind, event, count = 1 } = notice;
