@@ -21,7 +21,7 @@ test("a joiner says who they are, the coach confirms, and the two become one", a
   await openAs(club.coach, "/manage/claims", coach);
   await coach.getByRole("button", { name: "Confirm: Tom K." }).click();
   await coach.getByRole("button", { name: "Link them" }).click();
-  await expect(coach.getByText("No claims waiting")).toBeVisible();
+  await expect(coach.getByText("Nobody to confirm")).toBeVisible();
 
   await expect(waiting).toBeHidden();
   await expect(page.getByRole("heading", { name: "Matches", exact: true })).toBeVisible();
@@ -38,9 +38,29 @@ test("a joiner under a nickname finds their name on the roster", async ({
   await openAs(tank);
   await page.getByRole("button", { name: "Find my name" }).click();
   await page.getByRole("button", { name: "That’s me: Tom Keller" }).click();
-  await page.getByRole("button", { name: "Done" }).click();
+  await expect(page.getByRole("heading", { name: "Matches", exact: true })).toBeVisible();
 
   expect((await tank.api.getOwnClaim({ teamId: club.teamId })).claimedId).toBe(club.picks[2]);
+});
+
+test("the coach confirms every matching name at once, and looks at a nickname alone", async ({
+  page,
+  club,
+  server,
+  openAs,
+}) => {
+  for (const [at, name] of ["Gigi Ferri", "Samir", "The Tank"].entries()) {
+    const { api } = await joinClub(server, club.code, name);
+    await api.setOwnClaim({ teamId: club.teamId, body: { playerId: club.picks[at] } });
+  }
+  await openAs(club.coach);
+  await page.getByRole("button", { name: "See who is who" }).click();
+  await page.getByRole("button", { name: "Confirm 2 matching names" }).click();
+  await page.getByRole("button", { name: "Link them" }).click();
+
+  await expect(page.getByText("2 teammates confirmed")).toBeVisible();
+  await expect(page.getByRole("button", { name: /^Confirm/ })).toHaveCount(1);
+  await expect(page.getByRole("button", { name: "Confirm: The Tank" })).toBeVisible();
 });
 
 test("the coach links the two from the roster", async ({ page, club, openAs }) => {
@@ -53,6 +73,6 @@ test("the coach links the two from the roster", async ({ page, club, openAs }) =
     .click();
   await page.getByRole("button", { name: "Link them" }).click();
 
-  await expect(page.getByRole("button", { name: /Luca Rossi.*GK/ })).toBeVisible();
-  await expect(page.getByRole("button", { name: /Gigi Ferri/ })).toBeHidden();
+  await expect(page.getByRole("button", { name: /Gigi Ferri.*GK/ })).toBeVisible();
+  await expect(page.getByRole("button", { name: /Luca Rossi/ })).toBeHidden();
 });

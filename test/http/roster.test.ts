@@ -1,3 +1,4 @@
+import sharp from "sharp";
 import { describe, expect, test } from "vitest";
 
 import { createClub, createEmptyClub, signUp } from "../support/club";
@@ -40,12 +41,24 @@ describe("players without an account", () => {
     });
     expect(promotion.code).toBe("admin_needs_account");
   });
+});
 
-  test("are the only ones whom an admin can rename", async () => {
-    const { coach, player, teamId } = await createClub(server);
-    const renaming = { teamId, memberId: player.memberId, body: { name: "Someone Else" } };
-    expect((await coach.attempt("updateMember", renaming)).code).toBe("name_belongs_to_account");
+test("the name that an admin gives holds in that team, until its owner takes another", async () => {
+  const { coach, player, teamId } = await createClub(server);
+  const named = (displayName: string, name: string) => ({
+    user: { displayName },
+    memberships: [{ member: { name } }],
   });
+  await coach.api.updateMember({ teamId, memberId: player.memberId, body: { name: "Rossi Sr" } });
+  await player.api.setAvatar({
+    body: await sharp({ create: { width: 8, height: 8, channels: 3, background: "red" } })
+      .png()
+      .toBuffer(),
+  });
+  expect(await player.api.getMe()).toMatchObject(named("Luca Rossi", "Rossi Sr"));
+
+  await player.api.updateProfile({ body: { displayName: "Luca Neri" } });
+  expect(await player.api.getMe()).toMatchObject(named("Luca Neri", "Luca Neri"));
 });
 
 test("many roles and costs change together, or not at all", async () => {

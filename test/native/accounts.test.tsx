@@ -165,7 +165,10 @@ describe("claims", () => {
 
   test("a joiner says which player they are", async () => {
     const unanswered = { players: [player], claimedId: null, worthAsking: true };
-    const app = await openApp("/claim", { as: PLAYER, script: { getOwnClaim: unanswered } });
+    const app = await openApp("/claim", {
+      as: PLAYER,
+      script: { getOwnClaim: unanswered, listMatches: { matches: [] } },
+    });
     app.script.setOwnClaim = ({ body }) => {
       app.script.getOwnClaim = { ...unanswered, claimedId: body.playerId };
     };

@@ -1,4 +1,4 @@
-import { areNamesakes, namesakesFirst } from "@fantamates/domain/rules/namesakes";
+import { areNamesakes, namesakesFirst, plainClaims } from "@fantamates/domain/rules/namesakes";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 
@@ -37,6 +37,30 @@ test("putting namesakes first loses nobody", () => {
     fc.property(people, (others) => {
       const all = [...others, { name: "Rossi 99" }];
       expect(namesakesFirst("99", all)).toEqual([{ name: "Rossi 99" }, ...others]);
+    }),
+    SEEDED,
+  );
+});
+
+test("a claim is plain only if it was made, the names agree and nobody else wants the player", () => {
+  const names = ["Luca Rossi", "Tom Keller", "Gigi Ferri"];
+  const anyName = fc.constantFrom(...names);
+  fc.assert(
+    fc.property(fc.array(fc.tuple(anyName, anyName, fc.boolean()), { maxLength: 4 }), (drawn) => {
+      const claims = drawn.map(([joiner, player, suggested], at) => ({
+        joiner: { id: String(at), name: joiner },
+        player: { id: player, name: player },
+        suggested,
+      }));
+      const expected = names.filter((name) => {
+        const [only, rival] = drawn.filter(([, player]) => player === name);
+        return only?.[0] === name && !only[2] && !rival;
+      });
+      expect(
+        plainClaims(claims)
+          .map(({ player }) => player.name)
+          .sort(),
+      ).toEqual(expected.sort());
     }),
     SEEDED,
   );

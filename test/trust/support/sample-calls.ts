@@ -62,6 +62,7 @@ function sampleBodies(club: FurnishedClub): { [Name in RouteName]?: BodyInput<Na
     correctMedicalCheck: { checkDate: "2026-09-02", expiresOn: "2099-09-02" },
     setOwnClaim: { playerId: club.guest.id },
     linkMember: { playerId: club.guest.id },
+    linkMembers: { links: [{ memberId: club.player.memberId, playerId: club.guest.id }] },
     previewRoster: Buffer.from("name,role\nNina Neri,GK"),
     previewFixtures: Buffer.from("date,time,opponent\n2099-03-21,15:00,Old Boys"),
     importRoster: { rows: [{ name: "Nina Neri" }] },

@@ -25,6 +25,29 @@ export function areNamesakes(one: string, other: string): boolean {
   return abbreviates(first, second) || abbreviates(second, first);
 }
 
+/** The one person who may be `name`, unless several may be. */
+export function onlyNamesake<Person extends { name: string }>(
+  name: string,
+  people: readonly Person[],
+): Person | undefined {
+  const [namesake, another] = people.filter((person) => areNamesakes(name, person.name));
+  return another ? undefined : namesake;
+}
+
+interface Claim extends Record<"joiner" | "player", { id: string; name: string }> {
+  suggested: boolean;
+}
+
+/** Those that need no second look: the joiner said so, the names agree, and there is no rival. */
+export function plainClaims<Pending extends Claim>(claims: readonly Pending[]): Pending[] {
+  return claims.filter(
+    ({ joiner, player, suggested }) =>
+      !suggested &&
+      areNamesakes(joiner.name, player.name) &&
+      claims.every((other) => other.joiner.id === joiner.id || other.player.id !== player.id),
+  );
+}
+
 export function namesakesFirst<Person extends { name: string }>(
   name: string,
   people: readonly Person[],

@@ -1,4 +1,4 @@
-import { areNamesakes } from "@fantamates/domain/rules/namesakes";
+import { onlyNamesake } from "@fantamates/domain/rules/namesakes";
 import { Banner } from "@fantamates/ui";
 import { router } from "expo-router";
 import Hourglass from "lucide-react-native/icons/hourglass";
@@ -28,14 +28,13 @@ export function ClaimPrompt(): ReactNode {
   }
   if (!data?.worthAsking) return null;
 
-  const [namesake, another] = data.players.filter(({ name }) => areNamesakes(member.name, name));
-  const action =
-    namesake && !another
-      ? {
-          label: t("claims.thatsMe"),
-          onPress: () => answer.run({ body: { playerId: namesake.id } }),
-        }
-      : { label: t("claims.prompt.find"), onPress: () => router.push("/claim") };
+  const namesake = onlyNamesake(member.name, data.players);
+  const action = namesake
+    ? {
+        label: t("claims.thatsMe"),
+        onPress: () => answer.run({ body: { playerId: namesake.id } }),
+      }
+    : { label: t("claims.prompt.find"), onPress: () => router.push("/claim") };
   return (
     <Banner
       icon={UserSearch}

@@ -17,6 +17,10 @@ function UnclaimedPlayers({ players, claimedId }: Reply<"getOwnClaim">): ReactNo
   const answer = useTeamAction("setOwnClaim");
   const claimed = players.find(({ id }) => id === claimedId);
 
+  async function claim(playerId: string | null): Promise<void> {
+    if ((await answer.run({ body: { playerId } })) && playerId) goBack();
+  }
+
   function row(player: Member): ReactNode {
     const isClaimed = player.id === claimedId;
     const label = t(isClaimed ? "claims.withdraw" : "claims.thatsMe");
@@ -30,7 +34,7 @@ function UnclaimedPlayers({ players, claimedId }: Reply<"getOwnClaim">): ReactNo
             compact
             label={label}
             accessibilityLabel={`${label}: ${player.name}`}
-            onPress={() => answer.run({ body: { playerId: isClaimed ? null : player.id } })}
+            onPress={() => claim(isClaimed ? null : player.id)}
           />
         }
       />

@@ -1,4 +1,5 @@
 import type { PendingClaim } from "@fantamates/domain/contract/claims/schemas";
+import { plainClaims } from "@fantamates/domain/rules/namesakes";
 import { Button, EmptyState, Row, RowGroup, space, Text, XStack } from "@fantamates/ui";
 import { router } from "expo-router";
 import UserCheck from "lucide-react-native/icons/user-check";
@@ -9,10 +10,11 @@ import { useTeamAction, useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
 import { MemberAvatar } from "../roster/MemberAvatar";
+import { ConfirmPlainClaims } from "./ConfirmPlainClaims";
 import { RosterPlayerRow } from "./RosterPlayerRow";
 import { useLink } from "./use-link";
 
-function ClaimCard({ joiner, player }: PendingClaim): ReactNode {
+function ClaimCard({ joiner, player, suggested }: PendingClaim): ReactNode {
   const { t } = useTranslation();
   const link = useLink();
   const decline = useTeamAction("declineClaim");
@@ -23,7 +25,7 @@ function ClaimCard({ joiner, player }: PendingClaim): ReactNode {
       <Row
         leading={<MemberAvatar member={joiner} />}
         title={joiner.name}
-        subtitle={t("claims.pending.saysTheyAre")}
+        subtitle={t(suggested ? "claims.pending.mayBe" : "claims.pending.saysTheyAre")}
       />
       <RosterPlayerRow player={player} />
       <XStack gap={space.md} padding={space.lg}>
@@ -48,14 +50,20 @@ function ClaimCard({ joiner, player }: PendingClaim): ReactNode {
 export function PendingClaimsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useTeamQuery("listClaims");
+  const plain = plainClaims(query.data?.claims ?? []);
   return (
-    <StackScreen title={t("claims.pending.title")} backTo="/manage" onRefresh={query.refetch}>
+    <StackScreen
+      title={t("claims.pending.title")}
+      backTo="/manage"
+      onRefresh={query.refetch}
+      footer={plain.length > 1 && <ConfirmPlainClaims claims={plain} />}
+    >
       <QueryView query={query}>
         {({ claims }) =>
           claims.length > 0 ? (
             <>
               <Text color="$muted">{t("claims.pending.intro")}</Text>
-              {claims.map((claim) => (
+              {[...claims.filter((claim) => !plain.includes(claim)), ...plain].map((claim) => (
                 <ClaimCard key={claim.joiner.id} {...claim} />
               ))}
             </>

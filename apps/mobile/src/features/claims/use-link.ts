@@ -5,14 +5,16 @@ import { useTranslation } from "react-i18next";
 import type { Action } from "../../data/actions";
 import { useTeamAction } from "../../data/team-queries";
 
+type Pair = Pick<PendingClaim, "joiner" | "player">;
+
 /** Makes two members one, after saying what that means. */
-export function useLink(): Action<PendingClaim> {
+export function useLink(): Action<Pair> {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
   const link = useTeamAction("linkMember");
 
-  async function run({ joiner, player }: PendingClaim): Promise<boolean> {
+  async function run({ joiner, player }: Pair): Promise<boolean> {
     const names = { joiner: joiner.name, player: player.name };
     const agreed = await confirm({
       title: t("claims.link.question"),

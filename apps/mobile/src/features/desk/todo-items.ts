@@ -100,9 +100,9 @@ function feeItems({ fees }: Todos, t: TFunction, format: Format): TodoItem[] {
   ];
 }
 
-/** The most pressing first. */
+/** The most pressing first. Claims lead, or a call-up would list those people twice. */
 export function todoItems(todos: Todos, t: TFunction, format: Format): TodoItem[] {
-  return [eventItems, claimItems, medicalItems, feeItems].flatMap((items) =>
+  return [claimItems, eventItems, medicalItems, feeItems].flatMap((items) =>
     items(todos, t, format),
   );
 }

@@ -14,11 +14,13 @@ export async function changeProfile(write: AccountWrite, changes: ProfileChanges
     language = account.language,
   } = changes;
 
-  if (displayName !== account.display_name || avatarUrl !== account.avatar_url) {
+  // A team may know them by another name, which a new photo leaves alone.
+  const name = displayName === account.display_name ? undefined : displayName;
+  if (name !== undefined || avatarUrl !== account.avatar_url) {
     await lockOwnMemberships(write);
     await db
       .updateTable("memberships")
-      .set({ name: displayName, avatar_url: avatarUrl })
+      .set({ name, avatar_url: avatarUrl })
       .where("id", "in", ownMemberIds(db, account.id))
       .execute();
   }

@@ -5,6 +5,7 @@ import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { alignCallupsWithRoster } from "../callups/follow-roster";
 import { notify } from "../notifications/notify";
+import { withdrawNotices } from "../notifications/withdraw";
 import { requireMember } from "../roster/queries";
 import { requireUnclaimed, setClaim, turnDown } from "./answers";
 import { mergeClubRecords } from "./merge-club-records";
@@ -15,7 +16,7 @@ import { type Merge, moveEventRows } from "./merges";
 async function handOverAccount(db: Database, { joinerId, playerId }: Merge): Promise<void> {
   const { joined_at: joinedAt, ...account } = await db
     .selectFrom("memberships")
-    .select(["user_id", "name", "avatar_url", "is_admin", "joined_at"])
+    .select(["user_id", "avatar_url", "is_admin", "joined_at"])
     .where("id", "=", joinerId)
     .executeTakeFirstOrThrow();
   await db
@@ -46,6 +47,7 @@ async function merge(write: TeamWrite, link: Merge): Promise<void> {
   await db.deleteFrom("claims").where("membership_id", "=", joinerId).execute();
   await setClaim(write, playerId, null);
   await turnDown(write, "claimed_id", playerId);
+  await withdrawNotices(write, { kind: "member_joined", memberId: joinerId });
   if (write.actorId !== joinerId) await notify(write, [playerId], { kind: "claim_confirmed" });
 }
 

@@ -1,9 +1,8 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Reply } from "@fantamates/domain/contract/calls";
 import type { PendingClaim } from "@fantamates/domain/contract/claims/schemas";
-import { areNamesakes, namesakesFirst } from "@fantamates/domain/rules/namesakes";
-import type { Expression } from "kysely";
-import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
+import { areNamesakes, namesakesFirst, onlyNamesake } from "@fantamates/domain/rules/namesakes";
+import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
@@ -42,23 +41,28 @@ export async function readOwnClaim(
   };
 }
 
-export function pendingClaims(db: Database, teamId: string): Promise<PendingClaim[]> {
-  const memberWith = (id: Expression<string>) =>
-    jsonObjectFrom(
-      db.selectFrom("memberships as m").select(MEMBER_COLUMNS).where("m.id", "=", id),
-    ).$notNull();
-
-  return db
-    .selectFrom("claims as c")
-    .innerJoin("memberships as j", "j.id", "c.membership_id")
-    .innerJoin("memberships as p", "p.id", "c.claimed_id")
-    .select((eb) => [
-      memberWith(eb.ref("j.id")).as("joiner"),
-      memberWith(eb.ref("p.id")).as("player"),
-    ])
-    .where("j.team_id", "=", teamId)
-    .where("j.active", "=", true)
-    .where("p.active", "=", true)
-    .orderBy("c.created_at")
+export async function pendingClaims(db: Database, teamId: string): Promise<PendingClaim[]> {
+  const rows = await db
+    .selectFrom("memberships as m")
+    .leftJoin("claims as c", "c.membership_id", "m.id")
+    .select(MEMBER_COLUMNS)
+    .select(["c.claimed_id as claimedId", "c.created_at as answeredAt"])
+    .where("m.team_id", "=", teamId)
+    .where("m.active", "=", true)
+    .orderBy("m.joined_at")
     .execute();
+  const answers = rows.map(({ claimedId, answeredAt, ...member }) => ({
+    member,
+    claimedId,
+    answeredAt,
+  }));
+  const players = answers.map(({ member }) => member).filter(({ hasAccount }) => !hasAccount);
+
+  return answers.flatMap(({ member: joiner, claimedId, answeredAt }) => {
+    if (!joiner.hasAccount) return [];
+    const player = answeredAt
+      ? players.find(({ id }) => id === claimedId)
+      : onlyNamesake(joiner.name, players);
+    return player ? { joiner, player, suggested: !answeredAt } : [];
+  });
 }

@@ -30,4 +30,10 @@ export const claimsHandlers: Handlers<typeof claimsRoutes> = {
     writeTeam(call, (write) =>
       linkMember(write, { joinerId: call.params.memberId, playerId: call.body.playerId }),
     ),
+
+  linkMembers: (call) =>
+    writeTeam(call, async (write) => {
+      for (const { memberId: joinerId, playerId } of call.body.links)
+        await linkMember(write, { joinerId, playerId });
+    }),
 };

@@ -65,11 +65,13 @@ export async function readBuilder(
     selectBuilder,
   );
   const named = myLineup ? [...myLineup.picks, ...myLineup.reserves] : [];
+  const merged = roster.filter(({ mergedInto }) => mergedInto);
   const players = roster
     .filter((player) => player.pickable || named.includes(player.id))
     .map(({ mergedInto: _mergedInto, ...player }) => ({
       ...player,
       calledUp: callups.length > 0 ? callups.includes(player.id) : null,
+      formerIds: merged.filter(({ mergedInto }) => mergedInto === player.id).map(({ id }) => id),
     }))
     .sort(byName);
   if (!previous) return { match, settings, players, myLineup, previousLineup: null };

@@ -87,8 +87,7 @@ export async function updateMember(
   change: Body<"updateMember">,
 ): Promise<Member> {
   const member = await requireMember(write.db, write.team.id, memberId);
-  const { name, role, cost, isAdmin, isStaff } = { ...member, ...change };
-  if (member.hasAccount && name !== member.name) throw new ApiError("name_belongs_to_account");
+  const { role, cost, isAdmin, isStaff } = { ...member, ...change };
   if (isAdmin && !member.hasAccount) throw new ApiError("admin_needs_account");
   if (!isAdmin) await requireSuccessor(write, member);
 

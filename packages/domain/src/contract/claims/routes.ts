@@ -6,6 +6,7 @@ export const claimsRoutes = {
   listClaims: { method: "GET", path: "/teams/:teamId/claims", access: "admin" },
   declineClaim: { method: "DELETE", path: "/teams/:teamId/claims/:memberId", access: "admin" },
   linkMember: { method: "POST", path: "/teams/:teamId/members/:memberId/link", access: "admin" },
+  linkMembers: { method: "POST", path: "/teams/:teamId/links", access: "admin" },
 } as const satisfies RouteTable;
 
 export const claimsErrors = {

@@ -1,11 +1,16 @@
 import { z } from "zod";
 
-import { id } from "../fields";
+import { LIMITS } from "../../rules/limits";
+import { id, onePerMember } from "../fields";
 import { member } from "../roster/member";
 import type { SchemasFor } from "../route";
 import type { claimsRoutes } from "./routes";
 
-const pendingClaim = z.object({ joiner: member, player: member });
+const pendingClaim = z.object({
+  joiner: member,
+  player: member,
+  suggested: z.boolean().describe("The joiner has not answered, but is named like the player."),
+});
 export type PendingClaim = z.infer<typeof pendingClaim>;
 
 export const claimsSchemas = {
@@ -22,7 +27,7 @@ export const claimsSchemas = {
     body: z.object({ playerId: id.nullable() }),
   },
   listClaims: {
-    summary: "The claims that wait for an admin, oldest first.",
+    summary: "Who may be on the roster twice and waits for an admin, in order of joining.",
     reply: z.object({ claims: z.array(pendingClaim) }),
   },
   declineClaim: { summary: "Turn down this member's claim." },
@@ -31,5 +36,11 @@ export const claimsSchemas = {
       "Make a member and a player without an account one, claimed or not. The player's id stays.",
     body: z.object({ playerId: id }),
     reply: member,
+  },
+  linkMembers: {
+    summary: "Link several members to their players, all or none.",
+    body: z.object({
+      links: onePerMember(z.object({ memberId: id, playerId: id }), LIMITS.activeMembers),
+    }),
   },
 } satisfies SchemasFor<typeof claimsRoutes>;

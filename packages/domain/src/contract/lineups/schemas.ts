@@ -15,6 +15,7 @@ const builderPlayer = matchPerson.extend({
   calledUp: z.boolean().nullable().describe("Null until there is a call-up."),
   isOut: z.boolean(),
   pickable: z.boolean().describe("False for a saved pick who has since left or become staff."),
+  formerIds: z.array(id).optional().describe("Theirs before a claim, which a draft may hold."),
 });
 export type BuilderPlayer = z.infer<typeof builderPlayer>;
 

@@ -19,6 +19,5 @@ export const rosterErrors = {
   last_admin: 409,
   member_left: 409,
   admin_needs_account: 422,
-  name_belongs_to_account: 422,
   team_full: 422,
 } as const satisfies ErrorTable;

@@ -27,18 +27,21 @@ export function withPickToggled(lineup: Lineup, id: string): Lineup {
   );
 }
 
-/** Leaves out whoever is not among `players`, and the reserves of a team that plays without. */
+/**
+ * Names each claimed player by who they are now. Leaves out whoever is not among `players`, and the
+ * reserves of a team that plays without.
+ */
 export function limitedTo(
   lineup: Lineup,
-  players: readonly { id: string }[],
+  players: readonly Pick<BuilderPlayer, "id" | "formerIds">[],
   rules: LineupRules,
 ): Lineup {
-  const known = new Set(players.map(({ id }) => id));
-  const reserves = rules.houseRules.reserves ? lineup.reserves.filter((id) => known.has(id)) : [];
-  return withPicks(
-    { ...lineup, reserves },
-    [...new Set(lineup.picks)].filter((id) => known.has(id)),
-  );
+  const currentId = (named: string): string | undefined =>
+    players.find(({ id, formerIds }) => id === named || formerIds?.includes(named))?.id;
+  const known = (ids: string[]): string[] => [...new Set(ids.flatMap((id) => currentId(id) ?? []))];
+  const reserves = rules.houseRules.reserves ? known(lineup.reserves) : [];
+  const modifierTarget = lineup.modifierTarget && (currentId(lineup.modifierTarget) ?? null);
+  return withPicks({ ...lineup, reserves, modifierTarget }, known(lineup.picks));
 }
 
 /** Fills the empty slots. A lineup that is full, or cannot be completed, is drawn afresh. */
