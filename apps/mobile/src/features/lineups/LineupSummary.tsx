@@ -10,7 +10,7 @@ import { dotted } from "../../i18n/phrases";
 import { useModifierWords } from "../scoring/modifier-words";
 import { ModifierRow } from "../scoring/ModifierRow";
 import { LineupPitch } from "./LineupPitch";
-import { peopleNamed, shortName } from "./people";
+import { peopleNamed, shirtName } from "./people";
 
 interface LineupSummaryProps {
   lineup: Lineup;
@@ -34,7 +34,7 @@ export function LineupSummary({ lineup, people, modifiers }: LineupSummaryProps)
           {modifier !== "none" && (
             <ModifierRow
               modifier={modifier}
-              subtitle={words.rule(modifier, target && shortName(target))}
+              subtitle={words.rule(modifier, target && shirtName(target, people))}
             />
           )}
           {reserves.length > 0 && (
@@ -42,7 +42,7 @@ export function LineupSummary({ lineup, people, modifiers }: LineupSummaryProps)
               leading={<IconDisc icon={ArrowLeftRight} variant="outlined" size={18} />}
               title={t("lineups.reserves.title")}
               subtitle={dotted(
-                ...reserves.map((reserve, index) => `${index + 1}. ${shortName(reserve)}`),
+                ...reserves.map((reserve, index) => `${index + 1}. ${shirtName(reserve, people)}`),
               )}
             />
           )}

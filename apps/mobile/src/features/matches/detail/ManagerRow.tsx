@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 import { useFormat } from "../../../i18n/format";
 import { dotted } from "../../../i18n/phrases";
 import { QueryStatus } from "../../../shell/QueryView";
-import { shortName } from "../../lineups/people";
+import { shirtName } from "../../lineups/people";
 import { CountedLineup } from "./CountedLineup";
 import { usePersonRow } from "./person-row";
 
@@ -44,7 +44,9 @@ export function ManagerRow({ match, person, lineups }: ManagerRowProps): ReactNo
           </>
         }
         subtitle={dotted(
-          lineup && target && `${t(`scoring.modifiers.${lineup.modifier}`)}: ${shortName(target)}`,
+          lineup &&
+            target &&
+            `${t(`scoring.modifiers.${lineup.modifier}`)}: ${shirtName(target, match.people)}`,
           lineup?.carriedOver && t("lineups.carriedOver.title"),
         )}
         trailing={points !== null && <Figure value={format.points(points)} />}

@@ -9,7 +9,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
 import { LineupPitch } from "../../lineups/LineupPitch";
-import { peopleNamed, shortName } from "../../lineups/people";
+import { peopleNamed, shirtName } from "../../lineups/people";
 import { MemberAvatar } from "../../roster/MemberAvatar";
 import { ModifierEffectRow } from "../../scoring/ModifierEffectRow";
 import { ScoreRow } from "../../scoring/ScoreRow";
@@ -43,7 +43,10 @@ export function ScoredLineup({
     const change = substitutions.find((one) => one.in === id || one.out === id);
     const cameOn = change?.in === id;
     const other = involved.find((person) => person.id === (cameOn ? change?.out : change?.in));
-    return other && t(cameOn ? "scoring.cameOn" : "scoring.replaced", { name: shortName(other) });
+    return (
+      other &&
+      t(cameOn ? "scoring.cameOn" : "scoring.replaced", { name: shirtName(other, match.people) })
+    );
   }
 
   return (
@@ -68,7 +71,7 @@ export function ScoredLineup({
               modifier={modifier}
               target={{
                 ...scoreOf(person.id),
-                name: shortName(person),
+                name: shirtName(person, match.people),
                 cost: lineup.targetCost ?? 0,
               }}
               settings={match.modifiers}
