@@ -90,6 +90,13 @@ test("Get ready names what is missing, and applies a preset", async () => {
   await expectSent(app, "updateSettings", { body: PRESETS.kickabout });
 });
 
+test("Get ready lets a coach say that they do not play", async () => {
+  const script = { getTeamSetup, listMatches: { matches: [] }, updateMember: COACH };
+  const app = await openApp("/", { as: { ...COACH, isStaff: false }, script });
+  await tap("I play too", "switch");
+  await expectSent(app, "updateMember", { memberId: COACH.id, body: { isStaff: true } });
+});
+
 test("players are added one after another", async () => {
   const app = await openApp("/manage/roster/add", { script: { addMember: KEEPER } });
   await type("Name", KEEPER.name);

@@ -11,7 +11,7 @@ export function SeasonStats({ stats }: { stats: MemberStats }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { member, rank } = stats;
-  const isPlayer = !member.isStaff || stats.matchesPlayed + stats.trainingsAttended > 0;
+  const isPlayer = !member.isStaff || stats.matchesPlayed > 0;
   const isManager = member.hasAccount || rank !== null;
 
   return (

@@ -1,14 +1,25 @@
 import { type SetupStep, setupSteps } from "@fantamates/domain/rules/team-setup";
-import { Icon, ProgressBar, Row, RowGroup, space, Text, XStack, YStack } from "@fantamates/ui";
+import {
+  Icon,
+  ProgressBar,
+  Row,
+  RowGroup,
+  space,
+  SwitchRow,
+  Text,
+  XStack,
+  YStack,
+} from "@fantamates/ui";
 import { router } from "expo-router";
 import Circle from "lucide-react-native/icons/circle";
 import CircleCheck from "lucide-react-native/icons/circle-check";
+import Shirt from "lucide-react-native/icons/shirt";
 import UserPlus from "lucide-react-native/icons/user-plus";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
-import { useTeamQuery } from "../../../data/team-queries";
+import { useTeamAction, useTeamQuery } from "../../../data/team-queries";
 import { useObstacleText } from "./obstacle-text";
 import { PresetRow } from "./PresetRow";
 
@@ -78,6 +89,22 @@ function InviteRow({ isLastStep = false }: { isLastStep?: boolean }): ReactNode 
   );
 }
 
+function PlaysTooRow(): ReactNode {
+  const { t } = useTranslation();
+  const { id: memberId, isStaff } = useMembership().member;
+  const update = useTeamAction("updateMember");
+  return (
+    <SwitchRow
+      icon={Shirt}
+      title={t("setup.playsToo.title")}
+      subtitle={t("setup.playsToo.hint")}
+      value={!isStaff}
+      disabled={update.isPending}
+      onChange={(plays) => update.run({ memberId, body: { isStaff: !plays } })}
+    />
+  );
+}
+
 /** Leads an admin to a playable game, and comes back whenever no valid lineup exists. */
 export function GetReadyCard(): ReactNode {
   const { team, member } = useMembership();
@@ -103,6 +130,7 @@ export function GetReadyCard(): ReactNode {
         <StepRow key={step.name} step={step} isNext={step === open[0]} />
       ))}
       {!isUnderWay && <PresetRow />}
+      {!isUnderWay && <PlaysTooRow />}
       {!isUnderWay && <InviteRow />}
     </RowGroup>
   );
