@@ -102,6 +102,7 @@ export const gameHandlers: FakeHandlers = {
         needsResave: false,
         points: status === "scored" ? (points ?? 0) : null,
         rank: points === undefined ? null : sharedRank(points, [...everyone.values()]),
+        joinedLater: false,
         managerCount: everyone.size,
       } as const;
     });

@@ -1,7 +1,7 @@
 import { expect, test } from "vitest";
 
 import { createCalendar } from "../support/calendar";
-import { createEmptyClub, joinClub, type Person } from "../support/club";
+import { createClub, createEmptyClub, joinClub, type Person } from "../support/club";
 import { startTestServer } from "../support/server";
 
 const server = await startTestServer();
@@ -82,4 +82,23 @@ test("someone who has left is no longer counted", async () => {
 
   expect(await events(coach)).toMatchObject([{ inCount: 0 }]);
   expect(await playerSeenBy(coach)).toBeUndefined();
+});
+
+test("the ratings sheet expects neither those who answered Out nor staff", async () => {
+  const { teamId, coach, player, addMatch, kickOff } = await createClub(server);
+  const eventId = await addMatch();
+  await coach.api.updateMember({ teamId, memberId: coach.memberId, body: { isStaff: true } });
+  await player.api.setAvailability({
+    teamId,
+    eventId,
+    memberId: player.memberId,
+    body: { answer: "out" },
+  });
+  await kickOff(eventId);
+
+  const { players } = await coach.api.getRatingsSheet({ teamId, matchId: eventId });
+  expect(players.filter(({ isOut }) => isOut)).toMatchObject([
+    { id: coach.memberId },
+    { id: player.memberId },
+  ]);
 });

@@ -60,6 +60,29 @@ describe("until an admin confirms", () => {
     expect(own.status).toBe(403);
   });
 
+  test("one notice stands for every claim, and goes with the last of them", async () => {
+    const { teamId, coach, player, picks, claim, link } = await tomJoins();
+    await claim();
+    await player.api.setOwnClaim({ teamId, body: { playerId: picks[0] } });
+    expect(await noticesOf(coach)).toEqual(["claim_requested"]);
+
+    await link();
+    expect(await noticesOf(coach)).toEqual(["claim_requested"]);
+    await coach.api.declineClaim({ teamId, memberId: player.memberId });
+    expect(await noticesOf(coach)).toEqual([]);
+  });
+
+  test("a namesake who has not answered is suggested, until an admin says no", async () => {
+    const { teamId, coach, tom, playerId } = await tomJoins();
+    expect((await coach.api.listClaims({ teamId })).claims).toMatchObject([
+      { joiner: { id: tom.memberId }, player: { id: playerId }, suggested: true },
+    ]);
+
+    await coach.api.declineClaim({ teamId, memberId: tom.memberId });
+    expect((await coach.api.listClaims({ teamId })).claims).toEqual([]);
+    expect(await noticesOf(tom)).toEqual([]);
+  });
+
   test("a claim ends when declined, withdrawn or its joiner leaves", async () => {
     const { teamId, coach, tom, claim } = await tomJoins();
     const endings = [
@@ -92,8 +115,45 @@ describe("until an admin confirms", () => {
   });
 });
 
+test("several are linked together, or not at all", async () => {
+  const { teamId, coach, player, tom, picks, playerId } = await tomJoins();
+  const linkBoth = (second?: string) =>
+    coach.attempt("linkMembers", {
+      teamId,
+      body: {
+        links: [
+          { memberId: tom.memberId, playerId },
+          { memberId: player.memberId, playerId: second },
+        ],
+      },
+    });
+  const rosterSize = async () => (await coach.api.listMembers({ teamId })).members.length;
+
+  expect((await linkBoth(playerId)).code).toBe("player_has_account");
+  expect(await rosterSize()).toBe(8);
+  await linkBoth(picks[0]);
+  expect(await rosterSize()).toBe(6);
+});
+
+test("admins hear of a late joiner, who has missed no lineup, even once linked", async () => {
+  const { teamId, code, coach, player, picks, addMatch } = await createClub(server);
+  await addMatch(inHours(-1));
+  const { api, memberId } = await joinClub(server, code, "Tom Keller");
+  expect((await coach.api.listNotifications()).notifications).toMatchObject([
+    { notice: { kind: "member_joined", memberId }, read: false },
+  ]);
+  expect((await api.listMatches({ teamId })).matches).toMatchObject([{ joinedLater: true }]);
+
+  await coach.api.linkMember({ teamId, memberId, body: { playerId: picks[2] } });
+  expect(await noticesOf(coach)).toEqual([]);
+  expect((await api.listMatches({ teamId })).matches).toMatchObject([{ joinedLater: true }]);
+  expect((await player.api.listMatches({ teamId })).matches).toMatchObject([
+    { joinedLater: false },
+  ]);
+});
+
 describe("once confirmed", () => {
-  test("the player's role and cost meet the joiner's account, and rival claims end", async () => {
+  test("the player's name, role and cost meet the joiner's account, and rival claims end", async () => {
     const { teamId, coach, player, tom, playerId, claim, link } = await tomJoins();
     await coach.api.updateMember({ teamId, memberId: playerId, body: { role: "DEF", cost: 17 } });
     await coach.api.updateMember({ teamId, memberId: tom.memberId, body: { isAdmin: true } });
@@ -103,7 +163,7 @@ describe("once confirmed", () => {
 
     expect(linked).toMatchObject({
       id: playerId,
-      name: "Keller T.",
+      name: "Tom Keller",
       role: "DEF",
       cost: 17,
       isAdmin: true,
@@ -250,6 +310,11 @@ describe("once confirmed", () => {
     const short = (await player.api.getMatch({ teamId, matchId })).myLineup;
     expect(short).toMatchObject({ picks: picks.toSpliced(3, 1), needsResave: true });
     expect(await noticesOf(player)).toContain("lineup_needs_resave");
+    const { players } = await player.api.getLineupBuilder({ teamId, matchId });
+    expect(players.find(({ id }) => id === playerId)?.formerIds).toEqual([tom.memberId]);
+
+    await player.api.saveLineup({ teamId, matchId, body: { picks, modifier: "none" } });
+    expect(await noticesOf(player)).not.toContain("lineup_needs_resave");
   });
 
   test("the joiner's answer and call-up for a coming match are the player's", async () => {

@@ -19,7 +19,11 @@ export function resultText(
   return t(`matches.result.${result.goalsFor > result.goalsAgainst ? "won" : "lost"}`, result);
 }
 
+export function noLineupText(t: TFunction, { joinedLater }: MatchSummary): string {
+  return t(joinedLater ? "lineups.status.beforeJoining" : "lineups.status.missed");
+}
+
 export function placeText(t: TFunction, format: Format, match: MatchSummary): string {
-  if (match.rank === null) return t("lineups.status.missed");
+  if (match.rank === null) return noLineupText(t, match);
   return t("matches.place", { place: format.ordinal(match.rank), total: match.managerCount });
 }

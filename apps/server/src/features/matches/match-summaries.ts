@@ -43,6 +43,13 @@ export function matchSummaries(
         .select("answer")
         .whereRef("availability.event_id", "=", "e.id")
         .where("availability.membership_id", "=", memberId);
+      // A claimed player was on the roster before their account came.
+      const joinedAt = db
+        .selectFrom("memberships as me")
+        .leftJoin("member_merges as merge", "merge.kept_id", "me.id")
+        .leftJoin("memberships as joiner", "joiner.id", "merge.merged_id")
+        .select(sql<Date>`min(coalesce(joiner.joined_at, me.joined_at))`.as("at"))
+        .where("me.id", "=", memberId);
       return [
         ...MATCH_HEADER,
         "e.place",
@@ -52,6 +59,8 @@ export function matchSummaries(
         beforeKickoff.then(answer.$asScalar()).end().as("answer"),
         lineupStatus.as("lineupStatus"),
         sql<boolean>`mine.needs_resave is true and e.status = 'scheduled'`.as("needsResave"),
+        sql<boolean>`sheet.event_id is not null and mine.event_id is null
+          and (e.locked_at <= ${joinedAt}) is true`.as("joinedLater"),
         points.as("points"),
         sql<number | null>`case when e.status = 'scored' then mine.rank end`.as("rank"),
         eb.fn.coalesce("sheet.manager_count", sql.lit(0)).as("managerCount"),

@@ -17,7 +17,13 @@ const selectSheet = precompile((db, given: Placeholders<MatchKey>) => {
     .leftJoin("callups as c", (join) =>
       join.onRef("c.membership_id", "=", "m.id").on("c.event_id", "=", given.matchId),
     )
-    .select(sql<boolean>`c.event_id is not null`.as("calledUp"))
+    .leftJoin("availability as a", (join) =>
+      join.onRef("a.membership_id", "=", "m.id").on("a.event_id", "=", given.matchId),
+    )
+    .select([
+      sql<boolean>`c.event_id is not null`.as("calledUp"),
+      sql<boolean>`(a.answer = 'out' or (m.is_staff and c.event_id is null)) is true`.as("isOut"),
+    ])
     .where(sql<boolean>`(m.active or frozen.role is not null or c.event_id is not null)`);
 
   return teamMatches(db, given.teamId)

@@ -18,6 +18,7 @@ const matchSummary = matchHeader.extend({
   answer: z.enum(ANSWERS).nullable().describe("The caller's availability, before kickoff."),
   lineupStatus: z.enum(LINEUP_STATUSES),
   needsResave: z.boolean(),
+  joinedLater: z.boolean().describe("Its lineups had locked before the caller joined."),
   points: z.number().nullable().describe("Null until scored; then 0 with no lineup."),
   rank: z.number().nullable().describe("The caller's place in this match."),
   managerCount: z.number().describe("How many lineups were scored."),

@@ -24,7 +24,10 @@ const rating = z.object({
 });
 export type Rating = z.infer<typeof rating>;
 
-const sheetPlayer = matchPerson.extend({ calledUp: z.boolean() });
+const sheetPlayer = matchPerson.extend({
+  calledUp: z.boolean(),
+  isOut: z.boolean().describe("They answered Out, or are staff and not called up."),
+});
 export type SheetPlayer = z.infer<typeof sheetPlayer>;
 
 export const ratingsSchemas = {

@@ -10,6 +10,7 @@ import { useTeamQuery } from "../../../data/team-queries";
 import { peopleNamed } from "../../lineups/people";
 import { MemberAvatar } from "../../roster/MemberAvatar";
 import { ScoreRow } from "../../scoring/ScoreRow";
+import { noLineupText } from "../match-words";
 import { CallupRow } from "./CallupRow";
 import { CountedLineup } from "./CountedLineup";
 import { ManagerRow } from "./ManagerRow";
@@ -44,8 +45,8 @@ export function useMatchTab(match: MatchDetail, tab: MatchTab): TabContent {
         <EmptyState
           icon={Shirt}
           tone="neutral"
-          title={t("lineups.status.missed")}
-          message={message}
+          title={noLineupText(t, match)}
+          message={match.joinedLater ? undefined : message}
         />
       ),
     };

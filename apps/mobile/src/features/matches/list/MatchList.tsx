@@ -7,8 +7,11 @@ import { useTranslation } from "react-i18next";
 import { useRefresh } from "../../../data/refresh";
 import { useHasPassed, useServerClock } from "../../../data/server-time";
 import { useViewedSeason } from "../../../state/team-choice";
+import { UnconfirmedAddressBanner } from "../../accounts/UnconfirmedAddressBanner";
 import { ClaimPrompt } from "../../claims/ClaimPrompt";
+import { ClaimsWaiting } from "../../claims/ClaimsWaiting";
 import { PermissionBanner } from "../../notifications/PermissionBanner";
+import { LastSeason } from "../../seasons/LastSeason";
 import { GetReadyCard } from "../../teams/get-ready/GetReadyCard";
 import { OwnAvailability } from "../OwnAvailability";
 import { groupMatches } from "./group-matches";
@@ -46,7 +49,10 @@ export function MatchList({ matches, addMatch }: MatchListProps): ReactNode {
           {next && <NextMatchCard match={next} />}
           {next && <OwnAvailability match={next} />}
           {isCurrentSeason && <ClaimPrompt />}
+          {isCurrentSeason && <ClaimsWaiting />}
+          {next && <UnconfirmedAddressBanner />}
           {next && <PermissionBanner />}
+          {played.length === 0 && <LastSeason />}
           {matches.length === 0 && (
             <EmptyState
               icon={Shirt}

@@ -9,6 +9,7 @@ import { useServerUrl } from "../../../data/api";
 import { useRefresh } from "../../../data/refresh";
 import { useFormat } from "../../../i18n/format";
 import { dotted } from "../../../i18n/phrases";
+import { LastSeason } from "../../seasons/LastSeason";
 import { RankedRow } from "../RankedRow";
 
 interface ManagerTableProps {
@@ -34,7 +35,7 @@ export function ManagerTable({ rows, below }: ManagerTableProps): ReactNode {
   return (
     <GroupedList
       onRefresh={useRefresh()}
-      above={hasPoints && <Podium places={places} />}
+      above={hasPoints ? <Podium places={places} /> : <LastSeason />}
       sections={[{ key: "managers", data: hasPoints ? rows : [] }]}
       keyOf={(row) => row.memberId}
       renderItem={(row) => (
