@@ -1,4 +1,5 @@
 import { createEmptyClub } from "../support/club";
+import { httpClient } from "../support/http";
 import { shown, signInByTapping, storedOn, tap } from "./support/device";
 import { expect, test } from "./support/fixtures";
 
@@ -58,13 +59,14 @@ test("signing out warns of unsent work, and leaves nothing for the next account"
   await tap(page, "Suggest");
 
   await page.goto("/account");
+  const { sessionToken } = await page.evaluate(() => JSON.parse(localStorage.credentials));
   await tap(page, "Sign out");
   await expect(shown(page, "Some of your work is not sent")).toBeVisible();
   await tap(page, "Sign out anyway");
   await expect(page).toHaveURL("/sign-in");
   const stored = async () => Object.keys(JSON.parse(await storedOn(page)));
   await expect.poll(async () => (await stored()).filter((key) => key !== "device")).toEqual([]);
-  expect((await club.player.attempt("getMe")).status).toBe(401);
+  expect((await httpClient(server.url, sessionToken).attempt("getMe")).status).toBe(401);
 
   await signInByTapping(page, other.coach);
   await expect(page.getByRole("button", { name: /^Old Boys/ })).toBeVisible();
