@@ -1,4 +1,5 @@
-import { Button, Card, MainAction, Text } from "@fantamates/ui";
+import { Badge, Button, Card, MainAction, space, Text } from "@fantamates/ui";
+import Check from "lucide-react-native/icons/check";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -52,9 +53,12 @@ export function ChangeAddressScreen(): ReactNode {
         />
       }
     >
-      <Card gap={2}>
+      <Card gap={space.xs} alignItems="flex-start">
         <Text variant="caption">{t("accounts.address.change.current")}</Text>
-        <Text variant="strong">{user.email}</Text>
+        <Text variant="strong" maxWidth="100%">
+          {user.email}
+        </Text>
+        <Badge tone="good" icon={Check} label={t("accounts.address.confirmed")} />
       </Card>
       <AccountField
         form={form}
