@@ -1,24 +1,41 @@
-import { useCallback, type Dispatch, type SetStateAction } from "react";
-import { useStore } from "zustand";
+import { useMemo, type Dispatch, type SetStateAction } from "react";
 
 import { useMembership } from "../data/membership";
 import { draftKey } from "./draft-store";
 import { useAccount } from "./runtime";
+import { useWatched, type Watchable } from "./watchable";
 
-/** Like `useState`, but kept on the device for this account and team. Undefined is no draft. */
-export function useDraft<Draft extends object>(
-  name: string,
-): [Draft | undefined, Dispatch<SetStateAction<Draft | undefined>>] {
+/** Kept on the device for this account and team. Undefined is no draft. */
+export interface StoredDraft<Draft> extends Watchable<Draft | undefined> {
+  set: Dispatch<SetStateAction<Draft | undefined>>;
+}
+
+/** For a screen too large to render again on every change. */
+export function useStoredDraft<Draft extends object>(name: string): StoredDraft<Draft> {
   const { store, put } = useAccount().drafts;
   const key = draftKey(useMembership().team.id, name);
-  const read = useCallback(
-    (drafts: Record<string, unknown>) => drafts[key] as Draft | undefined,
-    [key],
-  );
-  const setDraft = useCallback(
-    (next: SetStateAction<Draft | undefined>) =>
-      put(key, typeof next === "function" ? next(read(store.getState())) : next),
-    [key, put, read, store],
-  );
-  return [useStore(store, read), setDraft];
+  return useMemo(() => {
+    const get = () => store.getState()[key] as Draft | undefined;
+    return {
+      get,
+      subscribe: store.subscribe,
+      set: (next) => put(key, typeof next === "function" ? next(get()) : next),
+    };
+  }, [key, put, store]);
+}
+
+/** A stored draft, used like `useState`. */
+export function useDraft<Draft extends object>(
+  name: string,
+): [Draft | undefined, StoredDraft<Draft>["set"]] {
+  const draft = useStoredDraft<Draft>(name);
+  return [useWatched(draft), draft.set];
+}
+
+/** The draft, or `start` while there is none. */
+export function useDraftOr<Draft>(
+  { get, subscribe }: StoredDraft<Draft>,
+  start: Draft,
+): Watchable<Draft> {
+  return useMemo(() => ({ subscribe, get: () => get() ?? start }), [get, start, subscribe]);
 }

@@ -6,7 +6,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useErrorText } from "../../i18n/error-text";
-import { useLineupDraft } from "./lineup-state";
+import { useHasLineupDraft, useLineupDraft } from "./lineup-state";
 import { useLineupWrite } from "./lineup-write";
 
 interface LineupNotesProps {
@@ -18,7 +18,8 @@ interface LineupNotesProps {
 export function LineupNotes({ match, saved }: LineupNotesProps): ReactNode {
   const { t } = useTranslation();
   const errorText = useErrorText();
-  const [draft, setDraft] = useLineupDraft(match.id);
+  const draft = useLineupDraft(match.id);
+  const hasDraft = useHasLineupDraft(match.id);
   const { refusal, isUnsent, dismiss, discard } = useLineupWrite(match);
   const hasStarted = match.status === "locked" || match.status === "scored";
 
@@ -28,7 +29,7 @@ export function LineupNotes({ match, saved }: LineupNotesProps): ReactNode {
       <Banner tone="warning" icon={CloudOff} title={t("offline.notSentYet")} message={message} />
     );
   }
-  if (refusal?.code === "lineup_locked" || (draft && hasStarted)) {
+  if (refusal?.code === "lineup_locked" || (hasDraft && hasStarted)) {
     const stands = refusal?.details?.earlierLineupStands ?? saved !== null;
     return (
       <Banner
@@ -37,7 +38,7 @@ export function LineupNotes({ match, saved }: LineupNotesProps): ReactNode {
         message={t(stands ? "lineups.late.stands" : "lineups.late.none")}
         onDismiss={() => {
           discard();
-          setDraft(undefined);
+          draft.set(undefined);
         }}
       />
     );

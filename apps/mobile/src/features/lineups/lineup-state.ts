@@ -6,23 +6,29 @@ import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDraft } from "../../state/drafts";
+import { type StoredDraft, useStoredDraft } from "../../state/drafts";
+import { useWatchedPart } from "../../state/watchable";
 import { useLineupWrite } from "./lineup-write";
 
 type LineupState = "none" | "draft" | "unsent" | "invalid" | "saved";
 
-export function useLineupDraft(matchId: string): ReturnType<typeof useDraft<Lineup>> {
-  return useDraft<Lineup>(`lineup:${matchId}`);
+export function useLineupDraft(matchId: string): StoredDraft<Lineup> {
+  return useStoredDraft<Lineup>(`lineup:${matchId}`);
+}
+
+export function useHasLineupDraft(matchId: string): boolean {
+  return useWatchedPart(useLineupDraft(matchId), Boolean);
 }
 
 /** A draft for a scored match can never be saved, and would count as unsent work for ever. */
 export function useDraftExpiry(match: MatchHeader): void {
-  const [draft, setDraft] = useLineupDraft(match.id);
+  const draft = useLineupDraft(match.id);
+  const hasDraft = useHasLineupDraft(match.id);
   const { refusal, refusedBody, discard } = useLineupWrite(match);
   // A refusal stays until it has been read and dismissed.
-  const isSpent = match.status === "scored" && !refusal && (draft ?? refusedBody) !== undefined;
+  const isSpent = match.status === "scored" && !refusal && (hasDraft || refusedBody !== undefined);
   const clear = useEffectEvent(() => {
-    setDraft(undefined);
+    draft.set(undefined);
     discard();
   });
   useEffect(() => {
@@ -32,9 +38,9 @@ export function useDraftExpiry(match: MatchHeader): void {
 
 /** Where a lineup stands before kickoff, counting what only this device knows. */
 export function useLineupState(match: MatchSummary): LineupState {
-  const [draft] = useLineupDraft(match.id);
+  const hasDraft = useHasLineupDraft(match.id);
   const write = useLineupWrite(match);
-  if (draft || write.refusedBody) return "draft";
+  if (hasDraft || write.refusedBody) return "draft";
   if (write.body) return write.isUnsent ? "unsent" : "saved";
   if (match.needsResave) return "invalid";
   return match.lineupStatus === "none" ? "none" : "saved";

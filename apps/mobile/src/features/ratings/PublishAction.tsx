@@ -5,10 +5,19 @@ import { useTranslation } from "react-i18next";
 
 import { useApiForm } from "../../forms/api-form";
 import { FormProblem } from "../../forms/fields";
-import { awaitsVote, countsConceded, publicationOf } from "./ratings-draft";
+import { useWatched } from "../../state/watchable";
+import {
+  awaitsVote,
+  countsConceded,
+  linesOf,
+  publicationOf,
+  type RatingsDraft,
+  type RatingsSheet,
+} from "./ratings-draft";
 import type { RatingsEntry } from "./use-ratings-entry";
 
-function whatIsMissing(t: TFunction, { lines, sheet }: RatingsEntry): string | undefined {
+function whatIsMissing(t: TFunction, draft: RatingsDraft, sheet: RatingsSheet): string | undefined {
+  const lines = linesOf(draft, sheet);
   const count = lines.filter(({ performance }) => awaitsVote(performance)).length;
   if (count > 0) return t("ratings.missing.votes", { count });
   if (!lines.some(({ performance }) => performance.played)) return t("ratings.missing.anyone");
@@ -22,8 +31,9 @@ function whatIsMissing(t: TFunction, { lines, sheet }: RatingsEntry): string | u
 }
 
 /** Without an opponent the goals of both sides are the team's own, so they cannot be compared. */
-function goalsBeyondResult({ lines, draft: { result }, sheet }: RatingsEntry): boolean {
-  const scored = lines.reduce(
+function goalsBeyondResult(draft: RatingsDraft, sheet: RatingsSheet): boolean {
+  const { result } = draft;
+  const scored = linesOf(draft, sheet).reduce(
     (sum, { performance }) => sum + (performance.played ? performance.goals : 0),
     0,
   );
@@ -32,9 +42,11 @@ function goalsBeyondResult({ lines, draft: { result }, sheet }: RatingsEntry): b
 
 export function PublishAction({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
+  const { sheet } = entry;
+  const draft = useWatched(entry.draft);
   const form = useApiForm("publishRatings", {
-    values: entry.draft,
-    toBody: (draft) => publicationOf(draft, entry.sheet),
+    values: draft,
+    toBody: (values) => publicationOf(values, sheet),
     onSubmit: entry.publish,
     askBeforeLeaving: false,
   });
@@ -45,14 +57,14 @@ export function PublishAction({ entry }: { entry: RatingsEntry }): ReactNode {
   return (
     <>
       <FormProblem form={form} />
-      {goalsBeyondResult(entry) && (
+      {goalsBeyondResult(draft, sheet) && (
         <Text variant="caption" color="$warning" textAlign="center">
           {t("ratings.result.tooFewGoals")}
         </Text>
       )}
       <MainAction
-        label={t(entry.sheet.version > 0 ? "ratings.publishCorrection" : "ratings.publish")}
-        blockedBy={whatIsMissing(t, entry)}
+        label={t(sheet.version > 0 ? "ratings.publishCorrection" : "ratings.publish")}
+        blockedBy={whatIsMissing(t, draft, sheet)}
         busy={form.formState.isSubmitting}
         onPress={form.submit}
       />

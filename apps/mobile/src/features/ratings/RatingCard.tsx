@@ -1,30 +1,35 @@
-import { type Performance, scorePlayer } from "@fantamates/domain/rules/player-score";
-import type { Scoring } from "@fantamates/domain/rules/settings";
+import type { SheetPlayer } from "@fantamates/domain/contract/ratings/schemas";
+import { DID_NOT_PLAY, type Performance, scorePlayer } from "@fantamates/domain/rules/player-score";
 import { Badge, Card, Figure, Row, Text, XStack } from "@fantamates/ui";
 import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
+import { useWatchedPart } from "../../state/watchable";
 import { MemberAvatar } from "../roster/MemberAvatar";
 import { RoleBadge } from "../roster/RoleBadge";
 import { BonusBadges } from "../scoring/BonusBadges";
 import { Counter } from "./Counter";
 import { MatchEvents } from "./MatchEvents";
-import { awaitsVote, countsConceded, type RatingLine, withEntries } from "./ratings-draft";
+import { awaitsVote, countsConceded, linesOf, withEntries } from "./ratings-draft";
 import type { RatingsEntry } from "./use-ratings-entry";
 import { VoteButtons } from "./VoteButtons";
 
-interface RatingCardProps extends RatingLine {
-  scoring: Scoring;
+interface RatingCardProps extends Pick<RatingsEntry, "sheet" | "draft" | "edit"> {
+  player: SheetPlayer;
   isOpen: boolean;
   onToggle: (memberId: string) => void;
-  edit: RatingsEntry["edit"];
 }
 
 export const RatingCard = memo(function RatingCard(props: RatingCardProps): ReactNode {
-  const { player, performance, scoring, isOpen, onToggle, edit } = props;
+  const { player, sheet, draft, edit, isOpen, onToggle } = props;
+  const { scoring } = sheet;
   const { t } = useTranslation();
   const format = useFormat();
+  const performance = useWatchedPart(draft, (current) => {
+    const line = linesOf(current, sheet).find((listed) => listed.player.id === player.id);
+    return line?.performance ?? DID_NOT_PLAY;
+  });
   const score = scorePlayer(performance, player.role, scoring);
   const enter = (change: Partial<Performance>): void =>
     edit((draft) => withEntries(draft, [player.id], change));
@@ -55,7 +60,7 @@ export const RatingCard = memo(function RatingCard(props: RatingCardProps): Reac
         below={
           <>
             <VoteButtons vote={score.vote} onVote={(vote) => enter({ played: true, vote })} />
-            {countsConceded(props, scoring) && (
+            {countsConceded({ player, performance }, scoring) && (
               <XStack>
                 <Counter
                   label={t("ratings.counters.goalsConceded")}

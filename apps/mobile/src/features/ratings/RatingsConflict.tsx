@@ -3,21 +3,21 @@ import { Banner, Button, Row, RowGroup, Section } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useWatched } from "../../state/watchable";
 import { resultText } from "../matches/match-words";
 import { MemberAvatar } from "../roster/MemberAvatar";
 import { ScoreRow } from "../scoring/ScoreRow";
+import { linesByRole } from "./ratings-draft";
 import type { RatingsEntry } from "./use-ratings-entry";
 
 /** The draft beside what someone else has published, wherever the two differ. */
-export function RatingsConflict({
-  entry: { sheet, draft, lines },
-}: {
-  entry: RatingsEntry;
-}): ReactNode {
+export function RatingsConflict({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
+  const { sheet } = entry;
+  const draft = useWatched(entry.draft);
   const published = new Map(sheet.ratings.map((rating) => [rating.memberId, rating]));
   const results = { mine: draft.result, theirs: sheet.result };
-  const differences = lines
+  const differences = linesByRole(draft, sheet)
     .map(({ player, performance }) => ({
       player,
       mine: scorePlayer(performance, player.role, sheet.scoring),

@@ -3,17 +3,16 @@ import { Button, ProgressBar, space, Text, Wrap, XStack, YStack } from "@fantama
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { restOf, withEntries } from "./ratings-draft";
+import { useWatched } from "../../state/watchable";
+import { linesOf, restOf, withEntries } from "./ratings-draft";
 import type { RatingsEntry } from "./use-ratings-entry";
 
 const PASS_MARK = 6;
 
-export function RatingsProgress({
-  entry: { draft, lines, edit },
-}: {
-  entry: RatingsEntry;
-}): ReactNode {
+export function RatingsProgress({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
+  const draft = useWatched(entry.draft);
+  const lines = linesOf(draft, entry.sheet);
   const rest = restOf(draft, lines);
   const rated = lines.length - rest.length;
   const progress = t("ratings.progress", { rated, total: lines.length });
@@ -24,7 +23,7 @@ export function RatingsProgress({
       compact
       label={label}
       disabled={rest.length === 0}
-      onPress={() => edit((current) => withEntries(current, rest, change))}
+      onPress={() => entry.edit((current) => withEntries(current, rest, change))}
     />
   );
 

@@ -1,7 +1,7 @@
-import { EmptyState, GroupedList, useIsCramped } from "@fantamates/ui";
+import { EmptyState, useIsCramped } from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import Clock from "lucide-react-native/icons/clock";
-import { type ReactNode, useCallback, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../data/team-queries";
@@ -11,9 +11,9 @@ import { StackScreen } from "../../shell/StackScreen";
 import { useMatchStatus } from "../matches/match-status";
 import { matchTitle } from "../matches/match-words";
 import { PublishAction } from "./PublishAction";
-import { RatingCard } from "./RatingCard";
 import type { RatingsSheet } from "./ratings-draft";
 import { ConflictChoice, RatingsConflict } from "./RatingsConflict";
+import { RatingsList } from "./RatingsList";
 import { RatingsNotes } from "./RatingsNotes";
 import { RatingsProgress } from "./RatingsProgress";
 import { ResultCard } from "./ResultCard";
@@ -22,15 +22,10 @@ import { useRatingsEntry } from "./use-ratings-entry";
 
 function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
   const { t } = useTranslation();
-  const { match, scoring } = sheet;
+  const { match } = sheet;
   const status = useMatchStatus(match);
   const entry = useRatingsEntry(sheet);
   const isCramped = useIsCramped();
-  const [opened, setOpened] = useState<Record<string, boolean>>({});
-  const toggle = useCallback(
-    (id: string) => setOpened((open) => ({ ...open, [id]: !open[id] })),
-    [],
-  );
   // Said from the start, so that the first tap does not move the page under the thumb.
   const isDraft = entry.hasChanges || status === "locked";
   const frame = {
@@ -67,30 +62,15 @@ function LoadedRatings({ sheet }: { sheet: RatingsSheet }): ReactNode {
       footer={<PublishAction entry={entry} />}
       scroll={false}
     >
-      <GroupedList
-        layout="cards"
+      <RatingsList
+        entry={entry}
         above={
           <>
             <RatingsNotes match={match} />
             {isCramped && progress}
-            <ResultCard
-              hasOpponent={!!match.opponent}
-              result={entry.draft.result}
-              edit={entry.edit}
-            />
+            <ResultCard entry={entry} />
           </>
         }
-        sections={[{ key: "players", data: entry.lines }]}
-        keyOf={({ player }) => player.id}
-        renderItem={(line) => (
-          <RatingCard
-            {...line}
-            scoring={scoring}
-            isOpen={!!opened[line.player.id]}
-            onToggle={toggle}
-            edit={entry.edit}
-          />
-        )}
         below={<SheetActions entry={entry} />}
       />
     </StackScreen>

@@ -2,26 +2,19 @@ import type { MatchResult } from "@fantamates/domain/contract/matches/match";
 import { Button, Card, IconButton, space, XStack } from "@fantamates/ui";
 import Plus from "lucide-react-native/icons/plus";
 import X from "lucide-react-native/icons/x";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
+import { useWatchedPart } from "../../state/watchable";
 import { Counter } from "./Counter";
 import type { RatingsEntry } from "./use-ratings-entry";
 
-interface ResultCardProps {
-  result: MatchResult | null;
-  hasOpponent: boolean;
-  edit: RatingsEntry["edit"];
-}
-
-export const ResultCard = memo(function ResultCard({
-  result,
-  hasOpponent,
-  edit,
-}: ResultCardProps): ReactNode {
+export function ResultCard({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
+  const result = useWatchedPart(entry.draft, (draft) => draft.result);
+  const hasOpponent = !!entry.sheet.match.opponent;
   const setResult = (next: MatchResult | null): void =>
-    edit((draft) => ({ ...draft, result: next }));
+    entry.edit((draft) => ({ ...draft, result: next }));
 
   if (!result) {
     return (
@@ -59,4 +52,4 @@ export const ResultCard = memo(function ResultCard({
       </XStack>
     </Card>
   );
-});
+}

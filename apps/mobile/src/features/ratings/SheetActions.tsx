@@ -3,14 +3,17 @@ import UserPlus from "lucide-react-native/icons/user-plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { withEntries } from "./ratings-draft";
+import { useWatchedPart } from "../../state/watchable";
+import { linesOf, withEntries } from "./ratings-draft";
 import type { RatingsEntry } from "./use-ratings-entry";
 
 export function SheetActions({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
   const [isAdding, setAdding] = useState(false);
-  const listed = new Set(entry.lines.map(({ player }) => player.id));
-  const others = entry.sheet.players.filter(({ id }) => !listed.has(id));
+  const others = useWatchedPart(entry.draft, (draft) => {
+    const listed = new Set(linesOf(draft, entry.sheet).map(({ player }) => player.id));
+    return entry.sheet.players.filter(({ id }) => !listed.has(id));
+  });
 
   return (
     <>

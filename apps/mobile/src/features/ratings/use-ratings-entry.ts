@@ -1,25 +1,16 @@
-import { ROLES } from "@fantamates/domain/rules/roles";
 import { useToast } from "@fantamates/ui";
 import { router } from "expo-router";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useDraft } from "../../state/drafts";
-import {
-  draftOf,
-  linesOf,
-  type Publication,
-  type RatingLine,
-  type RatingsDraft,
-  type RatingsSheet,
-} from "./ratings-draft";
+import { useDraftOr, useStoredDraft } from "../../state/drafts";
+import { useWatchedPart, type Watchable } from "../../state/watchable";
+import { draftOf, type Publication, type RatingsDraft, type RatingsSheet } from "./ratings-draft";
 import { useRatingsWrite } from "./ratings-write";
 
 export interface RatingsEntry {
   sheet: RatingsSheet;
-  draft: RatingsDraft;
-  /** From the keeper to the attack. */
-  lines: RatingLine[];
+  draft: Watchable<RatingsDraft>;
   hasChanges: boolean;
   /** Someone else has published since this draft was begun. */
   isOvertaken: boolean;
@@ -34,43 +25,40 @@ export function useRatingsEntry(sheet: RatingsSheet): RatingsEntry {
   const { t } = useTranslation();
   const toast = useToast();
   const { body, refusedBody, send, discard } = useRatingsWrite(sheet.match);
-  const [stored, setStored] = useDraft<RatingsDraft>(`ratings:${sheet.match.id}`);
+  const stored = useStoredDraft<RatingsDraft>(`ratings:${sheet.match.id}`);
 
   const start = useMemo(() => {
     // Changes to a publication that is on its way correct the version that it will make.
     const onItsWay = body && { ...body, baseVersion: (body.baseVersion ?? 0) + 1 };
     return draftOf(refusedBody ?? onItsWay ?? { ...sheet, baseVersion: sheet.version }, sheet);
   }, [body, refusedBody, sheet]);
-  const draft = stored ?? start;
-  const hasChanges = stored !== undefined || refusedBody !== undefined;
+  const draft = useDraftOr(stored, start);
+  const baseVersion = useWatchedPart(draft, (current) => current.baseVersion);
+  const hasChanges = useWatchedPart(stored, Boolean) || refusedBody !== undefined;
 
   async function publish(publication: Publication): Promise<void> {
     const outcome = await send(publication);
-    if (outcome !== "failed") setStored(undefined);
+    if (outcome !== "failed") stored.set(undefined);
     if (outcome === "failed" || outcome === "refused") return;
     if (outcome === "sent") toast(t("ratings.published"));
     router.dismissTo(`/match/${sheet.match.id}`);
   }
 
   function replaceDraft(next: RatingsDraft | undefined): void {
-    setStored(next);
+    stored.set(next);
     discard();
   }
 
   return {
     sheet,
     draft,
-    lines: linesOf(draft, sheet).sort(
-      (a, b) => ROLES.indexOf(a.player.role) - ROLES.indexOf(b.player.role),
-    ),
     hasChanges,
-    isOvertaken:
-      hasChanges && !body && (refusedBody?.baseVersion ?? draft.baseVersion) < sheet.version,
+    isOvertaken: hasChanges && !body && (refusedBody?.baseVersion ?? baseVersion) < sheet.version,
     edit: useCallback(
-      (change) => setStored((current = start) => change(current)),
-      [setStored, start],
+      (change) => stored.set((current = start) => change(current)),
+      [start, stored],
     ),
-    keepChanges: () => replaceDraft({ ...draft, baseVersion: sheet.version }),
+    keepChanges: () => replaceDraft({ ...draft.get(), baseVersion: sheet.version }),
     discardChanges: () => replaceDraft(undefined),
     publish,
   };

@@ -4,10 +4,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
-export function BudgetMeter({ builder: { picks, settings } }: { builder: Builder }): ReactNode {
+export function BudgetMeter({ builder }: { builder: Builder }): ReactNode {
   const { t } = useTranslation();
-  const { budget, lineupSize } = settings;
+  const { picks } = useLineup(builder);
+  const { budget, lineupSize } = builder.settings;
   const spent = totalCost(picks);
   const isOver = spent > budget;
   const color = isOver ? "$bad" : "$text";

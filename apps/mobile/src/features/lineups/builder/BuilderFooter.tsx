@@ -8,6 +8,7 @@ import { shortName } from "../people";
 import { doubtAbout, problemText } from "./builder-words";
 import { SameAsLastTime } from "./SameAsLastTime";
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
 export function BuilderFooter({
   builder,
@@ -15,7 +16,8 @@ export function BuilderFooter({
 }: PropsWithChildren<{ builder: Builder }>): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
-  const { lineup, picks, pickable, settings } = builder;
+  const { pickable, settings } = builder;
+  const { lineup, picks } = useLineup(builder);
   const doubtful = picks.filter((player) => doubtAbout(t, player)).map(shortName);
 
   return (

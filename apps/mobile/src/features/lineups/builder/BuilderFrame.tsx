@@ -1,5 +1,5 @@
 import type { MatchHeader } from "@fantamates/domain/contract/matches/match";
-import { type ComponentProps, type ReactNode, useMemo } from "react";
+import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { dotted } from "../../../i18n/phrases";
@@ -14,13 +14,10 @@ interface BuilderFrameProps extends Omit<ComponentProps<typeof StackScreen>, "ti
 export function BuilderFrame({ match, ...screen }: BuilderFrameProps): ReactNode {
   const { t } = useTranslation();
   const name = matchTitle(t, match);
-  const countdown = useMemo(
-    () => (
-      <Countdown to={match.startsAt}>
-        {(time) => dotted(name, t("lineups.locksIn", { time }))}
-      </Countdown>
-    ),
-    [match.startsAt, name, t],
+  const countdown = (
+    <Countdown to={match.startsAt}>
+      {(time) => dotted(name, t("lineups.locksIn", { time }))}
+    </Countdown>
   );
   return (
     <StackScreen

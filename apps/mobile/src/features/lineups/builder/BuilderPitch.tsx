@@ -6,6 +6,7 @@ import { LineupPitch } from "../LineupPitch";
 import { doubtAbout } from "./builder-words";
 import { PickSheet } from "./PickSheet";
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
 interface BuilderPitchProps {
   builder: Builder;
@@ -14,12 +15,13 @@ interface BuilderPitchProps {
 
 export function BuilderPitch({ builder, onFill }: BuilderPitchProps): ReactNode {
   const { t } = useTranslation();
+  const { lineup } = useLineup(builder);
   const [openId, setOpenId] = useState<string>();
   const opened = builder.players.find(({ id }) => id === openId);
   return (
     <>
       <LineupPitch
-        lineup={builder.lineup}
+        lineup={lineup}
         people={builder.players}
         slots={{ rules: builder.settings, onFill }}
         describe={(player) => ({

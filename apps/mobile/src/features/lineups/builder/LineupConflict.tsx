@@ -6,10 +6,12 @@ import { useTranslation } from "react-i18next";
 import { LineupSummary } from "../LineupSummary";
 import { BuilderFrame } from "./BuilderFrame";
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
 export function LineupConflict({ builder, rival }: { builder: Builder; rival: Lineup }): ReactNode {
   const { t } = useTranslation();
-  const { match, lineup, players, settings } = builder;
+  const { match, players, settings } = builder;
+  const { lineup } = useLineup(builder);
   return (
     <BuilderFrame
       match={match}

@@ -8,13 +8,12 @@ import { withModifier } from "./lineup-edits";
 import { useModifierLine } from "./modifier-line";
 import { PlayerRow } from "./PlayerRow";
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
-export function ModifierChoice({
-  builder: { lineup, picks, settings, edit },
-}: {
-  builder: Builder;
-}): ReactNode {
+export function ModifierChoice({ builder }: { builder: Builder }): ReactNode {
   const { t } = useTranslation();
+  const { settings, edit } = builder;
+  const { lineup, picks } = useLineup(builder);
   const words = useModifierWords(settings.modifiers);
   const lineFor = useModifierLine(settings.modifiers);
   const [aiming, setAiming] = useState<ActiveModifier>();

@@ -10,6 +10,7 @@ import { withModifier, withPickToggled } from "./lineup-edits";
 import { useModifierLine } from "./modifier-line";
 import { PlayerFacts } from "./PlayerRow";
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
 interface PickSheetProps {
   builder: Builder;
@@ -18,12 +19,10 @@ interface PickSheetProps {
 }
 
 /** What can be done with a player on the pitch. */
-export function PickSheet({
-  builder: { lineup, settings, edit },
-  player,
-  onClose,
-}: PickSheetProps): ReactNode {
+export function PickSheet({ builder, player, onClose }: PickSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { settings, edit } = builder;
+  const { lineup } = useLineup(builder);
   const lineFor = useModifierLine(settings.modifiers);
   const carried = lineup.modifierTarget === player.id ? lineup.modifier : "none";
   const apply: Builder["edit"] = (change) => {

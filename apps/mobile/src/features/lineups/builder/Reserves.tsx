@@ -9,11 +9,13 @@ import { dotted } from "../../../i18n/phrases";
 import { peopleNamed, shortName } from "../people";
 import { doubtAbout } from "./builder-words";
 import type { Builder } from "./use-builder";
+import { useLineup } from "./use-lineup";
 
-export function Reserves({ builder: { lineup, players, edit } }: { builder: Builder }): ReactNode {
+export function Reserves({ builder }: { builder: Builder }): ReactNode {
   const { t } = useTranslation();
   const [isChoosing, setChoosing] = useState(false);
-  const { picks, reserves } = lineup;
+  const { players, edit } = builder;
+  const { picks, reserves } = useLineup(builder).lineup;
   const free = players.filter(
     ({ id, pickable }) => pickable && !picks.includes(id) && !reserves.includes(id),
   );

@@ -1,6 +1,6 @@
 import type { Role } from "@fantamates/domain/rules/roles";
 import { Segmented } from "@fantamates/ui";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRoleOptions } from "../../roster/role-options";
@@ -10,10 +10,7 @@ interface RoleFilterProps {
   onChange: (value: Role | "all") => void;
 }
 
-export const RoleFilter = memo(function RoleFilter({
-  value,
-  onChange,
-}: RoleFilterProps): ReactNode {
+export function RoleFilter({ value, onChange }: RoleFilterProps): ReactNode {
   const { t } = useTranslation();
   const roleOptions = useRoleOptions();
   return (
@@ -24,4 +21,4 @@ export const RoleFilter = memo(function RoleFilter({
       options={[{ value: "all", label: t("common.all") }, ...roleOptions]}
     />
   );
-});
+}

@@ -4,21 +4,21 @@ import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import { memo, type ReactNode } from "react";
 
+import { useWatchedPart } from "../../../state/watchable";
 import { withPickToggled } from "./lineup-edits";
 import { PlayerRow } from "./PlayerRow";
 import type { Builder } from "./use-builder";
 
-interface RosterRowProps {
+interface RosterRowProps extends Pick<Builder, "chosen" | "edit"> {
   player: BuilderPlayer;
-  isPicked: boolean;
-  edit: Builder["edit"];
 }
 
 export const RosterRow = memo(function RosterRow({
   player,
-  isPicked,
+  chosen,
   edit,
 }: RosterRowProps): ReactNode {
+  const isPicked = useWatchedPart(chosen, ({ picks }) => picks.includes(player.id));
   return (
     <PlayerRow
       player={player}

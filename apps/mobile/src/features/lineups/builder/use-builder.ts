@@ -6,19 +6,19 @@ import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { goBack } from "../../../shell/navigation";
+import { useDraftOr } from "../../../state/drafts";
+import type { Watchable } from "../../../state/watchable";
 import { useLineupDraft } from "../lineup-state";
 import { lineupOf, useLineupWrite } from "../lineup-write";
-import { peopleNamed } from "../people";
 import { EMPTY_LINEUP, isSameLineup, limitedTo } from "./lineup-edits";
 
 export type BuilderData = Reply<"getLineupBuilder">;
 
 export interface Builder extends BuilderData {
-  /** What is on the pitch: the draft, or else the latest save. */
-  lineup: Lineup;
-  picks: BuilderPlayer[];
+  /** The draft, or else the latest save. `useLineup` gives what of it is on the pitch. */
+  chosen: Watchable<Lineup>;
   pickable: BuilderPlayer[];
-  hasChanges: boolean;
+  wasRefused: boolean;
   /** What another device saved, when that got a save from this one refused. */
   rival: Lineup | null;
   isSaving: boolean;
@@ -32,28 +32,30 @@ export function useBuilder(data: BuilderData): Builder {
   const { t } = useTranslation();
   const toast = useToast();
   const write = useLineupWrite(match);
-  const [draft, setDraft] = useLineupDraft(match.id);
+  const draft = useLineupDraft(match.id);
   const [isSaving, setSaving] = useState(false);
 
   const latestSave = write.refusedBody ?? write.body ?? myLineup ?? EMPTY_LINEUP;
   const start = useMemo(() => lineupOf(latestSave), [latestSave]);
-  const lineup = limitedTo(draft ?? start, players, settings);
+  const chosen = useDraftOr(draft, start);
 
   const edit = useCallback<Builder["edit"]>(
     (change) =>
-      setDraft((current = start) => {
+      draft.set((current = start) => {
         const next = change(limitedTo(current, players, settings));
         return isSameLineup(next, start) ? undefined : next;
       }),
-    [players, setDraft, settings, start],
+    [draft, players, settings, start],
   );
 
   async function save(): Promise<void> {
+    const saved = chosen.get();
+    const lineup = limitedTo(saved, players, settings);
     setSaving(true);
     const outcome = await write.send({ ...lineup, baseVersion: myLineup?.version ?? 0 });
     setSaving(false);
     // A change made while the save was on its way is still a draft.
-    if (outcome !== "failed") setDraft((current) => (current === draft ? undefined : current));
+    if (outcome !== "failed") draft.set((current) => (current === saved ? undefined : current));
     if (outcome === "failed" || outcome === "refused") return;
     if (outcome === "sent") toast(t("lineups.saved"));
     else toast(t("lineups.queued"), "warning");
@@ -62,16 +64,15 @@ export function useBuilder(data: BuilderData): Builder {
 
   return {
     ...data,
-    lineup,
-    picks: peopleNamed(lineup.picks, players),
-    pickable: useMemo(() => players.filter((player) => player.pickable), [players]),
-    hasChanges: draft !== undefined || write.refusedBody !== undefined,
+    chosen,
+    pickable: players.filter((player) => player.pickable),
+    wasRefused: write.refusedBody !== undefined,
     rival:
       write.refusedBody && write.refusedBody.baseVersion !== myLineup?.version ? myLineup : null,
     isSaving,
     edit,
     discardChanges() {
-      setDraft(undefined);
+      draft.set(undefined);
       write.discard();
     },
     save,

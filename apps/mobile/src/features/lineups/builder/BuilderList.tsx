@@ -1,0 +1,49 @@
+import type { Role } from "@fantamates/domain/rules/roles";
+import { EmptyState, GroupedList } from "@fantamates/ui";
+import Users from "lucide-react-native/icons/users";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+
+import { doubtAbout } from "./builder-words";
+import { BuilderPitch } from "./BuilderPitch";
+import { RoleFilter } from "./RoleFilter";
+import { RosterRow } from "./RosterRow";
+import { Shortcuts } from "./Shortcuts";
+import type { Builder } from "./use-builder";
+
+interface BuilderListProps {
+  builder: Builder;
+  abovePitch: ReactNode;
+  belowPitch: ReactNode;
+}
+
+/** The pitch, and under it the roster, which the filter or an empty slot narrows to one role. */
+export function BuilderList({ builder, abovePitch, belowPitch }: BuilderListProps): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<Role | "all">("all");
+  const listed = builder.pickable
+    .filter(({ role }) => filter === "all" || role === filter)
+    .map((player) => ({ player, doubt: doubtAbout(t, player) ? 1 : 0 }))
+    .sort((a, b) => a.doubt - b.doubt || b.player.cost - a.player.cost)
+    .map(({ player }) => player);
+
+  return (
+    <GroupedList
+      above={
+        <>
+          {abovePitch}
+          <BuilderPitch builder={builder} onFill={(role) => setFilter(role ?? "all")} />
+          {belowPitch}
+          <RoleFilter value={filter} onChange={setFilter} />
+        </>
+      }
+      sections={[{ key: "roster", data: listed }]}
+      keyOf={(player) => player.id}
+      renderItem={(player) => (
+        <RosterRow player={player} chosen={builder.chosen} edit={builder.edit} />
+      )}
+      empty={<EmptyState icon={Users} tone="neutral" title={t("lineups.nobodyInRole")} />}
+      below={<Shortcuts builder={builder} />}
+    />
+  );
+}
