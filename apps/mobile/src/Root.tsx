@@ -2,11 +2,12 @@ import "./i18n/plural-rules";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
 import { preventAutoHideAsync } from "expo-splash-screen";
-import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactNode } from "react";
+import { useEffect, useState, type ComponentProps, type ReactNode } from "react";
 
 import { LanguageProvider } from "./i18n/LanguageProvider";
 import type { Services } from "./ports/services";
 import { loadEverydayScreensSoon, loadFirstScreen } from "./shell/screen-files";
+import { openDeviceState } from "./state/device-state";
 import { RuntimeContext, type Runtime } from "./state/runtime";
 import { startRuntime } from "./state/start-runtime";
 
@@ -20,14 +21,19 @@ interface RootProps {
   location?: string;
 }
 
+async function start(services: Services, routes: RootProps["routes"]): Promise<Runtime> {
+  const device = await openDeviceState();
+  // The files are asked for first, so that they arrive while the runtime starts.
+  const firstScreen = loadFirstScreen(device.getState().language, routes);
+  const runtime = await startRuntime(services, device);
+  await firstScreen;
+  loadEverydayScreensSoon(routes);
+  return runtime;
+}
+
 export function Root({ routes, services, location }: RootProps): ReactNode {
   const [runtime, setRuntime] = useState<Runtime>();
-  const show = useEffectEvent(async (started: Runtime) => {
-    await loadFirstScreen(started, routes);
-    setRuntime(started);
-    loadEverydayScreensSoon(routes);
-  });
-  useEffect(() => void startRuntime(services).then((started) => show(started)), [services]);
+  useEffect(() => void start(services, routes).then(setRuntime), [routes, services]);
 
   if (!runtime) return null;
   return (

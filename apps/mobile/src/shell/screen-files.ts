@@ -1,15 +1,19 @@
+import type { Language } from "@fantamates/domain/rules/languages";
 import { Platform } from "react-native";
 
 import { loadLanguage, shownLanguage } from "../i18n/language-packs";
-import type { Runtime } from "../state/runtime";
 
 type LoadRoute = (file: string) => unknown;
 
-const LAYOUTS = ["./_layout.tsx", "./(tabs)/_layout.tsx"];
-const SIGNED_IN = ["./(tabs)/index.tsx"];
-const SIGNED_OUT = ["./(auth)/_layout.tsx", "./(auth)/sign-in.tsx"];
+// Matches and Sign in both, so that they are on their way before it is known who is signed in.
+const FIRST = [
+  "./_layout.tsx",
+  "./(tabs)/_layout.tsx",
+  "./(tabs)/index.tsx",
+  "./(auth)/_layout.tsx",
+  "./(auth)/sign-in.tsx",
+];
 const EVERYDAY = [
-  ...SIGNED_IN,
   "./match/[matchId]/lineup.tsx",
   "./match/[matchId]/index.tsx",
   "./(tabs)/leaderboard.tsx",
@@ -27,13 +31,10 @@ function loadRoutes(files: string[], loadRoute: LoadRoute): Promise<unknown> {
 
 /** On the web each of these is a file, and the router would ask for one only when it had the last. */
 export async function loadFirstScreen(
-  { device, session }: Runtime,
+  language: Language | null,
   loadRoute: LoadRoute,
 ): Promise<void> {
-  await Promise.allSettled([
-    loadLanguage[shownLanguage(device.getState().language)](),
-    loadRoutes([...LAYOUTS, ...(session.getState().account ? SIGNED_IN : SIGNED_OUT)], loadRoute),
-  ]);
+  await Promise.allSettled([loadLanguage[shownLanguage(language)](), loadRoutes(FIRST, loadRoute)]);
 }
 
 /** React holds a screen back for 300 ms once it has waited for its file, however briefly. */

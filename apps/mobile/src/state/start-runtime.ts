@@ -4,15 +4,16 @@ import { createStore } from "zustand";
 import { createQueryClient } from "../data/query-client";
 import { shownLanguage } from "../i18n/language-packs";
 import type { Services } from "../ports/services";
-import { openDeviceState } from "./device-state";
 import type { Runtime } from "./runtime";
 import { openSession } from "./session-store";
 
 // Smaller differences are the network's delay, and not worth a write to storage.
 const CLOCK_TOLERANCE_MS = 1000;
 
-export async function startRuntime(services: Services): Promise<Runtime> {
-  const device = await openDeviceState();
+export async function startRuntime(
+  services: Services,
+  device: Runtime["device"],
+): Promise<Runtime> {
   const queryClient = createQueryClient();
 
   const everyClient = {

@@ -1,10 +1,10 @@
-import { Image } from "expo-image";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, Text, View } from "react-native";
 
 import { type ColorName, memberColor } from "../theme/colors";
 import { fontFamily } from "../theme/config";
 import { useColors } from "../theme/ui-context";
+import { Photo } from "./Photo";
 
 export interface Person {
   id: string;
@@ -53,14 +53,7 @@ export const Avatar = memo(function Avatar({
       >
         {initials(name)}
       </Text>
-      {uri ? (
-        <Image
-          source={{ uri }}
-          recyclingKey={id}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      ) : null}
+      {uri ? <Photo uri={uri} /> : null}
     </View>
   );
 });
