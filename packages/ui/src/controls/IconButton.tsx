@@ -1,7 +1,6 @@
-import { YStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactNode } from "react";
-import type { ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../basics/Icon";
 import { Mark } from "../basics/Mark";
@@ -9,6 +8,7 @@ import { memoControl } from "../basics/memo-control";
 import { type Action, Tappable } from "../basics/Tappable";
 import type { ColorName } from "../theme/colors";
 import { TAP } from "../theme/measures";
+import { useColors } from "../theme/ui-context";
 
 interface IconDiscProps {
   icon: LucideIcon;
@@ -24,13 +24,11 @@ interface IconButtonProps extends Action, IconDiscProps {
 
 const MOST_COUNTED = 99;
 
-const target: ViewStyle = {
-  width: TAP,
-  height: TAP,
-  borderRadius: TAP / 2,
-  alignItems: "center",
-  justifyContent: "center",
-};
+const styles = StyleSheet.create({
+  centred: { alignItems: "center", justifyContent: "center" },
+  target: { width: TAP, height: TAP, borderRadius: TAP / 2 },
+  disc: { width: 36, height: 36, borderRadius: 18 },
+});
 
 /** The face of an icon button, for a row that is tapped as a whole. */
 export const IconDisc = memo(function IconDisc({
@@ -39,19 +37,18 @@ export const IconDisc = memo(function IconDisc({
   color,
   size = 22,
 }: IconDiscProps): ReactNode {
+  const colors = useColors();
   return (
-    <YStack
-      width={36}
-      height={36}
-      borderRadius={18}
-      alignItems="center"
-      justifyContent="center"
-      borderColor="$edge"
-      borderWidth={variant === "outlined" ? 1 : 0}
-      backgroundColor={variant === "filled" ? "$action" : "transparent"}
+    <View
+      style={[
+        styles.centred,
+        styles.disc,
+        variant === "outlined" && { borderWidth: 1, borderColor: colors.edge },
+        variant === "filled" && { backgroundColor: colors.action },
+      ]}
     >
       <Icon icon={icon} size={size} color={variant === "filled" ? "onAction" : color} />
-    </YStack>
+    </View>
   );
 });
 
@@ -67,7 +64,7 @@ export const IconButton = memoControl(function IconButton({
       label={label}
       onPress={onPress}
       disabled={disabled}
-      style={[target, disabled && { opacity: 0.35 }]}
+      style={[styles.centred, styles.target, disabled && { opacity: 0.35 }]}
     >
       <IconDisc {...face} />
       {count > 0 && (

@@ -1,6 +1,7 @@
-import { YStack } from "@tamagui/stacks";
 import { memo, type ReactNode } from "react";
 import { View } from "react-native";
+
+import { useColors } from "../theme/ui-context";
 
 interface ProgressBarProps {
   label: string;
@@ -15,6 +16,7 @@ export const ProgressBar = memo(function ProgressBar({
   max,
   tone = "action",
 }: ProgressBarProps): ReactNode {
+  const colors = useColors();
   const percent = max > 0 ? Math.round(Math.min(1, Math.max(0, value / max)) * 100) : 0;
   return (
     <View
@@ -24,10 +26,11 @@ export const ProgressBar = memo(function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
+      style={{ borderRadius: 4, backgroundColor: colors.track }}
     >
-      <YStack borderRadius={4} backgroundColor="$track">
-        <YStack height={8} width={`${percent}%`} borderRadius={4} backgroundColor={`$${tone}`} />
-      </YStack>
+      <View
+        style={{ height: 8, width: `${percent}%`, borderRadius: 4, backgroundColor: colors[tone] }}
+      />
     </View>
   );
 });

@@ -1,7 +1,6 @@
-import { XStack, YStack } from "@tamagui/stacks";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
-import { View, type ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Avatar, type Person } from "../basics/Avatar";
 import { Icon } from "../basics/Icon";
@@ -10,6 +9,7 @@ import { memoControl } from "../basics/memo-control";
 import { Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import { CONFINED_TEXT_SCALE, radius } from "../theme/measures";
+import { useColors } from "../theme/ui-context";
 
 export interface PitchSpot {
   key: string;
@@ -23,13 +23,27 @@ export interface PitchSpot {
   onPress?: () => unknown;
 }
 
-const frame: ViewStyle = {
-  flex: 1,
-  maxWidth: 184,
-  alignItems: "center",
-  gap: 2,
-  paddingHorizontal: 1,
-};
+const styles = StyleSheet.create({
+  frame: { flex: 1, maxWidth: 184, alignItems: "center", gap: 2, paddingHorizontal: 1 },
+  slot: {
+    width: 36,
+    height: 36,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: 18,
+    borderWidth: 2,
+    borderStyle: "dashed",
+  },
+  plate: {
+    alignItems: "center",
+    columnGap: 3,
+    maxWidth: "100%",
+    paddingHorizontal: 3,
+    paddingVertical: 2,
+    borderRadius: radius.badge,
+  },
+  widePlate: { flexDirection: "row", paddingHorizontal: 5 },
+});
 
 // Plain values only, so that a tap redraws the one token that it changed.
 interface PitchTokenProps extends Partial<Person>, Omit<PitchSpot, "key" | "player"> {
@@ -39,24 +53,16 @@ interface PitchTokenProps extends Partial<Person>, Omit<PitchSpot, "key" | "play
 
 function Face(props: PitchTokenProps): ReactNode {
   const { id, name, uri, label, value, mark, alert, narrow, onPress } = props;
+  const colors = useColors();
   return (
     <>
       <View>
         {id && name ? (
           <Avatar id={id} name={name} uri={uri} ring="onNavy" />
         ) : (
-          <YStack
-            width={36}
-            height={36}
-            alignItems="center"
-            justifyContent="center"
-            borderRadius={18}
-            borderWidth={2}
-            borderStyle="dashed"
-            borderColor="$onNavy"
-          >
+          <View style={[styles.slot, { borderColor: colors.onNavy }]}>
             {onPress && <Icon icon={Plus} size={16} color="onNavy" />}
-          </YStack>
+          </View>
         )}
         {mark ? (
           <Mark text={mark} size={19} style={{ position: "absolute", top: -3, right: -11 }} />
@@ -65,15 +71,8 @@ function Face(props: PitchTokenProps): ReactNode {
           <Mark alert text="!" size={19} style={{ position: "absolute", top: -3, left: -11 }} />
         )}
       </View>
-      <XStack
-        flexDirection={narrow ? "column" : "row"}
-        alignItems="center"
-        columnGap={3}
-        maxWidth="100%"
-        paddingHorizontal={narrow ? 3 : 5}
-        paddingVertical={2}
-        borderRadius={radius.badge}
-        backgroundColor="$nameplate"
+      <View
+        style={[styles.plate, !narrow && styles.widePlate, { backgroundColor: colors.nameplate }]}
       >
         <Text
           variant="micro"
@@ -94,7 +93,7 @@ function Face(props: PitchTokenProps): ReactNode {
             {value}
           </Text>
         ) : null}
-      </XStack>
+      </View>
     </>
   );
 }
@@ -103,11 +102,11 @@ export const PitchToken = memoControl(function PitchToken(props: PitchTokenProps
   const { accessibilityLabel, onPress } = props;
   const face = <Face {...props} />;
   return onPress ? (
-    <Tappable label={accessibilityLabel} onPress={onPress} style={frame}>
+    <Tappable label={accessibilityLabel} onPress={onPress} style={styles.frame}>
       {face}
     </Tappable>
   ) : (
-    <View accessible role="img" aria-label={accessibilityLabel} style={frame}>
+    <View accessible role="img" aria-label={accessibilityLabel} style={styles.frame}>
       {face}
     </View>
   );

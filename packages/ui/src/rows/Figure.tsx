@@ -1,5 +1,5 @@
-import { YStack } from "@tamagui/stacks";
 import { memo, type ReactNode } from "react";
+import { View } from "react-native";
 
 import { Text } from "../basics/Text";
 
@@ -11,11 +11,11 @@ export const Figure = memo(function Figure({
   unit?: string;
 }): ReactNode {
   return (
-    <YStack alignItems="flex-end">
+    <View style={{ alignItems: "flex-end" }}>
       <Text variant="heading" fontSize={17}>
         {value}
       </Text>
       {unit ? <Text variant="micro">{unit}</Text> : null}
-    </YStack>
+    </View>
   );
 });
