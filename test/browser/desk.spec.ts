@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { joinClub } from "../support/club";
+import { inHours, joinClub } from "../support/club";
 import { deskOf, inDays } from "../support/desk";
 import { expect, test } from "./support/fixtures";
 
@@ -15,6 +15,25 @@ async function saveSheet(page: Page, fields: Record<string, string>) {
     await sheet.getByLabel(label, { exact: true }).fill(text);
   await sheet.getByRole("button", { name: "Save" }).click();
 }
+
+test("Manage leads to the next match's call-up and formations, the last one's ratings and a new event", async ({
+  page,
+  club,
+  openAs,
+}) => {
+  const [last, next] = await Promise.all([-2, 300, 500].map((h) => club.addMatch(inHours(h))));
+  await openAs(club.coach, "/manage");
+  for (const [name, address] of [
+    [/^Call-up/, `/match/${next}/callups`],
+    [/^Trial formations/, `/match/${next}/formations`],
+    [/^Ratings/, `/match/${last}/ratings`],
+    ["Add event", "/event/new"],
+  ] as const) {
+    await button(page, name).click();
+    await expect(page).toHaveURL(address);
+    await button(page, "Back").click();
+  }
+});
 
 test("with 50.00 due, 20.00 shows partial and 30.00 more shows paid", async ({
   page,

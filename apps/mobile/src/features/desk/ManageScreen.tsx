@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { TabScreen } from "../../shell/TabScreen";
+import { MatchTools } from "./MatchTools";
 import { MENU } from "./menu";
 import { TodoList } from "./TodoList";
 
@@ -17,6 +18,7 @@ export function ManageScreen(): ReactNode {
       <QueryView query={query} loading={<Skeleton feature rows={0} />}>
         {(todos) => <TodoList todos={todos} />}
       </QueryView>
+      <MatchTools />
       {MENU.map(({ group, links }) => (
         <Section key={group} title={t(`desk.groups.${group}`)}>
           <RowGroup>
