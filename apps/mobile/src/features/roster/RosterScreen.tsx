@@ -28,7 +28,7 @@ import { InviteCodeRow } from "../teams/invites/InviteCodeRow";
 import { MemberAvatar } from "./MemberAvatar";
 import { MemberBadges } from "./MemberBadges";
 
-function MemberRow({ member }: { member: RosterMember | FormerMember }): ReactNode {
+function TeammateRow({ member }: { member: RosterMember | FormerMember }): ReactNode {
   const { t } = useTranslation();
   const ownId = useMembership().member.id;
   const { cost } = member;
@@ -91,7 +91,7 @@ function RosterList({ members, former }: Reply<"listMembers">): ReactNode {
         { key: "former", title: t("roster.former"), data: former },
       ]}
       keyOf={(member) => member.id}
-      renderItem={(member) => <MemberRow member={member} />}
+      renderItem={(member) => <TeammateRow member={member} />}
       below={
         isAlone && (
           <EmptyState

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 
 import { doubtAbout } from "./builder-words";
 import { BuilderPitch } from "./BuilderPitch";
+import { PickableRow } from "./PickableRow";
 import { RoleFilter } from "./RoleFilter";
-import { RosterRow } from "./RosterRow";
 import { Shortcuts } from "./Shortcuts";
 import type { Builder } from "./use-builder";
 
@@ -40,7 +40,7 @@ export function BuilderList({ builder, abovePitch, belowPitch }: BuilderListProp
       sections={[{ key: "roster", data: listed }]}
       keyOf={(player) => player.id}
       renderItem={(player) => (
-        <RosterRow player={player} chosen={builder.chosen} edit={builder.edit} />
+        <PickableRow player={player} chosen={builder.chosen} edit={builder.edit} />
       )}
       empty={<EmptyState icon={Users} tone="neutral" title={t("lineups.nobodyInRole")} />}
       below={<Shortcuts builder={builder} />}

@@ -9,15 +9,15 @@ import { withPickToggled } from "./lineup-edits";
 import { PlayerRow } from "./PlayerRow";
 import type { Builder } from "./use-builder";
 
-interface RosterRowProps extends Pick<Builder, "chosen" | "edit"> {
+interface PickableRowProps extends Pick<Builder, "chosen" | "edit"> {
   player: BuilderPlayer;
 }
 
-export const RosterRow = memo(function RosterRow({
+export const PickableRow = memo(function PickableRow({
   player,
   chosen,
   edit,
-}: RosterRowProps): ReactNode {
+}: PickableRowProps): ReactNode {
   const isPicked = useWatchedPart(chosen, ({ picks }) => picks.includes(player.id));
   return (
     <PlayerRow
