@@ -1,10 +1,14 @@
+import { NoAnswerError } from "@fantamates/client";
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { SavedLineup } from "@fantamates/domain/contract/lineups/lineup";
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
+import { networkListeners } from "./support/phone";
+import type { Script } from "./support/scripted-backend";
+import { slowReply } from "./support/slow-reply";
 import { tap } from "./support/tap";
 
 const PICKS = SQUAD.map(({ id }) => id);
@@ -147,6 +151,22 @@ test("a save that meets another device's shows both, and keeps the one chosen", 
   expect(app.callsTo("saveLineup")[1]?.body).toMatchObject({ modifier: "none", baseVersion: 1 });
 });
 
+test("a slow save that ends after the builder was left moves no other screen", async () => {
+  const saving = slowReply({ version: 1, totalCost: 50 });
+  const listMatches = { matches: [MATCH] };
+  await openApp("/", {
+    script: { listMatches, getLineupBuilder: BUILDER, saveLineup: saving.call },
+  });
+  await tap("Pick your lineup");
+  await tap("Suggest");
+  await tap("Save lineup");
+  await tap("Back");
+  await saving.arrive();
+
+  await screen.findByText("Lineup saved");
+  expect(screen.getByRole("tab", { name: "Matches" })).toBeSelected();
+});
+
 test.each([
   ["before kickoff", MATCH, "Lineups lock in"],
   [
@@ -170,20 +190,24 @@ test("Match Detail shows an Out and its reason that are still to be sent", async
   expect(await screen.findByText("Sore ankle")).toBeOnTheScreen();
 });
 
-test("Ratings Entry scores as it goes, and publishes", async () => {
-  const app = await openApp(`/match/${MATCH.id}/ratings`, {
+const openRatings = (publishRatings: Script["publishRatings"]) =>
+  openApp(`/match/${MATCH.id}/ratings`, {
     script: {
+      getMatch: { ...MATCH, status: "locked" },
       getRatingsSheet: {
         match: { ...MATCH, status: "locked" },
         result: null,
         scoring: TEAM.scoring,
-        players: [{ ...SQUAD[0], calledUp: true }],
+        players: [{ ...SQUAD[0], calledUp: true, isOut: false }],
         ratings: [],
         version: 0,
       },
-      publishRatings: { version: 1 },
+      publishRatings,
     },
   });
+
+test("Ratings Entry scores as it goes, and publishes", async () => {
+  const app = await openRatings({ version: 1 });
   await tap("Higher rating");
   await tap(/Gigi Ferri/);
   await tap("Increase Goals");
@@ -194,6 +218,36 @@ test("Ratings Entry scores as it goes, and publishes", async () => {
   expect(app.callsTo("publishRatings")).toMatchObject([
     { body: { ratings: [{ played: true, vote: 8, goals: 1 }] } },
   ]);
+});
+
+test("a rating changed while Publish is on its way stays on screen as a draft", async () => {
+  const publishing = slowReply({ version: 1 });
+  await openRatings(publishing.call);
+  await tap("6");
+  await tap("Publish");
+  await tap("7");
+  await publishing.arrive();
+
+  await screen.findByText("Ratings published");
+  expect(screen.getByRole("button", { name: "7" })).toBeSelected();
+  expect(screen.getByText("Discard draft")).toBeOnTheScreen();
+});
+
+test("changes to queued ratings can be published after those were refused", async () => {
+  const app = await openRatings(() => Promise.reject(new NoAnswerError("no signal")));
+  await tap("6");
+  await tap("Publish");
+  await tap("Enter ratings");
+  await tap("7");
+  app.script.publishRatings = () => Promise.reject(new ApiError("rating_missing"));
+  await act(async () => networkListeners.forEach((tell) => tell({ type: "WIFI" })));
+  await screen.findByText("Not published");
+
+  await tap("Publish");
+  expect(app.callsTo("publishRatings").at(-1)?.body).toMatchObject({
+    ratings: [{ vote: 7 }],
+    baseVersion: 0,
+  });
 });
 
 test("How scoring works is written from the team's settings", async () => {

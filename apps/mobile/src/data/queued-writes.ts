@@ -38,8 +38,11 @@ export interface QueuedWrite<Name extends TeamRouteName> {
   refusal: ApiError | undefined;
   /** What was refused, until it is discarded or another save is made. */
   refusedBody: BodyOf<Name> | undefined;
-  /** `failed` means that the device could not store it, which the person has been told. */
-  send: (body: BodyOf<Name>) => Promise<Outcome>;
+  /**
+   * `failed` means that the device could not store it, which the person has been told.
+   * `onStored` is the moment to drop its draft: changes made after that are still to be saved.
+   */
+  send: (body: BodyOf<Name>, onStored?: () => void) => Promise<Outcome>;
   dismiss: () => void;
   discard: () => void;
 }
@@ -77,13 +80,14 @@ export function useQueuedWrite<Name extends TeamRouteName>(
     isUnsent: entry !== undefined && isUnsent(entry),
     refusal: useMemo(() => entry && refusalOf(entry), [entry]),
     refusedBody: isRefused ? entryBody : undefined,
-    async send(body) {
+    async send(body, onStored) {
       try {
         await update((entries) => queue(entries, body));
       } catch {
         toast(t("offline.storageFull"), "bad");
         return "failed";
       }
+      onStored?.();
       await waitBriefly(drain());
       return outcomeOf(latestFor(store.getState(), subject));
     },

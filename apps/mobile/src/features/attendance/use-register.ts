@@ -71,11 +71,9 @@ export function useRegister({ training, members }: AttendanceSheet): Register {
       .filter((member) => (markOf(member) ?? false) !== savedMarkOf(member))
       .map((member) => ({ memberId: member.id, present: markOf(member) ?? false }));
     setIsSaving(true);
-    const outcome = await write.send({ entries });
+    const outcome = await write.send({ entries }, () => setDraft(undefined));
     setIsSaving(false);
     if (outcome === "failed" || outcome === "refused") return;
-    // Ticks made while that was on its way are still to be saved.
-    setDraft((current) => (current === draft ? undefined : current));
     if (outcome === "sent") toast(t("attendance.saved"));
     else toast(t("attendance.queued"), "warning");
   }

@@ -1,5 +1,5 @@
 import { useToast } from "@fantamates/ui";
-import { router } from "expo-router";
+import { router, useNavigation } from "expo-router";
 import { useCallback, useMemo } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,6 +24,7 @@ export interface RatingsEntry {
 export function useRatingsEntry(sheet: RatingsSheet): RatingsEntry {
   const { t } = useTranslation();
   const toast = useToast();
+  const navigation = useNavigation();
   const { body, refusedBody, send, discard } = useRatingsWrite(sheet.match);
   const stored = useStoredDraft<RatingsDraft>(`ratings:${sheet.match.id}`);
 
@@ -33,15 +34,17 @@ export function useRatingsEntry(sheet: RatingsSheet): RatingsEntry {
     return draftOf(refusedBody ?? onItsWay ?? { ...sheet, baseVersion: sheet.version }, sheet);
   }, [body, refusedBody, sheet]);
   const draft = useDraftOr(stored, start);
-  const baseVersion = useWatchedPart(draft, (current) => current.baseVersion);
+  const draftVersion = useWatchedPart(draft, (current) => current.baseVersion);
+  // A refused publication never made the version that later changes counted on.
+  const baseVersion = refusedBody?.baseVersion ?? draftVersion;
   const hasChanges = useWatchedPart(stored, Boolean) || refusedBody !== undefined;
 
   async function publish(publication: Publication): Promise<void> {
-    const outcome = await send(publication);
-    if (outcome !== "failed") stored.set(undefined);
+    const outcome = await send({ ...publication, baseVersion }, () => stored.set(undefined));
     if (outcome === "failed" || outcome === "refused") return;
     if (outcome === "sent") toast(t("ratings.published"));
-    router.dismissTo(`/match/${sheet.match.id}`);
+    const hasNewChanges = stored.get() !== undefined;
+    if (!hasNewChanges && navigation.isFocused()) router.dismissTo(`/match/${sheet.match.id}`);
   }
 
   function replaceDraft(next: RatingsDraft | undefined): void {
@@ -53,7 +56,7 @@ export function useRatingsEntry(sheet: RatingsSheet): RatingsEntry {
     sheet,
     draft,
     hasChanges,
-    isOvertaken: hasChanges && !body && (refusedBody?.baseVersion ?? baseVersion) < sheet.version,
+    isOvertaken: hasChanges && !body && baseVersion < sheet.version,
     edit: useCallback(
       (change) => stored.set((current = start) => change(current)),
       [start, stored],

@@ -5,7 +5,7 @@ import { useToast } from "@fantamates/ui";
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 
-import { goBack } from "../../../shell/navigation";
+import { useCloseScreen } from "../../../shell/navigation";
 import { useDraftOr } from "../../../state/drafts";
 import type { Watchable } from "../../../state/watchable";
 import { useLineupDraft } from "../lineup-state";
@@ -31,6 +31,7 @@ export function useBuilder(data: BuilderData): Builder {
   const { match, players, settings, myLineup } = data;
   const { t } = useTranslation();
   const toast = useToast();
+  const closeScreen = useCloseScreen(`/match/${match.id}`);
   const write = useLineupWrite(match);
   const draft = useLineupDraft(match.id);
   const [isSaving, setSaving] = useState(false);
@@ -49,17 +50,15 @@ export function useBuilder(data: BuilderData): Builder {
   );
 
   async function save(): Promise<void> {
-    const saved = chosen.get();
-    const lineup = limitedTo(saved, players, settings);
+    const lineup = limitedTo(chosen.get(), players, settings);
+    const baseVersion = myLineup?.version ?? 0;
     setSaving(true);
-    const outcome = await write.send({ ...lineup, baseVersion: myLineup?.version ?? 0 });
+    const outcome = await write.send({ ...lineup, baseVersion }, () => draft.set(undefined));
     setSaving(false);
-    // A change made while the save was on its way is still a draft.
-    if (outcome !== "failed") draft.set((current) => (current === saved ? undefined : current));
     if (outcome === "failed" || outcome === "refused") return;
     if (outcome === "sent") toast(t("lineups.saved"));
     else toast(t("lineups.queued"), "warning");
-    goBack(`/match/${match.id}`);
+    closeScreen();
   }
 
   return {
