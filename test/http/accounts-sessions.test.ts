@@ -1,4 +1,4 @@
-import { signOutKeyOf } from "@fantamates/domain/contract/accounts/sign-out-key";
+import { signOutKeyOf } from "@fantamates/domain/rules/sign-out-key";
 import { forgetExpiredTokens } from "@fantamates/server/features/accounts/jobs";
 import { describe, expect, test } from "vitest";
 

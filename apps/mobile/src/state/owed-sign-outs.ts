@@ -1,6 +1,6 @@
 import { isTemporary, type Tokens } from "@fantamates/client";
-import { signOutKeyOf } from "@fantamates/domain/contract/accounts/sign-out-key";
 import type { Api } from "@fantamates/domain/contract/calls";
+import { signOutKeyOf } from "@fantamates/domain/rules/sign-out-key";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 // An entry each, so that browser tabs need no lock.

@@ -1,6 +1,6 @@
 import type { SignedIn } from "@fantamates/domain/contract/accounts/schemas";
-import { signOutKeyOf } from "@fantamates/domain/contract/accounts/sign-out-key";
 import { ApiError } from "@fantamates/domain/contract/api-error";
+import { signOutKeyOf } from "@fantamates/domain/rules/sign-out-key";
 
 import { databaseNow } from "../../db/expressions";
 import type { Database } from "../../db/tables";
