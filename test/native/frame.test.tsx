@@ -97,7 +97,8 @@ test("signing out wipes a session that the server has just ended", async () => {
     return undefined;
   };
   await userEvent.press(await screen.findByRole("button", { name: /^Sign out everywhere/ }));
-  await userEvent.press(await screen.findByRole("button", { name: "Sign out everywhere" }));
+  await screen.findByText("Sign out on every device?");
+  await userEvent.press(screen.getAllByRole("button", { name: "Sign out everywhere" }).at(-1)!);
   await screen.findByRole("button", { name: "Sign in" });
   await waitFor(async () => expect(await storedKeys()).not.toContain(USER.id));
 });
