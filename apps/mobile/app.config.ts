@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 
+import linkedPaths from "@fantamates/domain/app-links.json";
 import type { ConfigContext, ExpoConfig } from "expo/config";
 
 import en from "../../locales/en/common.json";
@@ -11,11 +12,13 @@ import { version } from "./package.json";
 const IDENTIFIER = process.env.APP_IDENTIFIER || "app.fantamates";
 const PAGE = { light: "#FDFDFC", dark: "#0F0E0B" };
 const GREEN = "#237A36";
-const LINKED_PATHS = ["/join/", "/continue", "/confirm", "/match/", "/event/"];
 
 const server = process.env.EXPO_PUBLIC_API_URL;
 // Phones hand a link to an app only if it is HTTPS.
 const linkedHosts = server?.startsWith("https:") ? [new URL(server).hostname] : [];
+
+const asAndroidPath = (path: string) =>
+  path.endsWith("*") ? { pathPrefix: path.slice(0, -1) } : { path };
 
 const permissionTexts = ({ permissions }: Pick<typeof en, "permissions">) => ({
   ios: {
@@ -24,6 +27,32 @@ const permissionTexts = ({ permissions }: Pick<typeof en, "permissions">) => ({
     NSPhotoLibraryUsageDescription: permissions.photos,
   },
 });
+
+const UNUSED_ANDROID_PERMISSIONS = [
+  // The system's own calendar form and photo picker need none of these.
+  "android.permission.READ_CALENDAR",
+  "android.permission.WRITE_CALENDAR",
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.WRITE_EXTERNAL_STORAGE",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // expo-notifications brings these for a number on the app's icon, which we never set.
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
 
 const FIREBASE_PLUGINS = ["@react-native-firebase/app", "@react-native-firebase/crashlytics"];
 
@@ -60,19 +89,12 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       googleServicesFile: androidFirebase,
       // Stored medical dates and fees stay on the phone, where signing out can wipe them.
       allowBackup: false,
-      // The system's own calendar form and photo picker need none of these.
-      blockedPermissions: [
-        "READ_CALENDAR",
-        "WRITE_CALENDAR",
-        "READ_EXTERNAL_STORAGE",
-        "WRITE_EXTERNAL_STORAGE",
-        "SYSTEM_ALERT_WINDOW",
-      ].map((name) => `android.permission.${name}`),
+      blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
       intentFilters: linkedHosts.map((host) => ({
         action: "VIEW",
         autoVerify: true,
         category: ["BROWSABLE", "DEFAULT"],
-        data: LINKED_PATHS.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
+        data: linkedPaths.map((path) => ({ scheme: "https", host, ...asAndroidPath(path) })),
       })),
     },
     web: { output: "single", favicon: "./assets/favicon.png" },

@@ -42,6 +42,7 @@ test("both apps take the club's identifier, and open its links and their own sch
     expect.arrayContaining([
       { "android:scheme": "fantamates" },
       { "android:scheme": "https", "android:host": "club.example", "android:pathPrefix": "/join/" },
+      { "android:scheme": "https", "android:host": "club.example", "android:path": "/continue" },
     ]),
   );
 });

@@ -1,16 +1,15 @@
+import linkedPaths from "@fantamates/domain/app-links.json";
 import type { Hono } from "hono";
 
 import type { Settings } from "../settings";
 import type { HttpEnv } from "./handler";
-
-const PATHS_THAT_OPEN_THE_APP = ["/join/*", "/continue", "/confirm", "/match/*", "/event/*"];
 
 /** The files by which iOS and Android let our links open the installed app. */
 export function mountAppLinks(app: Hono<HttpEnv>, settings: Settings): void {
   const { iosAppId, androidPackage, androidCertSha256 } = settings;
 
   if (iosAppId) {
-    const components = PATHS_THAT_OPEN_THE_APP.map((path) => ({ "/": path }));
+    const components = linkedPaths.map((path) => ({ "/": path }));
     app.get("/.well-known/apple-app-site-association", (http) =>
       http.json({ applinks: { details: [{ appIDs: [iosAppId], components }] } }),
     );
