@@ -12,7 +12,9 @@ import { shortName } from "@fantamates/mobile/src/features/lineups/people";
 import { pitchRows } from "@fantamates/mobile/src/features/lineups/pitch-rows";
 import {
   draftOf,
+  linesOf,
   publicationOf,
+  restOf,
   withEntries,
 } from "@fantamates/mobile/src/features/ratings/ratings-draft";
 import fc from "fast-check";
@@ -47,6 +49,20 @@ describe("the builder's edits", () => {
     const property = fc.property(anyBuild, ({ players, settings, lineup }) => {
       const kinds = lineupProblems(lineup, players, settings).map(({ kind }) => kind);
       expect(kinds.filter((kind) => !["size", "slots", "budget"].includes(kind))).toEqual([]);
+    });
+    fc.assert(property, SEEDED);
+  });
+
+  test("survive the claims that give players another id", () => {
+    const claimed = (id: string) => `claimed ${id}`;
+    const property = fc.property(anyBuild, ({ players, settings, lineup }) => {
+      const linked = players.map(({ id }) => ({ id: claimed(id), formerIds: [id] }));
+      expect(limitedTo(lineup, linked, settings)).toEqual({
+        picks: lineup.picks.map(claimed),
+        reserves: lineup.reserves.map(claimed),
+        modifier: lineup.modifier,
+        modifierTarget: lineup.modifierTarget && claimed(lineup.modifierTarget),
+      });
     });
     fc.assert(property, SEEDED);
   });
@@ -101,6 +117,17 @@ describe("a ratings draft", () => {
     expect(conceded(alone)).toEqual([2, null]);
     const reopened = draftOf(publicationOf(alone, roster), roster);
     expect(conceded({ ...reopened, result: { goalsFor: 1, goalsAgainst: 0 } })).toEqual([0, null]);
+  });
+
+  test.each([true, false])("leaves whoever is out from the rest (call-up: %s)", (calledUp) => {
+    const players = keepers.map((keeper) => ({
+      ...keeper,
+      calledUp,
+      isOut: keeper.id === "second",
+    }));
+    const sheet = { players, scoring };
+    const passed = withEntries(blank, restOf(blank, linesOf(blank, sheet)), { vote: 6 });
+    expect(publicationOf(passed, sheet).ratings).toMatchObject([{ vote: 6 }, { played: false }]);
   });
 
   test("does not guess how two keepers shared them", () => {

@@ -48,7 +48,8 @@ export function linesOf(
     .filter((player) => !hasCallup || player.calledUp || entered[player.id])
     .map((player) => ({
       player,
-      performance: entered[player.id] ?? (hasCallup ? AWAITING_VOTE : DID_NOT_PLAY),
+      performance:
+        entered[player.id] ?? (hasCallup && !player.isOut ? AWAITING_VOTE : DID_NOT_PLAY),
     }));
 
   const keeper = loneKeeper(lines, scoring);
@@ -99,9 +100,11 @@ export function withEntries(
   return { ...draft, entered: { ...draft.entered, ...Object.fromEntries(changed) } };
 }
 
-/** Those about whom the admin has not yet said anything final. */
+/** Those about whom the admin has not yet said anything final, and who were expected to play. */
 export function restOf(draft: RatingsDraft, lines: readonly RatingLine[]): string[] {
   return lines
-    .map(({ player }) => player.id)
-    .filter((id) => awaitsVote(draft.entered[id] ?? AWAITING_VOTE));
+    .filter(({ player, performance }) =>
+      draft.entered[player.id] ? awaitsVote(performance) : !player.isOut,
+    )
+    .map(({ player }) => player.id);
 }
