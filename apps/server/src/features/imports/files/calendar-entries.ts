@@ -1,7 +1,7 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
-import { timeZone } from "@fantamates/domain/contract/fields";
 import { LONGEST_QUOTE } from "@fantamates/domain/rules/imports/problems";
 import { LIMITS } from "@fantamates/domain/rules/limits";
+import { isTimeZone } from "@fantamates/domain/rules/zone-names";
 import ICAL from "ical.js";
 
 import { isImpossible } from "./calendar-repeats";
@@ -27,9 +27,7 @@ function textOf(event: ICAL.Component, property: string): string {
 
 /** Some calendars put a prefix before the zone, as in "/mozilla.org/20050126_1/Europe/Rome". */
 function ianaZone(tzid: string): string | undefined {
-  return [tzid, tzid.split("/").slice(-2).join("/")].find(
-    (name) => timeZone.safeParse(name).success,
-  );
+  return [tzid, tzid.split("/").slice(-2).join("/")].find(isTimeZone);
 }
 
 function startsOf(event: ICAL.Component): ICAL.Time[] {
