@@ -163,7 +163,7 @@ test("two seasons add up, through a claim, a leaver, a deleted account and arrea
       ["Former player", 76.5, 2, 38.25],
       ["Carla Conti", 74.5, 2, 37.25],
       ["Luca Rossi", 64, 2, 32],
-      ["Tommy Keller", 42, 1, 42],
+      ["Tom Keller", 42, 1, 42],
     ],
     champion: "Former player",
     fees: { collected: "265.75", outstanding: "134.25" },
@@ -181,7 +181,7 @@ test("two seasons add up, through a claim, a leaver, a deleted account and arrea
   });
   const secondTotals = {
     table: [
-      ["Tommy Keller", 77, 2, 38.5],
+      ["Tom Keller", 77, 2, 38.5],
       ["Carla Conti", 61, 2, 30.5],
       ["Former player", 36, 1, 36],
     ],
@@ -189,7 +189,7 @@ test("two seasons add up, through a claim, a leaver, a deleted account and arrea
     arrears: [
       ["Former player", "29.50"],
       ["Luca Rossi", "60.00"],
-      ["Tommy Keller", "44.75"],
+      ["Tom Keller", "44.75"],
     ],
     tom: {
       matchesPlayed: 2,
