@@ -1,16 +1,14 @@
 import type { TeamFees } from "@fantamates/domain/contract/fees/schemas";
 import { owesAnything } from "@fantamates/domain/rules/fees";
 import { toCents } from "@fantamates/domain/rules/money";
-import { EmptyState, GroupedList, Row, Segmented } from "@fantamates/ui";
-import { router } from "expo-router";
+import { EmptyState, GroupedList, Segmented } from "@fantamates/ui";
 import CircleCheck from "lucide-react-native/icons/circle-check";
 import Wallet from "lucide-react-native/icons/wallet";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRefresh } from "../../data/refresh";
-import { PersonTag } from "../desk/PersonTag";
-import { MemberAvatar } from "../roster/MemberAvatar";
+import { PersonRow } from "../desk/PersonRow";
 import { BalanceCard } from "./BalanceCard";
 import { FeeBadge, FeeDetail } from "./FeeStatus";
 
@@ -83,17 +81,11 @@ export function FeeList(props: FeeListProps): ReactNode {
         />
       }
       renderItem={(member) => (
-        <Row
-          leading={<MemberAvatar member={member} />}
-          title={member.name}
-          subtitle={
-            <>
-              <PersonTag person={member} />
-              <FeeDetail fee={member} currency={currency} />
-            </>
-          }
-          trailing={<FeeBadge status={member.status} />}
-          onPress={() => router.push(`/manage/fees/${member.id}?seasonId=${season.id}`)}
+        <PersonRow
+          person={member}
+          detail={<FeeDetail fee={member} currency={currency} />}
+          status={hasFees && <FeeBadge status={member.status} />}
+          href={`/manage/fees/${member.id}?seasonId=${season.id}`}
         />
       )}
     />

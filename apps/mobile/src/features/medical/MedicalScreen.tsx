@@ -1,7 +1,6 @@
 import type { MedicalEntry } from "@fantamates/domain/contract/medical/schemas";
 import { MEDICAL_WARNINGS } from "@fantamates/domain/rules/medical";
-import { EmptyState, GroupedList, Row, StatGrid, Text } from "@fantamates/ui";
-import { router } from "expo-router";
+import { EmptyState, GroupedList, StatGrid, Text } from "@fantamates/ui";
 import HeartPulse from "lucide-react-native/icons/heart-pulse";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,8 +9,7 @@ import { useRefresh } from "../../data/refresh";
 import { useTeamQuery } from "../../data/team-queries";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
-import { PersonTag } from "../desk/PersonTag";
-import { MemberAvatar } from "../roster/MemberAvatar";
+import { PersonRow } from "../desk/PersonRow";
 import { MedicalBadge, useExpiryText } from "./MedicalStatus";
 
 const GROUPS = ["urgent", "valid", "unwatched"] as const;
@@ -59,18 +57,11 @@ function MedicalList({ members }: { members: MedicalEntry[] }): ReactNode {
         )
       }
       renderItem={(member) => (
-        <Row
-          leading={<MemberAvatar member={member} />}
-          title={member.name}
-          subtitle={
-            <>
-              <PersonTag person={member} />
-              <Text variant="caption">{expiryText(member)}</Text>
-            </>
-          }
-          trailing={recordsChecks && <MedicalBadge medical={member} />}
-          chevron={!recordsChecks}
-          onPress={() => router.push(`/manage/medical/${member.id}`)}
+        <PersonRow
+          person={member}
+          detail={<Text variant="caption">{expiryText(member)}</Text>}
+          status={recordsChecks && <MedicalBadge medical={member} />}
+          href={`/manage/medical/${member.id}`}
         />
       )}
     />
