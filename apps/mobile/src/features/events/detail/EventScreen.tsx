@@ -14,11 +14,11 @@ import { useErrorText } from "../../../i18n/error-text";
 import { StackScreen } from "../../../shell/StackScreen";
 import { ReasonRow } from "../../availability/ReasonRow";
 import { useAnswer, useIsOpenToAnswers, useLatestAnswers } from "../../availability/use-answer";
+import { AdminLinks } from "../AdminLinks";
 import { eventTitle } from "../event-title";
 import { EventNote } from "../EventNote";
 import { WithEvent } from "../WithEvent";
 import { useAddToCalendar } from "./add-to-calendar";
-import { CoachLinks } from "./CoachLinks";
 import { EventCard } from "./EventCard";
 
 function RefusedAnswer({ event, me }: { event: EventDetail; me: Invitee }): ReactNode {
@@ -77,7 +77,10 @@ function EventPage({ event }: { event: EventDetail }): ReactNode {
           />
         )}
       </RowGroup>
-      {member.isAdmin && event.status !== "cancelled" && <CoachLinks event={event} />}
+      <AdminLinks
+        event={event}
+        calledUpCount={invitees.filter(({ calledUp }) => calledUp).length}
+      />
     </StackScreen>
   );
 }
