@@ -7,6 +7,7 @@ import { asInvitee, FIXTURE } from "./support/events";
 import { COACH, PLAYER, SQUAD, TEAM } from "./support/fixtures";
 import { openApp } from "./support/open-app";
 import { pick } from "./support/pickers";
+import type { Script } from "./support/scripted-backend";
 import { tap } from "./support/tap";
 
 jest.mock("expo-calendar/legacy", () => ({
@@ -86,6 +87,36 @@ describe("the editor's pickers", () => {
     expect(app.callsTo("updateEvent").map(({ body }) => body)).toEqual([
       { startsAt: "2100-01-10T19:00:00.000Z", meetAt: "2100-01-10T18:00:00.000Z", scope: "one" },
     ]);
+  });
+});
+
+describe("deleting an event with unsaved edits", () => {
+  const RECORDS = { lineups: 2, ratings: 0, callups: 0, formations: 0, attendance: 0, answers: 0 };
+
+  async function editAndDelete(script: Script) {
+    await openApp(`${PAGE}/edit`, { script: { getEvent: EVENT, ...script } });
+    await pick("Kickoff", "20:00");
+    await tap("Delete event");
+  }
+
+  test("asks nothing when what would be lost cannot be counted", async () => {
+    await editAndDelete({});
+    expect(await screen.findByText(/^This needs a connection/)).toBeOnTheScreen();
+    expect(screen.queryByText("Delete this event?")).toBeNull();
+  });
+
+  test("still guards the edits when it fails", async () => {
+    await editAndDelete({ countEventRecords: RECORDS });
+    await tap("Delete");
+    await screen.findByText(/^This needs a connection/);
+    await tap("Back");
+    expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
+  });
+
+  test("leaves without a word about them when it works", async () => {
+    await editAndDelete({ countEventRecords: RECORDS, deleteEvent: undefined });
+    await tap("Delete");
+    expect(await screen.findByRole("heading", { name: "Calendar" })).toBeOnTheScreen();
   });
 });
 

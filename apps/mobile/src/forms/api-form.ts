@@ -30,6 +30,8 @@ interface ApiFormOptions<Name extends RouteName, Values extends FieldValues, Res
 
 export interface ApiForm<Values extends FieldValues> extends UseFormReturn<Values> {
   submit: () => Promise<void>;
+  /** Lets the form be left without a question, once its record has been deleted. */
+  release: () => void;
   /** What went wrong, when it concerns no one field. */
   problem: string | undefined;
 }
@@ -59,6 +61,7 @@ export function useApiForm<Name extends RouteName, Values extends FieldValues, R
   const { toBody, onSubmit, onDone, fieldFor = {}, askBeforeLeaving = true } = options;
   const errorText = useErrorText();
   const isSubmitting = useRef(false);
+  const isReleased = useRef(false);
 
   const form = useForm<Values>({
     defaultValues: options.defaultValues as UseFormProps<Values>["defaultValues"],
@@ -79,7 +82,7 @@ export function useApiForm<Name extends RouteName, Values extends FieldValues, R
   useEffect(() => {
     if (isDirty) loadBodyCheck().catch(() => undefined);
   }, [isDirty]);
-  useLeaveGuard(askBeforeLeaving && isDirty, () => isSubmitting.current);
+  useLeaveGuard(askBeforeLeaving && isDirty, () => isSubmitting.current || isReleased.current);
 
   async function save(values: Values): Promise<void> {
     try {
@@ -102,5 +105,9 @@ export function useApiForm<Name extends RouteName, Values extends FieldValues, R
       .finally(() => (isSubmitting.current = false));
   }
 
-  return { ...form, submit, problem: errors.root?.message };
+  function release(): void {
+    isReleased.current = true;
+  }
+
+  return { ...form, submit, release, problem: errors.root?.message };
 }

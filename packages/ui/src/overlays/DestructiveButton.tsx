@@ -3,9 +3,12 @@ import type { ReactNode } from "react";
 import { Button, type ButtonProps } from "../controls/Button";
 import { type Question, useConfirm } from "./OverlayProvider";
 
+/** Its confirming button repeats the button's label, unless it is given another. */
+type Warning = Pick<Question, "title"> & Partial<Question>;
+
 interface DestructiveButtonProps extends Pick<ButtonProps, "label" | "busy" | "compact"> {
-  /** Its confirming button repeats `label`, unless it is given another. */
-  question: Pick<Question, "title"> & Partial<Question>;
+  /** A function fetches it on each press, and resolves to null if it could not. */
+  question: Warning | (() => Promise<Warning | null>);
   onConfirm: () => unknown;
   /** Follows `onConfirm`, unless that resolves to false. */
   onDone?: () => void;
@@ -17,7 +20,9 @@ export function DestructiveButton(props: DestructiveButtonProps): ReactNode {
   const confirm = useConfirm();
 
   async function ask(): Promise<void> {
-    const agreed = await confirm({ confirmLabel: button.label, destructive: true, ...question });
+    const warning = typeof question === "function" ? await question() : question;
+    if (!warning) return;
+    const agreed = await confirm({ confirmLabel: button.label, destructive: true, ...warning });
     if (agreed && (await onConfirm()) !== false) onDone?.();
   }
 

@@ -1,13 +1,13 @@
 import type { EventRecords } from "@fantamates/domain/contract/events/schemas";
-import { Button, useConfirm, useToast } from "@fantamates/ui";
+import { DestructiveButton, useToast } from "@fantamates/ui";
 import { useMutation } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useAction } from "../../../data/actions";
 import { useApi } from "../../../data/api";
 import { useMembership } from "../../../data/membership";
-import { useTeamMutation } from "../../../data/team-queries";
+import { useTeamAction } from "../../../data/team-queries";
+import { useErrorText } from "../../../i18n/error-text";
 import { useFormat } from "../../../i18n/format";
 import { startAfresh } from "../../../shell/navigation";
 import { countInScope, type EventInScope } from "./event-in-scope";
@@ -22,18 +22,18 @@ const RECORD_KINDS = [
 ] as const;
 
 interface DeleteEventProps extends EventInScope {
-  /** Lets the form go, so that leaving does not ask about edits to a deleted event. */
-  onAgreed: () => void;
+  onDeleted: () => void;
 }
 
-export function DeleteEvent({ event, scope, onAgreed }: DeleteEventProps): ReactNode {
+export function DeleteEvent({ event, scope, onDeleted }: DeleteEventProps): ReactNode {
   const { t } = useTranslation();
   const teamId = useMembership().team.id;
   const api = useApi();
   const format = useFormat();
-  const confirm = useConfirm();
+  const errorText = useErrorText();
   const toast = useToast();
-  const remove = useTeamMutation("deleteEvent");
+  const remove = useTeamAction("deleteEvent");
+  const target = { eventId: event.id, query: { scope } };
   const count = countInScope({ event, scope });
 
   function warningOf(records: EventRecords): string {
@@ -49,23 +49,29 @@ export function DeleteEvent({ event, scope, onAgreed }: DeleteEventProps): React
       .join(" ");
   }
 
-  async function askAndDelete(): Promise<void> {
-    const target = { eventId: event.id, query: { scope } };
-    const agreed = await confirm({
+  const asking = useMutation({
+    mutationFn: async () => ({
       title: t("events.delete.title", { count }),
       message: warningOf(await api.countEventRecords({ teamId, ...target })),
       confirmLabel: t("common.delete"),
       cancelLabel: t("events.keep"),
-      destructive: true,
-    });
-    if (!agreed) return;
-    onAgreed();
-    await remove.mutateAsync(target);
+    }),
+    onError: (error) => toast(errorText(error), "bad"),
+  });
+
+  function leave(): void {
+    onDeleted();
     toast(t("events.delete.done", { count }));
     startAfresh("/calendar");
   }
 
-  const { run, isPending } = useAction(useMutation({ mutationFn: askAndDelete }));
-  const label = t("events.delete.action", { count });
-  return <Button variant="destructive" label={label} busy={isPending} onPress={run} />;
+  return (
+    <DestructiveButton
+      label={t("events.delete.action", { count })}
+      busy={asking.isPending || remove.isPending}
+      question={() => asking.mutateAsync().catch(() => null)}
+      onConfirm={() => remove.run(target)}
+      onDone={leave}
+    />
+  );
 }

@@ -63,11 +63,7 @@ function Editor({ event }: { event: EventDetail }): ReactNode {
       )}
       <EventFields form={form} canRepeat={event.following === 0 && event.status === "scheduled"} />
       <CancelEvent event={event} scope={scope} />
-      <DeleteEvent
-        event={event}
-        scope={scope}
-        onAgreed={() => form.reset(form.getValues(), { keepDirtyValues: false })}
-      />
+      <DeleteEvent event={event} scope={scope} onDeleted={form.release} />
     </StackScreen>
   );
 }
