@@ -1,7 +1,7 @@
 import { XStack } from "@tamagui/stacks";
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import type { ViewStyle } from "react-native";
+import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
 import { type Action, Tappable } from "../basics/Tappable";
@@ -49,15 +49,29 @@ export function InputBox({ focused, invalid, disabled, children }: InputBoxProps
   );
 }
 
-interface InputButtonProps extends Action {
+interface ChosenProps {
   text?: string;
   placeholder?: string;
   icon: LucideIcon;
-  expanded: boolean;
   disabled?: boolean;
 }
 
-const buttonStyle: ViewStyle = {
+function Chosen({ text, placeholder, icon, disabled }: ChosenProps): ReactNode {
+  return (
+    <>
+      <Text flex={1} fontSize={inputStyle.fontSize} color={text && !disabled ? "$text" : "$muted"}>
+        {text ?? placeholder}
+      </Text>
+      <Icon icon={icon} size={18} color="muted" />
+    </>
+  );
+}
+
+interface InputButtonProps extends Action, ChosenProps {
+  expanded: boolean;
+}
+
+const chosenStyle: ViewStyle = {
   flex: 1,
   alignSelf: "stretch",
   flexDirection: "row",
@@ -68,23 +82,25 @@ const buttonStyle: ViewStyle = {
 };
 
 /** Stands in an input's box where the value is chosen, not typed. */
-export function InputButton({
-  label,
-  text,
-  placeholder,
-  icon,
-  ...button
-}: InputButtonProps): ReactNode {
+export function InputButton({ label, onPress, expanded, ...chosen }: InputButtonProps): ReactNode {
   return (
-    <Tappable label={text ? `${label}: ${text}` : label} style={buttonStyle} {...button}>
-      <Text
-        flex={1}
-        fontSize={inputStyle.fontSize}
-        color={text && !button.disabled ? "$text" : "$muted"}
-      >
-        {text ?? placeholder}
-      </Text>
-      <Icon icon={icon} size={18} color="muted" />
+    <Tappable
+      label={chosen.text ? `${label}: ${chosen.text}` : label}
+      expanded={expanded}
+      disabled={chosen.disabled}
+      onPress={onPress}
+      style={chosenStyle}
+    >
+      <Chosen {...chosen} />
     </Tappable>
+  );
+}
+
+/** Shows a value over the input that holds it, which still takes the taps and the focus. */
+export function InputCover(chosen: ChosenProps): ReactNode {
+  return (
+    <View aria-hidden style={[chosenStyle, StyleSheet.absoluteFill, { pointerEvents: "none" }]}>
+      <Chosen {...chosen} />
+    </View>
   );
 }
