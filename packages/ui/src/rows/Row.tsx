@@ -10,6 +10,7 @@ import { Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import { ROW_HEIGHT, space } from "../theme/measures";
 import { useColors } from "../theme/ui-context";
+import { useTitleRoom } from "./use-title-room";
 
 export interface RowContentProps {
   title: string;
@@ -44,33 +45,50 @@ export const rowStyle: ViewStyle = {
   paddingVertical: 9,
 };
 
+// What an avatar or a date takes at the start of a row, and what an icon does.
+const LEADING_WIDTH = 36 + space.md;
+const ICON_WIDTH = 20 + space.md;
+
 // Lists draw rows by the dozen, and a plain view costs a fraction of a Tamagui stack.
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center" },
-  words: { flex: 1, gap: 2 },
+  // What stands beside the words moves beneath them, rather than break one of them.
+  wrapping: { flexWrap: "wrap" },
+  beside: { flex: 1, columnGap: space.md, rowGap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
   subtitle: { flexWrap: "wrap", columnGap: 6, rowGap: 3 },
-  trailing: { flexWrap: "wrap", gap: space.sm, justifyContent: "flex-end", maxWidth: "42%" },
-  withControl: { paddingRight: space.lg },
+  trailing: { gap: space.sm, flexShrink: 1 },
+  control: { marginLeft: "auto", paddingRight: space.lg, paddingVertical: 6 },
   below: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });
 
 export function RowContent(props: RowContentProps): ReactNode {
   const { title, subtitle, icon, leading, trailing, destructive } = props;
+  const room = useTitleRoom(title);
+  const words = (
+    <View style={[styles.words, !!trailing && { flexBasis: room.width }]}>
+      <Text variant="strong" color={destructive ? "$bad" : "$text"} numberOfLines={room.lines}>
+        {title}
+      </Text>
+      {subtitle && typeof subtitle === "string" ? (
+        <Text variant="caption">{subtitle}</Text>
+      ) : (
+        !!subtitle && <View style={[styles.line, styles.subtitle]}>{subtitle}</View>
+      )}
+    </View>
+  );
   return (
     <>
       {icon && <Icon icon={icon} color={destructive ? "bad" : "muted"} />}
       {leading}
-      <View style={styles.words}>
-        <Text variant="strong" color={destructive ? "$bad" : "$text"} numberOfLines={3}>
-          {title}
-        </Text>
-        {subtitle && typeof subtitle === "string" ? (
-          <Text variant="caption">{subtitle}</Text>
-        ) : (
-          !!subtitle && <View style={[styles.line, styles.subtitle]}>{subtitle}</View>
-        )}
-      </View>
-      {trailing ? <View style={[styles.line, styles.trailing]}>{trailing}</View> : null}
+      {trailing ? (
+        <View style={[styles.line, styles.wrapping, styles.beside]}>
+          {words}
+          <View style={[styles.line, styles.wrapping, styles.trailing]}>{trailing}</View>
+        </View>
+      ) : (
+        words
+      )}
     </>
   );
 }
@@ -78,7 +96,14 @@ export function RowContent(props: RowContentProps): ReactNode {
 export function Row(props: RowProps): ReactNode {
   const { control, below, onPress, chevron, highlight, expanded, checked, label, ...shown } = props;
   const colors = useColors();
-  const style = [rowStyle, { flex: 1 }];
+  const { width } = useTitleRoom(shown.title);
+  const start = space.lg + (shown.leading ? LEADING_WIDTH : 0) + (shown.icon ? ICON_WIDTH : 0);
+  const style = [
+    rowStyle,
+    control
+      ? { flexGrow: 1, flexShrink: 1, flexBasis: start + width + space.xs, paddingRight: space.xs }
+      : { flex: 1 },
+  ];
   const content = (
     <>
       <RowContent {...shown} />
@@ -88,7 +113,7 @@ export function Row(props: RowProps): ReactNode {
   );
   return (
     <View style={highlight && { backgroundColor: colors.own }}>
-      <View style={[styles.line, !!control && styles.withControl]}>
+      <View style={[styles.line, !!control && styles.wrapping]}>
         {onPress ? (
           <Tappable
             role={checked === undefined ? "button" : "checkbox"}
@@ -105,7 +130,7 @@ export function Row(props: RowProps): ReactNode {
             {content}
           </View>
         )}
-        {control}
+        {control ? <View style={[styles.line, styles.control]}>{control}</View> : null}
       </View>
       {below ? <View style={styles.below}>{below}</View> : null}
     </View>
