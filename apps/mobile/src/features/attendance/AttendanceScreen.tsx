@@ -8,6 +8,7 @@ import {
   GroupedList,
   MainAction,
   Text,
+  useIsCramped,
 } from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
@@ -76,6 +77,9 @@ function LoadedAttendance({ sheet }: { sheet: AttendanceSheet }): ReactNode {
   const errorText = useErrorText();
   const { training, members } = sheet;
   const register = useRegister(sheet);
+  const isCramped = useIsCramped();
+  const tools = <RegisterTools members={members} register={register} />;
+  const refusal = register.refusal && <Banner tone="bad" message={errorText(register.refusal)} />;
 
   function whyBlocked(): string | null {
     if (training.cancelled) return t("errors.attendance_training_cancelled");
@@ -88,7 +92,7 @@ function LoadedAttendance({ sheet }: { sheet: AttendanceSheet }): ReactNode {
       title={t("attendance.title")}
       subtitle={dotted(useFormat().dayAndTime(training.startsAt), training.place)}
       backTo={`/event/${training.id}`}
-      top={<RegisterTools members={members} register={register} />}
+      top={!isCramped && tools}
       footer={
         <MainAction
           label={t("attendance.save")}
@@ -103,7 +107,16 @@ function LoadedAttendance({ sheet }: { sheet: AttendanceSheet }): ReactNode {
         sections={[{ key: "members", data: members }]}
         keyOf={({ id }) => id}
         renderItem={(member) => <AttendeeRow member={member} register={register} />}
-        above={register.refusal && <Banner tone="bad" message={errorText(register.refusal)} />}
+        above={
+          isCramped ? (
+            <>
+              {refusal}
+              {tools}
+            </>
+          ) : (
+            refusal
+          )
+        }
         below={<WayBack eventId={training.id} register={register} />}
         onRefresh={useRefresh()}
       />

@@ -1,6 +1,16 @@
 import { EVENT_TYPES } from "@fantamates/domain/rules/event-status";
 import { monthOf, plusMonths, weeksOf } from "@fantamates/domain/rules/months";
-import { Button, Icon, IconButton, space, TAP, Text, XStack, YStack } from "@fantamates/ui";
+import {
+  Button,
+  CONFINED_TEXT_SCALE,
+  Icon,
+  IconButton,
+  space,
+  TAP,
+  Text,
+  XStack,
+  YStack,
+} from "@fantamates/ui";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
@@ -84,6 +94,7 @@ export function MonthGrid(props: MonthGridProps): ReactNode {
               color="$muted"
               textAlign="center"
               numberOfLines={1}
+              maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
             >
               {calendarDate(date, "EEE")}
             </Text>

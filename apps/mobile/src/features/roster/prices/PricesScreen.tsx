@@ -1,6 +1,6 @@
 import type { ListedPlayer } from "@fantamates/domain/contract/roster/schemas";
 import { LIMITS } from "@fantamates/domain/rules/limits";
-import { GroupedList, MainAction, Text } from "@fantamates/ui";
+import { GroupedList, MainAction, Text, useIsCramped } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -50,6 +50,7 @@ function PriceRow({ player, storedCost, onChange }: PriceRowProps): ReactNode {
 
 export function PricesScreen(): ReactNode {
   const { t } = useTranslation();
+  const isCramped = useIsCramped();
   const query = useTeamQuery("getPriceList");
   const stored = query.data?.players ?? [];
   const storedCosts = new Map(stored.map(({ id, cost }) => [id, cost]));
@@ -64,8 +65,10 @@ export function PricesScreen(): ReactNode {
           { key: "locked", title: t("roster.prices.locked"), data: locked },
         ]
       : [{ key: "players", data: players }];
+  const summary = <BudgetSummary players={players} />;
   const tools = (
     <>
+      {isCramped && summary}
       {locked.length > 0 && <LockNotice />}
       {canEdit && <SuggestPrices players={players} onSuggest={edit} />}
     </>
@@ -77,7 +80,7 @@ export function PricesScreen(): ReactNode {
       subtitle={t("roster.prices.subtitle")}
       backTo="/manage"
       scroll={false}
-      top={players.length > 0 && <BudgetSummary players={players} />}
+      top={players.length > 0 && !isCramped && summary}
       footer={
         canEdit && <MainAction label={t("roster.prices.save")} onPress={save} busy={isSaving} />
       }
