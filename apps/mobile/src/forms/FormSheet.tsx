@@ -1,11 +1,11 @@
-import { MainAction, Sheet } from "@fantamates/ui";
+import { Sheet } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import type { ApiForm } from "./api-form";
-import { FormProblem } from "./fields";
 import { useAskToDiscard } from "./leave-guard";
+import { SubmitButton } from "./SubmitButton";
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
@@ -36,15 +36,8 @@ export function FormSheet<Values extends FieldValues>({
       open
       title={title}
       onClose={() => void close()}
-      footer={
-        <MainAction
-          label={submitLabel ?? t("common.save")}
-          busy={isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      footer={<SubmitButton form={form} label={submitLabel ?? t("common.save")} />}
     >
-      <FormProblem form={form} />
       {children}
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import type { Member } from "@fantamates/domain/contract/roster/member";
 import { DEFAULT_ROLE } from "@fantamates/domain/rules/roles";
-import { Button, MainAction, Row, RowGroup, Section } from "@fantamates/ui";
+import { Button, Row, RowGroup, Section } from "@fantamates/ui";
 import { router } from "expo-router";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import QrCode from "lucide-react-native/icons/qr-code";
@@ -10,7 +10,8 @@ import { useTranslation } from "react-i18next";
 import { useTeamMutation, useTeamQuery } from "../../data/team-queries";
 import { newId } from "../../device/ids";
 import { useApiForm } from "../../forms/api-form";
-import { FormProblem, FormSegmentedField, FormTextField } from "../../forms/fields";
+import { FormSegmentedField, FormTextField } from "../../forms/fields";
+import { SubmitButton } from "../../forms/SubmitButton";
 import { goBack } from "../../shell/navigation";
 import { StackScreen } from "../../shell/StackScreen";
 import { MemberAvatar } from "./MemberAvatar";
@@ -87,15 +88,8 @@ export function AddPlayersScreen(): ReactNode {
       subtitle={count === undefined ? undefined : t("roster.add.soFar", { count })}
       backTo="/manage/roster"
       action={<Button compact variant="quiet" label={t("common.done")} onPress={finish} />}
-      footer={
-        <MainAction
-          label={t("roster.add.action")}
-          onPress={form.submit}
-          busy={form.formState.isSubmitting}
-        />
-      }
+      footer={<SubmitButton form={form} label={t("roster.add.action")} />}
     >
-      <FormProblem form={form} />
       <FormTextField
         control={form.control}
         name="name"

@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { useSession } from "../../../state/session";
 import { AccountField } from "../AccountField";
 import { EntranceScreen } from "../entrance/EntranceScreen";
 import { OtherWayIn } from "../entrance/OtherWayIn";
-import { SubmitButton } from "../entrance/SubmitButton";
 
 export function ConfirmWithPassword({ token }: { token: string }): ReactNode {
   const { t } = useTranslation();

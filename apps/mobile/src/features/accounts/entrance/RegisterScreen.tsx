@@ -6,13 +6,13 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { useSession } from "../../../state/session";
 import { InvitationNote } from "../../teams/invites/InvitationNote";
 import { AccountField } from "../AccountField";
 import { openEmailLink } from "./carried-address";
 import { EntranceScreen } from "./EntranceScreen";
 import { OtherWayIn } from "./OtherWayIn";
-import { SubmitButton } from "./SubmitButton";
 
 export function RegisterScreen(): ReactNode {
   const { t } = useTranslation();

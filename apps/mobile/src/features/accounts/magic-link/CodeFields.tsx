@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 
 import type { Action } from "../../../data/actions";
 import type { ApiForm } from "../../../forms/api-form";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { AccountField } from "../AccountField";
-import { SubmitButton } from "../entrance/SubmitButton";
 
 interface CodeFieldsProps {
   form: ApiForm<{ code: string }>;

@@ -5,12 +5,12 @@ import { useTranslation } from "react-i18next";
 
 import { useApi } from "../../../data/api";
 import { useApiForm } from "../../../forms/api-form";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { goBack } from "../../../shell/navigation";
 import { useSession } from "../../../state/session";
 import { AccountField } from "../AccountField";
 import { useCarriedAddress } from "../entrance/carried-address";
 import { EntranceScreen } from "../entrance/EntranceScreen";
-import { SubmitButton } from "../entrance/SubmitButton";
 import { CodeForm } from "./CodeForm";
 import { stopOnTheWay } from "./magic-sign-in";
 

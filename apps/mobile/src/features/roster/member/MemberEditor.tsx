@@ -1,18 +1,14 @@
 import type { RosterMember } from "@fantamates/domain/contract/roster/schemas";
 import { LIMITS } from "@fantamates/domain/rules/limits";
-import { MainAction, RowGroup, useToast } from "@fantamates/ui";
+import { RowGroup, useToast } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
 import { useTeamMutation } from "../../../data/team-queries";
 import { useApiForm } from "../../../forms/api-form";
-import {
-  FormProblem,
-  FormSegmentedField,
-  FormSwitchRow,
-  FormTextField,
-} from "../../../forms/fields";
+import { FormSegmentedField, FormSwitchRow, FormTextField } from "../../../forms/fields";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { typedNumber } from "../../../forms/typed-number";
 import { startAfresh, useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
@@ -48,16 +44,7 @@ export function MemberEditor({ member }: { member: RosterMember }): ReactNode {
     <StackScreen
       title={name}
       backTo="/manage/roster"
-      footer={
-        <>
-          <FormProblem form={form} />
-          <MainAction
-            label={t("common.save")}
-            onPress={form.submit}
-            busy={formState.isSubmitting}
-          />
-        </>
-      }
+      footer={<SubmitButton form={form} label={t("common.save")} />}
     >
       <ProfileLink member={member} />
       {!hasAccount && (

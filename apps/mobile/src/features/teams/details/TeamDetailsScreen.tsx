@@ -1,6 +1,6 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { BodyInput } from "@fantamates/domain/contract/calls";
-import { Button, MainAction, type Option, useConfirm, useToast } from "@fantamates/ui";
+import { Button, type Option, useConfirm, useToast } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,8 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useTeamMutation, useTeamQuery } from "../../../data/team-queries";
 import { useApiForm } from "../../../forms/api-form";
-import { FormChoiceField, FormProblem, FormTextField } from "../../../forms/fields";
+import { FormChoiceField, FormTextField } from "../../../forms/fields";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { useCloseScreen } from "../../../shell/navigation";
 import { QueryView } from "../../../shell/QueryView";
 import { StackScreen } from "../../../shell/StackScreen";
@@ -57,17 +58,14 @@ export function TeamDetailsScreen(): ReactNode {
     },
     fieldFor: { season_label_taken: "season", currency_has_amounts: "currency" },
   });
-  const { control, formState } = form;
+  const { control } = form;
 
   return (
     <StackScreen
       title={t("teams.details")}
       backTo="/manage"
-      footer={
-        <MainAction label={t("common.save")} onPress={form.submit} busy={formState.isSubmitting} />
-      }
+      footer={<SubmitButton form={form} label={t("common.save")} />}
     >
-      <FormProblem form={form} />
       <FormTextField control={control} name="name" label={t("teams.fields.name")} />
       <FormTextField
         control={control}

@@ -1,6 +1,6 @@
 import type { GameSettings } from "@fantamates/domain/rules/settings";
 import { slotTotal } from "@fantamates/domain/rules/team-setup";
-import { MainAction, Text, useToast } from "@fantamates/ui";
+import { Text, useToast } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { FormProvider, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useTeamMutation } from "../../../data/team-queries";
 import { type ApiForm, useApiForm } from "../../../forms/api-form";
-import { FormProblem } from "../../../forms/fields";
+import { SubmitButton } from "../../../forms/SubmitButton";
 import { useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
 import { LockNotice } from "../lock/LockNotice";
@@ -21,15 +21,11 @@ function SaveSettings({ form }: { form: ApiForm<GameSettings> }): ReactNode {
   const [size, roleSlots] = useWatch({ control: form.control, name: ["lineupSize", "roleSlots"] });
   const slots = slotTotal(roleSlots);
   return (
-    <>
-      <FormProblem form={form} />
-      <MainAction
-        label={t("settings.save")}
-        blockedBy={slots === size ? null : t("errors.slots_do_not_add_up", { slots, size })}
-        busy={form.formState.isSubmitting}
-        onPress={form.submit}
-      />
-    </>
+    <SubmitButton
+      form={form}
+      label={t("settings.save")}
+      blockedBy={slots === size ? null : t("errors.slots_do_not_add_up", { slots, size })}
+    />
   );
 }
 
