@@ -241,7 +241,8 @@ test("locked settings reopen with a transfer window, once the unrated match is o
   await club.addMatch(inHours(-20), "Bar Sport");
 
   await openAs(coach, "/manage/settings");
-  await expect(button(page, "Increase Budget")).toBeDisabled();
+  await expect(shown(page, "Locked at kickoff")).toBeVisible();
+  await expect(button(page, "Increase Budget")).toBeHidden();
   await button(page, "Open a transfer window").click();
   await expect(button(page, "Open the window")).toBeDisabled();
   await button(page, "Cancel match").click();

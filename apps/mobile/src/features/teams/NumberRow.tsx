@@ -1,4 +1,4 @@
-import { Row, type RowProps, Stepper, YStack } from "@fantamates/ui";
+import { Figure, Row, type RowProps, Stepper, YStack } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 
 import { useFormat } from "../../i18n/format";
@@ -16,14 +16,16 @@ const STEPPER_WIDTH = 110;
 
 /** A number that is stepped beside its name, or typed after a tap on the row. */
 export function NumberRow(props: NumberRowProps): ReactNode {
-  const { value, onChange, range, stride, show, disabled, ...row } = props;
   const format = useFormat();
+  const { value, onChange, range, stride, show = format.number, disabled, ...row } = props;
   const [isTyping, setTyping] = useState(false);
+  if (disabled) return <Row {...row} trailing={<Figure value={show(value)} />} />;
+
   return (
     <>
       <Row
         {...row}
-        onPress={disabled ? undefined : () => setTyping(true)}
+        onPress={() => setTyping(true)}
         control={
           <YStack minWidth={STEPPER_WIDTH}>
             <Stepper
@@ -33,8 +35,7 @@ export function NumberRow(props: NumberRowProps): ReactNode {
               min={range.min}
               max={range.max}
               step={stride ?? range.step}
-              format={show ?? format.number}
-              disabled={disabled}
+              format={show}
             />
           </YStack>
         }
