@@ -27,6 +27,7 @@ test("the keyboard works tabs, fields, switches and a question", async ({ page, 
   const repeat = page.getByRole("switch", { name: "Repeat every week" });
   await tabTo(repeat, "Space");
   await expect(repeat).toBeChecked();
+  await expect(page.getByText("3 Mar 2099")).toBeVisible();
   const place = page.getByRole("textbox", { name: "Place" });
   await tabTo(place, ..."Park".split(""));
 

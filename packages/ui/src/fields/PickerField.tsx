@@ -37,6 +37,7 @@ export function PickerField(props: PickerFieldProps): ReactNode {
         <InputButton
           label={label}
           text={toText(mode, value, locale)}
+          placeholder={props.placeholder}
           icon={PICKER_ICONS[mode]}
           expanded={open}
           disabled={disabled}

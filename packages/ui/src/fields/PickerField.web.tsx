@@ -48,6 +48,7 @@ export function PickerField(props: PickerFieldProps): ReactNode {
           {!focused && (
             <InputCover
               text={toText(mode, value, locale)}
+              placeholder={props.placeholder}
               icon={PICKER_ICONS[mode]}
               disabled={disabled}
             />

@@ -6,6 +6,7 @@ export interface DateTimeFieldProps extends FieldProps {
   onChange: (value: string) => void;
   /** Offers a button that empties the field. */
   optional?: boolean;
+  placeholder?: string;
   disabled?: boolean;
 }
 

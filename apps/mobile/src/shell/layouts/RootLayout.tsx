@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
 import { useSignOutSync } from "../../data/sync/sign-out-sync";
+import { useLoadedLanguage } from "../../i18n/language";
 import { useOptionalAccount } from "../../state/runtime";
 import { AccountChores } from "../AccountChores";
 import { BackBeforeExit } from "../BackBeforeExit";
@@ -32,7 +33,8 @@ function Screens(): ReactNode {
 }
 
 export function RootLayout(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const { dateLocale } = useLoadedLanguage();
   const labels = useMemo(
     (): UiLabels => ({
       ...t("common.controls", { returnObjects: true }),
@@ -43,7 +45,7 @@ export function RootLayout(): ReactNode {
     [t],
   );
   return (
-    <UiProvider locale={i18n.language} labels={labels}>
+    <UiProvider locale={dateLocale.code} labels={labels}>
       <Screens />
     </UiProvider>
   );

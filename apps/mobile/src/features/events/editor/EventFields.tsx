@@ -65,6 +65,7 @@ export function EventFields({ form, canRepeat }: EventFieldsProps): ReactNode {
           control={control}
           name="meetTime"
           label={t("events.fields.meetTime")}
+          placeholder={optional}
           optional
         />
       </FieldRow>
