@@ -118,6 +118,7 @@ test("a past match is left out until it is ticked, and then asked about", async 
 
 test("an export goes to the share sheet as a file that Excel reads", async () => {
   await openApp("/manage/export", { script: { exportFees: "Name,Due" } });
+  await screen.findByRole("button", { name: /^Season: \d+/ });
   await tap("Export Fees");
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 

@@ -75,24 +75,20 @@ function ExportRow({ file, season }: ExportRowProps): ReactNode {
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { team } = useMembership();
-  const seasons = useTeamQuery("listSeasons").data?.seasons ?? [];
-  const [seasonId, setSeasonId] = useState(useViewedSeason().season?.id);
-  const season = seasons.find(({ id }) => id === seasonId) ?? {
-    id: team.seasonId,
-    label: team.season,
-  };
+  const viewed = useViewedSeason().season ?? { id: team.seasonId, label: team.season };
+  const seasons = useTeamQuery("listSeasons").data?.seasons ?? [viewed];
+  const [seasonId, setSeasonId] = useState(viewed.id);
+  const season = seasons.find(({ id }) => id === seasonId) ?? viewed;
 
   return (
     <StackScreen title={t("exports.title")} subtitle={team.name} backTo="/manage">
       <Text color="$muted">{t("exports.intro")}</Text>
-      {seasons.length > 1 && (
-        <ChoiceField
-          label={t("exports.season")}
-          options={seasons.map(({ id, label }) => ({ value: id, label }))}
-          value={season.id}
-          onChange={setSeasonId}
-        />
-      )}
+      <ChoiceField
+        label={t("exports.season")}
+        options={seasons.map(({ id, label }) => ({ value: id, label }))}
+        value={season.id}
+        onChange={setSeasonId}
+      />
       {SECTIONS.map(({ name, files }) => (
         <Section key={name} title={t(`exports.${name}`)}>
           <RowGroup>
