@@ -58,6 +58,12 @@ test("the reminder names the silent, links to the event and holds no reason", as
   ]);
 });
 
+test("a cancelled event waits for no answers, and offers admins no call-up", async () => {
+  await openApp(PAGE, { script: { getEvent: { ...EVENT, status: "cancelled" } } });
+  expect(await screen.findByText("0 in · 1 out")).toBeOnTheScreen();
+  expect(screen.queryByText("For admins")).toBeNull();
+});
+
 describe("the editor's pickers", () => {
   test("give a time on the team's clock, and one that the clocks skip is refused", async () => {
     const app = await openApp("/event/new?type=training", {

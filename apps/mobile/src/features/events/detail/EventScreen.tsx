@@ -11,6 +11,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useRefresh } from "../../../data/refresh";
 import { useErrorText } from "../../../i18n/error-text";
+import { dotted } from "../../../i18n/phrases";
 import { StackScreen } from "../../../shell/StackScreen";
 import { ReasonRow } from "../../availability/ReasonRow";
 import { useAnswer, useIsOpenToAnswers, useLatestAnswers } from "../../availability/use-answer";
@@ -53,11 +54,11 @@ function EventPage({ event }: { event: EventDetail }): ReactNode {
         <Row
           icon={Users}
           title={t("availability.title")}
-          subtitle={[
+          subtitle={dotted(
             t("availability.inCount", { count: groups.in.length }),
             t("availability.outCount", { count: groups.out.length }),
-            t("availability.silentCount", { count: groups.silent.length }),
-          ].join(" · ")}
+            isOpen && t("availability.silentCount", { count: groups.silent.length }),
+          )}
           chevron
           onPress={() => router.push(`/event/${event.id}/answers`)}
         />
