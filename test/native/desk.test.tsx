@@ -68,6 +68,14 @@ describe("Manage", () => {
     expect(await screen.findByText("Gigi Ferri")).toBeOnTheScreen();
   });
 
+  test("leads a new team through getting ready", async () => {
+    const setup = { hasMatch: false, hasTeammates: false, upcomingEvents: 0, unratedMatches: [] };
+    const getTeamSetup = { ...setup, players: [COACH] };
+    await openApp("/manage", { script: { getTodos: NO_TODOS, getTeamSetup } });
+    expect(await screen.findByText("Get ready")).toBeOnTheScreen();
+    expect(screen.queryByText("Nothing needs you now")).toBeNull();
+  });
+
   test("says so when nothing waits", async () => {
     await openApp("/manage", { script: { getTodos: NO_TODOS } });
     expect(await screen.findByText("Nothing needs you now")).toBeOnTheScreen();
@@ -86,6 +94,13 @@ test("Fees shows what is collected and who still owes, and a row opens that fee"
 
 describe("a member's fee", () => {
   const address = `/manage/fees/${PLAYER.id}`;
+
+  test("leads to the season that is still owed, once this one is paid", async () => {
+    const getFee = { ...FEE, ...feeBalance("50.00", "50.00") };
+    const app = await openApp(address, { script: { getFee } });
+    await tap("Settle 2025/26");
+    expect(app.callsTo("getFee").at(-1)).toMatchObject({ query: { seasonId: uuid(30) } });
+  });
 
   test("keeps a payment that could not be sent, and sends it again under the same id", async () => {
     const app = await openApp(address, { script: { getFee: FEE } });

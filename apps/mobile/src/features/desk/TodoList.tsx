@@ -18,6 +18,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
 import { Eyebrow } from "../matches/Eyebrow";
+import { GetReadyCard } from "../teams/get-ready/GetReadyCard";
 import { type TodoItem, todoItems } from "./todo-items";
 
 function FirstTodo({ item }: { item: TodoItem }): ReactNode {
@@ -57,7 +58,7 @@ function NothingToDo(): ReactNode {
 export function TodoList({ todos }: { todos: Todos }): ReactNode {
   const { t } = useTranslation();
   const [first, ...others] = todoItems(todos, t, useFormat());
-  if (!first) return <NothingToDo />;
+  if (!first) return <GetReadyCard whenReady={<NothingToDo />} />;
   return (
     <>
       <FirstTodo item={first} />

@@ -1,7 +1,6 @@
 import type { MemberFee } from "@fantamates/domain/contract/fees/schemas";
-import { MainAction, Skeleton, Text, Wrap } from "@fantamates/ui";
+import { Skeleton, Text, Wrap } from "@fantamates/ui";
 import { useLocalSearchParams } from "expo-router";
-import Plus from "lucide-react-native/icons/plus";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -15,6 +14,7 @@ import { AmountDueSheet } from "./AmountDueSheet";
 import { Arrears } from "./Arrears";
 import { BalanceCard } from "./BalanceCard";
 import { progressText } from "./fee-text";
+import { FeeAction, type FeeSheet } from "./FeeAction";
 import { FeeControls } from "./FeeControls";
 import { FeeBadge } from "./FeeStatus";
 import { Payments } from "./Payments";
@@ -45,21 +45,15 @@ export function MemberFeeScreen(): ReactNode {
   const { isAdmin } = useMembership().member;
   const { memberId, seasonId } = useLocalSearchParams<{ memberId: string; seasonId?: string }>();
   const query = useTeamQuery("getFee", { memberId, query: { seasonId } });
-  const [sheet, setSheet] = useState<"amount" | "payment">();
+  const [sheet, setSheet] = useState<FeeSheet>();
   const closeSheet = (): void => setSheet(undefined);
   const { data } = query;
-  const mainAction =
-    data?.amountDue === null ? (
-      <MainAction label={t("fees.setAmount")} onPress={() => setSheet("amount")} />
-    ) : (
-      <MainAction icon={Plus} label={t("fees.payments.add")} onPress={() => setSheet("payment")} />
-    );
 
   return (
     <StackScreen
       title={data?.member.name ?? t("fees.seasonFee")}
       subtitle={data && t("fees.ofSeason", { season: data.season.label })}
-      footer={data && isAdmin && mainAction}
+      footer={data && isAdmin && <FeeAction fee={data} onOpen={setSheet} />}
       backTo={isAdmin ? "/manage/fees" : "/profile"}
       onRefresh={useRefresh()}
     >

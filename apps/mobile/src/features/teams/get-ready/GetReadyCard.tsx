@@ -106,20 +106,18 @@ function PlaysTooRow(): ReactNode {
 }
 
 /** Leads an admin to a playable game, and comes back whenever no valid lineup exists. */
-export function GetReadyCard(): ReactNode {
+export function GetReadyCard({ whenReady }: { whenReady?: ReactNode }): ReactNode {
   const { team, member } = useMembership();
   const { data: setup } = useTeamQuery("getTeamSetup", {}, { enabled: member.isAdmin });
   const steps = setup ? setupSteps(setup, team) : [];
   const open = steps.filter((step) => !step.done);
   const isUnderWay = team.settingsLocked;
   if (open.length === 0) {
+    if (isUnderWay || setup?.hasTeammates !== false) return whenReady;
     return (
-      setup?.hasTeammates === false &&
-      !isUnderWay && (
-        <RowGroup>
-          <InviteRow isLastStep />
-        </RowGroup>
-      )
+      <RowGroup>
+        <InviteRow isLastStep />
+      </RowGroup>
     );
   }
 
