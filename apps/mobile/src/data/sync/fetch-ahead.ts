@@ -38,6 +38,7 @@ function* neededAtThePitch(
   for (const { id: matchId } of [...nextMatch, ...unratedMatch]) {
     yield teamQuery(viewer, "getLineupBuilder", { matchId });
     yield teamQuery(viewer, "getMatch", { matchId });
+    yield teamQuery(viewer, "getEvent", { eventId: matchId });
     if (isAdmin) yield teamQuery(viewer, "getRatingsSheet", { matchId });
     if (isAdmin) yield teamQuery(viewer, "getCallupSheet", { matchId });
   }
