@@ -1,4 +1,4 @@
-import { Button, GroupedList, IconButton, useConfirm, XStack } from "@fantamates/ui";
+import { type Action, GroupedList, IconButton, useConfirm } from "@fantamates/ui";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { type ComponentType, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -24,27 +24,26 @@ interface ImportReviewProps<Values> extends ImportActionProps<Values> {
   children: ReactNode;
 }
 
-function TickAll<Values>({ readable, ticked, tickAll }: ImportLines<Values>): ReactNode {
+function useTickAll<Values>({
+  readable,
+  ticked,
+  tickAll,
+}: ImportLines<Values>): Action | undefined {
   const { t } = useTranslation();
   const tickable = readable.filter(({ isKnown }) => !isKnown).length;
-  if (tickable <= ROWS_TICKED_BY_HAND) return null;
+  if (tickable <= ROWS_TICKED_BY_HAND) return undefined;
   const areAllTicked = ticked.length >= tickable;
-  return (
-    <XStack justifyContent="flex-end">
-      <Button
-        compact
-        variant="quiet"
-        label={t(areAllTicked ? "imports.tickNone" : "imports.tickAll")}
-        onPress={() => tickAll(!areAllTicked)}
-      />
-    </XStack>
-  );
+  return {
+    label: t(areAllTicked ? "imports.tickNone" : "imports.tickAll"),
+    onPress: () => tickAll(!areAllTicked),
+  };
 }
 
 export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNode {
   const { subject, source, lines, viewOf, Editor, children } = props;
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const tickAll = useTickAll(lines);
   const [editing, setEditing] = useState<ImportLine<Values> | null>(null);
 
   async function startAgain(): Promise<void> {
@@ -73,12 +72,7 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
       footer={<ImportAction {...props} />}
     >
       <GroupedList
-        above={
-          <>
-            {children}
-            <TickAll {...lines} />
-          </>
-        }
+        above={children}
         sections={[
           {
             key: "toFix",
@@ -88,6 +82,7 @@ export function ImportReview<Values>(props: ImportReviewProps<Values>): ReactNod
           {
             key: "read",
             title: t("imports.toCheck", { rows: lines.readable.length }),
+            action: tickAll,
             data: lines.readable,
           },
         ]}

@@ -55,7 +55,7 @@ export function LineRow({
 
   return (
     <YStack>
-      <XStack alignItems="center" paddingRight={space.xs}>
+      <XStack alignItems="center">
         <YStack flex={1}>
           {line.isKnown ? (
             <Row {...shown} />
@@ -63,7 +63,13 @@ export function LineRow({
             <CheckRow {...shown} value={line.ticked} onChange={onTick} />
           )}
         </YStack>
-        <IconButton icon={Pencil} label={t("imports.edit", { row: line.row })} onPress={onEdit} />
+        <IconButton
+          icon={Pencil}
+          size={18}
+          color="muted"
+          label={t("imports.edit", { row: line.row })}
+          onPress={onEdit}
+        />
       </XStack>
       {line.ticked && question ? (
         <YStack gap={space.sm} paddingHorizontal={space.lg} paddingBottom={space.lg}>
