@@ -33,6 +33,7 @@ export { DateBlock } from "./rows/DateBlock";
 export { Figure } from "./rows/Figure";
 export { GroupedList } from "./rows/GroupedList";
 export { Row, type RowProps } from "./rows/Row";
+export { useTitleRoom } from "./rows/use-title-room";
 export { RowGroup } from "./rows/RowGroup";
 export { CheckRow, SwitchRow } from "./rows/ToggleRow";
 

@@ -74,7 +74,7 @@ export const Button = memoControl(function Button(props: ButtonProps): ReactNode
         fontFamily="$bold"
         color={`$${ink}`}
         textAlign="center"
-        maxFontSizeMultiplier={compact ? CONFINED_TEXT_SCALE : undefined}
+        maxFontSizeMultiplier={compact || grow ? CONFINED_TEXT_SCALE : undefined}
       >
         {label}
       </Text>

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   beside: { flex: 1, columnGap: space.md, rowGap: space.xs },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
   subtitle: { flexWrap: "wrap", columnGap: 6, rowGap: 3 },
-  trailing: { gap: space.sm, flexShrink: 1 },
+  trailing: { marginLeft: "auto", justifyContent: "flex-end", gap: space.sm, flexShrink: 1 },
   control: { marginLeft: "auto", paddingRight: space.lg, paddingVertical: 6 },
   below: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.lg },
 });
@@ -101,7 +101,7 @@ export function Row(props: RowProps): ReactNode {
   const style = [
     rowStyle,
     control
-      ? { flexGrow: 1, flexShrink: 1, flexBasis: start + width + space.xs, paddingRight: space.xs }
+      ? { flexGrow: 1, flexShrink: 1, flexBasis: start + width + space.sm, paddingRight: space.sm }
       : { flex: 1 },
   ];
   const content = (

@@ -1,5 +1,15 @@
 import type { SidesPlayer } from "@fantamates/domain/contract/sides/schemas";
-import { Card, Icon, space, Tappable, Text, Wrap, XStack, YStack } from "@fantamates/ui";
+import {
+  Card,
+  CONFINED_TEXT_SCALE,
+  Icon,
+  space,
+  Tappable,
+  Text,
+  Wrap,
+  XStack,
+  YStack,
+} from "@fantamates/ui";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import ArrowRight from "lucide-react-native/icons/arrow-right";
 import type { ReactNode } from "react";
@@ -31,7 +41,7 @@ function PlayerCard({ player: { name, role, form }, side, onPress }: PlayerCardP
       style={{ flexGrow: 1 }}
     >
       <Card flexGrow={1} gap={space.xs} padding={space.md} justifyContent="space-between">
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" maxFontSizeMultiplier={CONFINED_TEXT_SCALE}>
           {name}
         </Text>
         <XStack alignItems="center">

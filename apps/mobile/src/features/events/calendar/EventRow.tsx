@@ -33,7 +33,7 @@ export function EventRow({ event, compact }: EventRowProps): ReactNode {
       leading={<DateBlock day={pattern(startsAt, "d")} month={pattern(startsAt, "MMM")} />}
       subtitle={
         <>
-          <Text variant="caption" width="100%" numberOfLines={1}>
+          <Text variant="caption" width="100%" numberOfLines={2}>
             {dotted(`${pattern(startsAt, "EEE")} ${time(startsAt)}`, place)}
           </Text>
           {event.status === "cancelled" && <Badge tone="bad" label={t("events.cancelled")} />}

@@ -1,5 +1,5 @@
 import { STARS } from "@fantamates/domain/rules/suggest-prices";
-import { Icon, space, TAP, Tappable, Text, XStack } from "@fantamates/ui";
+import { Icon, space, TAP, Tappable, Text, useTitleRoom, XStack } from "@fantamates/ui";
 import Star from "lucide-react-native/icons/star";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -21,12 +21,13 @@ const target: ViewStyle = {
 
 export function StarsRow({ name, stars, onChange }: StarsRowProps): ReactNode {
   const { t } = useTranslation();
+  const { width } = useTitleRoom(name);
   return (
     <XStack flexWrap="wrap" alignItems="center" paddingLeft={space.lg} paddingVertical={space.sm}>
-      <Text variant="strong" flexGrow={1} flexBasis={100}>
+      <Text variant="strong" flexGrow={1} flexBasis={width}>
         {name}
       </Text>
-      <XStack role="radiogroup" aria-label={name}>
+      <XStack role="radiogroup" aria-label={name} marginLeft="auto">
         {COUNTS.map((count) => (
           <Tappable
             key={count}

@@ -29,7 +29,7 @@ function UnratedRow({ match, onLeave }: { match: EventBrief; onLeave?: () => voi
       title={matchTitle(t, match)}
       subtitle={format.dayAndTime(match.startsAt)}
       below={
-        <Wrap>
+        <Wrap justifyContent="space-between">
           <Button compact variant="secondary" label={t("settings.unrated.rate")} onPress={rate} />
           <DestructiveButton
             compact
