@@ -6,7 +6,7 @@ import { feeBalance } from "@fantamates/domain/rules/fees";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Share } from "react-native";
 
-import { inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
+import { COACH, inHours, PLAYER, SQUAD, TEAM, uuid } from "./support/fixtures";
 import { openApp } from "./support/open-app";
 import { pick } from "./support/pickers";
 import { slowReply } from "./support/slow-reply";
