@@ -64,6 +64,27 @@ test("an open lineup follows the claim, and one that held both is a pick short",
   expect((await game.match(matchId, coach)).lineupVoided).toBe(true);
 });
 
+test("a save that arrives after the claim names the joiner by who they are now", async () => {
+  const game = await createGame(server);
+  const { midfielder, picks, coach } = game;
+  const joiner = game.player.memberId;
+  const matchId = await game.addMatch();
+  await link(game);
+
+  await expect(game.save(matchId, { picks: picks.with(3, joiner) }, coach)).rejects.toThrow(
+    "lineup_size",
+  );
+  await game.save(
+    matchId,
+    { picks: picks.with(2, joiner), modifier: "captain", modifierTarget: joiner },
+    coach,
+  );
+  expect((await game.match(matchId, coach)).myLineup).toMatchObject({
+    picks,
+    modifierTarget: midfielder,
+  });
+});
+
 test("a lineup from before the claim is offered again, and carried over, under the new name", async () => {
   const game = await createGame(server, { houseRules: { carryOver: true } });
   const { teamId, picks, player } = game;

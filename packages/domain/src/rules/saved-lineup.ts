@@ -46,6 +46,21 @@ export function countsAtKickoff(review: LineupReview, isFirstLockSinceChange: bo
   return !review.broken || (isFirstLockSinceChange && !review.wrongSize);
 }
 
+/** Someone who ends up named twice keeps only their first place. */
+export function withIdsReplaced<Named extends Lineup>(
+  lineup: Named,
+  replace: (id: string) => string,
+): Named {
+  const replaced = (ids: string[]): string[] => [...new Set(ids.map(replace))];
+  const picks = replaced(lineup.picks);
+  return {
+    ...lineup,
+    picks,
+    reserves: replaced(lineup.reserves).filter((reserve) => !picks.includes(reserve)),
+    modifierTarget: lineup.modifierTarget && replace(lineup.modifierTarget),
+  };
+}
+
 /** Names each claimed player by who they are now. A lineup that held both ends up one pick short. */
 export function followMerges<Saved extends CostedLineup>(
   lineup: Saved,
@@ -57,15 +72,8 @@ export function followMerges<Saved extends CostedLineup>(
     const savedCost = current.savedCosts[id];
     if (!kept || savedCost === undefined) continue;
 
-    const renamed = (ids: string[]): string[] => [
-      ...new Set(ids.map((named) => (named === id ? kept.id : named))),
-    ];
-    const picks = renamed(current.picks);
     current = {
-      ...current,
-      picks,
-      reserves: renamed(current.reserves).filter((reserve) => !picks.includes(reserve)),
-      modifierTarget: current.modifierTarget === id ? kept.id : current.modifierTarget,
+      ...withIdsReplaced(current, (named) => (named === id ? kept.id : named)),
       savedCosts: { [kept.id]: savedCost, ...current.savedCosts },
       newCosts: { ...current.newCosts, [kept.id]: kept.cost },
     };

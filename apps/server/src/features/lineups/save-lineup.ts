@@ -2,12 +2,14 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import type { Body, Reply } from "@fantamates/domain/contract/calls";
 import { type Lineup, playersNamed, totalCost } from "@fantamates/domain/rules/lineup";
 import { lineupProblems } from "@fantamates/domain/rules/lineup-validity";
+import { withIdsReplaced } from "@fantamates/domain/rules/saved-lineup";
 import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 
 import { anyOf } from "../../db/expressions";
 import { type Placeholders, precompile } from "../../db/precompile";
 import { excluded } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
+import { currentIds } from "../claims/merges";
 import { earlierReply, rememberReply, type SaveKey } from "../matches/accepted-saves";
 import { type MatchKey, pickablePlayers, teamMatches } from "../matches/match-queries";
 import { withdrawNotices } from "../notifications/withdraw";
@@ -95,6 +97,14 @@ export async function saveLineup(
     throw new ApiError("stale_version", { version, lineup: stored });
   }
   const [problem] = lineupProblems(lineup, pickable, team);
+  if (problem?.kind === "unavailable") {
+    // A save that waited for signal may name a joiner whose claim has been confirmed since.
+    const currentId = await currentIds(db, problem.memberIds);
+    if (problem.memberIds.every((id) => currentId(id) !== id)) {
+      const current = withIdsReplaced(lineup, currentId);
+      return saveLineup(write, owner, { saveId, baseVersion, ...current });
+    }
+  }
   if (problem) throw new ApiError(`lineup_${problem.kind}`, problem);
 
   const reply = {
