@@ -63,6 +63,9 @@ describe("a repeat is tried out before it is written out", () => {
   const tryOut = (rule: string) => refusalOf(repeating(`${rule};COUNT=5`));
 
   it.each([
+    "FREQ=DAILY;BYMONTH=2;BYMONTHDAY=30",
+    "FREQ=DAILY;INTERVAL=7;BYDAY=MO",
+    "FREQ=SECONDLY;BYMONTH=2;BYMONTHDAY=30",
     "FREQ=MONTHLY;BYMONTH=2;BYMONTHDAY=30",
     "FREQ=YEARLY;BYMONTH=2;BYMONTHDAY=30",
     "FREQ=YEARLY;BYMONTH=2;BYDAY=1MO;BYMONTHDAY=20",

@@ -8,7 +8,7 @@ import type { Logger } from "pino";
 import { createApp } from "./app";
 import { migrate } from "./db/migrate";
 import { createDatabase, createPool } from "./db/pool";
-import { createFileReader } from "./features/imports/file-reader";
+import { createFileReaders } from "./features/imports/file-reader";
 import { openChangeFeed } from "./features/live/change-feed";
 import type { PushGateway } from "./features/notifications/push-gateway";
 import { createThrottle } from "./http/throttle";
@@ -66,7 +66,7 @@ export async function startServer(
     pushGateway,
     mailer: createMailer(settings),
     throttle: createThrottle(pool),
-    fileReader: createFileReader(importThread),
+    fileReaderFor: createFileReaders(importThread),
     changes: await openChangeFeed({ settings, db, log }),
   };
   const worker = await startWorker(pool, services);

@@ -14,7 +14,7 @@ export interface Services {
   log: Logger;
   mailer: Mailer;
   throttle: Throttle;
-  fileReader: FileReader;
+  fileReaderFor: (userId: string) => FileReader;
   changes: ChangeFeed;
   pushGateway?: PushGateway;
 }

@@ -39,10 +39,23 @@ async function readInThread<Reading>(entry: URL, request: ReadingRequest): Promi
 }
 
 /** Gives each file a thread, which holds up no other request and can be stopped in any loop. */
-export function createFileReader(entry: URL): FileReader {
+export function createFileReaders(entry: URL): (userId: string) => FileReader {
   const inTurn = pLimit(THREADS);
-  return {
-    roster: (...input) => inTurn(() => readInThread(entry, { kind: "roster", input })),
-    fixtures: (...input) => inTurn(() => readInThread(entry, { kind: "fixtures", input })),
-  };
+  const latestOf = new Map<string, Promise<unknown>>();
+
+  // A person's files wait for each other, so that nobody can fill the queue for everyone else.
+  function read<Reading>(userId: string, request: ReadingRequest): Promise<Reading> {
+    const reading = Promise.allSettled([latestOf.get(userId)]).then(() =>
+      inTurn(() => readInThread<Reading>(entry, request)),
+    );
+    latestOf.set(userId, reading);
+    return reading.finally(() => {
+      if (latestOf.get(userId) === reading) latestOf.delete(userId);
+    });
+  }
+
+  return (userId) => ({
+    roster: (...input) => read(userId, { kind: "roster", input }),
+    fixtures: (...input) => read(userId, { kind: "fixtures", input }),
+  });
 }

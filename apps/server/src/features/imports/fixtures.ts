@@ -34,8 +34,8 @@ async function knownEvents(db: Database, teamId: string, now: Date): Promise<Kno
 }
 
 export async function previewFixtures(
-  { db, fileReader }: Services,
-  { teamId, timeZone, now }: MemberCaller,
+  { db, fileReaderFor }: Services,
+  { userId, teamId, timeZone, now }: MemberCaller,
   file: Uint8Array,
   choices: Query<"previewFixtures">,
 ): Promise<Preview> {
@@ -44,7 +44,12 @@ export async function previewFixtures(
     .select("name as teamName")
     .where("id", "=", teamId)
     .executeTakeFirstOrThrow(() => new ApiError("team_not_found"));
-  const reading = await fileReader.fixtures(file, { ...choices, teamName, timeZone, now });
+  const reading = await fileReaderFor(userId).fixtures(file, {
+    ...choices,
+    teamName,
+    timeZone,
+    now,
+  });
 
   const events = await knownEvents(db, teamId, now);
   const fixtures = recogniseFixtures(

@@ -13,12 +13,12 @@ import { readRoster } from "../roster/read-roster";
 type Preview = Omit<RosterPreview, "problems"> & { problems: ImportProblem<PlayerDraft>[] };
 
 export async function previewRoster(
-  { db, fileReader }: Services,
-  { teamId }: MemberCaller,
+  { db, fileReaderFor }: Services,
+  { userId, teamId }: MemberCaller,
   file: Uint8Array,
   choices: Query<"previewRoster">,
 ): Promise<Preview> {
-  const reading = await fileReader.roster(file, choices);
+  const reading = await fileReaderFor(userId).roster(file, choices);
   const { members, former } = await readRoster(db, teamId);
   return { ...reading, rows: recognisePlayers(reading.rows, [...members, ...former]) };
 }
