@@ -51,3 +51,30 @@ export function createThrottle(pool: Pool): Throttle {
     },
   };
 }
+
+/** Counts one try, for a limit that holds mail back instead of refusing the call. */
+export async function isWithin(
+  throttle: Throttle,
+  limit: RateLimit,
+  key: string,
+): Promise<boolean> {
+  try {
+    await throttle.spend(limit, key);
+    return true;
+  } catch (error) {
+    if (error instanceof ApiError) return false;
+    throw error;
+  }
+}
+
+/** Tries are counted before the attempt, so that guesses sent all at once cannot outrun a limit. */
+export async function limitFailures<Result>(
+  throttle: Throttle,
+  counters: [RateLimit, key: string][],
+  attempt: () => Promise<Result>,
+): Promise<Result> {
+  for (const [limit, key] of counters) await throttle.spend(limit, key);
+  const result = await attempt();
+  for (const [limit, key] of counters) await throttle.refund(limit, key);
+  return result;
+}

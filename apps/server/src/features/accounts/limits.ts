@@ -1,6 +1,4 @@
-import { ApiError } from "@fantamates/domain/contract/api-error";
-
-import type { RateLimit, Throttle } from "../../http/throttle";
+import type { RateLimit } from "../../http/throttle";
 
 const HOUR = 60;
 const DAY = 24 * HOUR;
@@ -19,30 +17,3 @@ export const ACCOUNT_LIMITS = {
   confirmationsFromAccount: { name: "confirmation-account", tries: 5, minutes: HOUR },
   confirmationsToAddress: { name: "confirmation", tries: 10, minutes: DAY },
 } satisfies Record<string, RateLimit>;
-
-/** Counts one try, for a limit that holds mail back instead of refusing the call. */
-export async function isWithin(
-  throttle: Throttle,
-  limit: RateLimit,
-  key: string,
-): Promise<boolean> {
-  try {
-    await throttle.spend(limit, key);
-    return true;
-  } catch (error) {
-    if (error instanceof ApiError) return false;
-    throw error;
-  }
-}
-
-/** Tries are counted before the attempt, so that guesses sent all at once cannot outrun a limit. */
-export async function limitFailures<Result>(
-  throttle: Throttle,
-  counters: [RateLimit, key: string][],
-  attempt: () => Promise<Result>,
-): Promise<Result> {
-  for (const [limit, key] of counters) await throttle.spend(limit, key);
-  const result = await attempt();
-  for (const [limit, key] of counters) await throttle.refund(limit, key);
-  return result;
-}

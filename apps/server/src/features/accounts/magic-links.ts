@@ -9,10 +9,11 @@ import type { Database } from "../../db/tables";
 import { clientAddress } from "../../http/client-address";
 import type { Call } from "../../http/handler";
 import { requestLanguage } from "../../http/request-input";
+import { isWithin } from "../../http/throttle";
 import { queueMail } from "../../mail/queue-mail";
 import { digestOf, newSecret } from "../../secrets";
 import { expiryIn } from "./expiry";
-import { ACCOUNT_LIMITS, isWithin } from "./limits";
+import { ACCOUNT_LIMITS } from "./limits";
 import { magicLinkMail } from "./mails";
 
 export interface MagicLink {

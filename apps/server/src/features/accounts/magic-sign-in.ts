@@ -7,9 +7,10 @@ import type { Database } from "../../db/tables";
 import { clientAddress } from "../../http/client-address";
 import type { Call } from "../../http/handler";
 import { requestLanguage } from "../../http/request-input";
+import { limitFailures } from "../../http/throttle";
 import { translators } from "../../translate";
 import { type Account, createAccount, lockAccount, updateAccount } from "./account";
-import { ACCOUNT_LIMITS, limitFailures } from "./limits";
+import { ACCOUNT_LIMITS } from "./limits";
 import { linkWithCode, linkWithToken, type MagicLink, spendMagicLink } from "./magic-links";
 import { revokeAllSessions, startSession } from "./sessions";
 

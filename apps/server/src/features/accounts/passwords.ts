@@ -5,6 +5,7 @@ import { hash, verify } from "@node-rs/argon2";
 import type { Database } from "../../db/tables";
 import { clientAddress } from "../../http/client-address";
 import type { Call, Http } from "../../http/handler";
+import { limitFailures } from "../../http/throttle";
 import type { Services } from "../../services";
 import {
   type Account,
@@ -15,7 +16,7 @@ import {
   type UserCall,
   writeAccount,
 } from "./account";
-import { ACCOUNT_LIMITS, limitFailures } from "./limits";
+import { ACCOUNT_LIMITS } from "./limits";
 import { revokeOtherFamilies, startSession } from "./sessions";
 
 // Keyboards differ in how they encode an accented letter.

@@ -4,9 +4,10 @@ import { ApiError } from "@fantamates/domain/contract/api-error";
 import { clientAddress } from "../../http/client-address";
 import type { Call } from "../../http/handler";
 import { requestLanguage } from "../../http/request-input";
+import { isWithin } from "../../http/throttle";
 import { createAccount } from "./account";
 import { mailConfirmation, refuseTakenAddress } from "./confirmations";
-import { ACCOUNT_LIMITS, isWithin } from "./limits";
+import { ACCOUNT_LIMITS } from "./limits";
 import { hashPassword } from "./passwords";
 import { startSession } from "./sessions";
 

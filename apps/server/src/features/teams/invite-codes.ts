@@ -7,9 +7,8 @@ import { drawInviteCode } from "@fantamates/domain/rules/invite-code";
 import type { Database } from "../../db/tables";
 import { clientAddress } from "../../http/client-address";
 import type { Call } from "../../http/handler";
-import type { RateLimit } from "../../http/throttle";
+import { limitFailures, type RateLimit } from "../../http/throttle";
 import type { TeamWrite } from "../../team-lock/team-write";
-import { limitFailures } from "../accounts/limits";
 
 type Invitation = Reply<"getInvitation">;
 
