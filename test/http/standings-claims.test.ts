@@ -85,6 +85,22 @@ test("a save that arrives after the claim names the joiner by who they are now",
   });
 });
 
+test("a match still names a candidate who was claimed after it, and then left", async () => {
+  const game = await createGame(server);
+  const { teamId, coach, player } = game;
+  const matchId = await game.addMatch();
+  await game.kickOff(matchId);
+  await game.publish(matchId, { [player.memberId]: { vote: 8 } });
+  const { id: playerId } = await coach.api.addMember({ teamId, body: { name: "Listed Late" } });
+  await coach.api.linkMember({ teamId, memberId: player.memberId, body: { playerId } });
+  await coach.api.removeMember({ teamId, memberId: playerId });
+
+  const { vote } = await coach.api.getMatchStories({ teamId, matchId });
+  const { people } = await game.match(matchId, coach);
+  expect(vote.candidates).toContain(playerId);
+  expect(people.map(({ id }) => id)).toEqual(expect.arrayContaining(vote.candidates));
+});
+
 test("a lineup from before the claim is offered again, and carried over, under the new name", async () => {
   const game = await createGame(server, { houseRules: { carryOver: true } });
   const { teamId, picks, player } = game;

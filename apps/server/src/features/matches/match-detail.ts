@@ -11,8 +11,10 @@ import { callupsOf, type MatchKey, settingsOf } from "./match-queries";
 import { matchSummaries } from "./match-summaries";
 
 // Kickoff freezes no staff, so those who have left since are found by their call-up or lineup.
+// Votes follow a claim, so they can name a roster player who was added after the match.
 const isInMatch = sql<boolean>`(m.active or frozen.role is not null
   or m.id = any(mine.picks || mine.reserves)
+  or exists(select from member_merges where kept_id = m.id)
   or exists(select from callups where event_id = e.id and membership_id = m.id)
   or exists(select from lineups where event_id = sheet.event_id and membership_id = m.id and counts))`;
 
