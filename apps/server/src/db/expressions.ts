@@ -1,5 +1,8 @@
 import { type Expression, type RawBuilder, sql } from "kysely";
 
+/** An id, or a placeholder or column that holds one. */
+export type Id = string | Expression<string>;
+
 /** `now()` stands still inside a transaction; this moves with each statement. */
 export const databaseNow = sql<Date>`statement_timestamp()`;
 

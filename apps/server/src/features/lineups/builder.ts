@@ -6,17 +6,11 @@ import { jsonArrayFrom, jsonObjectFrom } from "kysely/helpers/postgres";
 import { type Placeholders, precompile } from "../../db/precompile";
 import type { Call } from "../../http/handler";
 import { matchPeople } from "../matches/match-people";
-import {
-  callupsOf,
-  isPickable,
-  MATCH_HEADER,
-  type MatchKey,
-  settingsOf,
-  teamMatches,
-} from "../matches/match-queries";
+import { callupsOf, MATCH_HEADER, type MatchKey, teamMatches } from "../matches/match-queries";
 import { readMatch } from "../matches/read-settled";
 import { byName } from "../roster/queries";
 import { formOf } from "../standings/form";
+import { isPickable, settingsOf } from "../teams/game-queries";
 import { savedLineups, storedLineups } from "./stored-lineups";
 
 const selectBuilder = precompile((db, given: Placeholders<MatchKey & { memberId: string }>) => {

@@ -2,7 +2,7 @@ import { followMerges, reviewLineup } from "@fantamates/domain/rules/saved-lineu
 
 import { anyOf } from "../../db/expressions";
 import type { TeamWrite } from "../../team-lock/team-write";
-import type { Game } from "../matches/match-queries";
+import type { Game } from "../teams/game-queries";
 import { lineupColumns, type StoredLineup, storedLineups } from "./stored-lineups";
 
 /** Gives each manager not among `counted` their latest earlier lineup, if it still fits the rules. */

@@ -2,7 +2,7 @@ import { countsAtKickoff, reviewLineup } from "@fantamates/domain/rules/saved-li
 
 import { anyOf } from "../../db/expressions";
 import type { TeamWrite } from "../../team-lock/team-write";
-import type { Game } from "../matches/match-queries";
+import type { Game } from "../teams/game-queries";
 import { type StoredLineup, storedLineups } from "./stored-lineups";
 
 /** Decides at kickoff which of a match's lineups count, and returns those. */

@@ -5,8 +5,9 @@ import { isoInstant } from "../../db/expressions";
 import { type JsonRow, rowsOf } from "../../db/rows";
 import type { Database } from "../../db/tables";
 import type { TeamWrite } from "../../team-lock/team-write";
-import { readGame, teamMatches } from "../matches/match-queries";
+import { teamMatches } from "../matches/match-queries";
 import { notify } from "../notifications/notify";
+import { readGame } from "../teams/game-queries";
 import { chargeNewCosts } from "./new-costs";
 import { lineupColumns, storedLineups } from "./stored-lineups";
 

@@ -11,8 +11,9 @@ import { excluded } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { currentIds } from "../claims/merges";
 import { earlierReply, rememberReply, type SaveKey } from "../matches/accepted-saves";
-import { type MatchKey, pickablePlayers, teamMatches } from "../matches/match-queries";
+import { type MatchKey, teamMatches } from "../matches/match-queries";
 import { withdrawNotices } from "../notifications/withdraw";
+import { pickablePlayers } from "../teams/game-queries";
 import { savedLineups } from "./stored-lineups";
 
 type Saved = Reply<"saveLineup">;

@@ -3,9 +3,9 @@ import type { Costs } from "@fantamates/domain/rules/lineup";
 import type { CostedLineup } from "@fantamates/domain/rules/saved-lineup";
 import { type Selectable, type SelectQueryBuilder, sql } from "kysely";
 
+import type { Id } from "../../db/expressions";
 import { asNumber } from "../../db/rows";
 import type { Database, Tables } from "../../db/tables";
-import type { Id } from "../matches/match-queries";
 
 type LineupQuery<Row> = SelectQueryBuilder<Tables & { l: Tables["lineups"] }, "l", Row>;
 

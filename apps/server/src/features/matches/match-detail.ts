@@ -6,8 +6,9 @@ import { batched } from "../../db/batched";
 import type { Placeholders } from "../../db/precompile";
 import { asNumber } from "../../db/rows";
 import { savedLineups } from "../lineups/stored-lineups";
+import { settingsOf } from "../teams/game-queries";
 import { matchPeople } from "./match-people";
-import { callupsOf, type MatchKey, settingsOf } from "./match-queries";
+import { callupsOf, type MatchKey } from "./match-queries";
 import { matchSummaries } from "./match-summaries";
 
 // Kickoff freezes no staff, so those who have left since are found by their call-up or lineup.

@@ -1,8 +1,8 @@
 import type { MatchPerson } from "@fantamates/domain/contract/matches/match";
 import type { Nullable, SelectQueryBuilder } from "kysely";
 
+import type { Id } from "../../db/expressions";
 import type { Database, Tables } from "../../db/tables";
-import type { Id } from "./match-queries";
 
 type Joined = Tables & { m: Tables["memberships"]; frozen: Nullable<Tables["match_players"]> };
 

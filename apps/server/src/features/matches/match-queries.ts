@@ -1,23 +1,9 @@
 import type { EventStatus } from "@fantamates/domain/rules/event-status";
-import type { PricedPlayer } from "@fantamates/domain/rules/lineup";
-import type { RosterPlayer } from "@fantamates/domain/rules/saved-lineup";
-import type { GameSettings } from "@fantamates/domain/rules/settings";
-import {
-  type Expression,
-  expressionBuilder,
-  type RawBuilder,
-  type SelectQueryBuilder,
-  sql,
-} from "kysely";
-import { jsonArrayFrom } from "kysely/helpers/postgres";
+import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 
-import { isoInstant } from "../../db/expressions";
+import { type Id, isoInstant } from "../../db/expressions";
 import { arrayOf } from "../../db/rows";
 import type { Database, Tables } from "../../db/tables";
-import { SETTINGS_COLUMNS } from "../../team-lock/team-write";
-
-/** An id, or a placeholder or column that holds one. */
-export type Id = string | Expression<string>;
 
 export interface MatchKey {
   teamId: string;
@@ -37,9 +23,6 @@ export const MATCH_HEADER = [
   "e.opponent",
 ] as const;
 
-/** Whether `memberships as m` can be picked today. */
-export const isPickable = sql<boolean>`(m.active and not m.is_staff)`;
-
 export function teamMatches(
   db: Database,
   teamId: Id,
@@ -50,53 +33,6 @@ export function teamMatches(
     .where("e.type", "=", sql.lit("match"));
 }
 
-export function settingsOf(teamId: Id): RawBuilder<GameSettings> {
-  const settings = expressionBuilder<Tables>()
-    .selectFrom("teams")
-    .select(SETTINGS_COLUMNS)
-    .where("id", "=", teamId);
-  return sql`(select to_jsonb(team_settings) from ${settings} as team_settings)`;
-}
-
-export function pickablePlayers(
-  db: Database,
-  teamId: Id,
-): SelectQueryBuilder<Tables & { m: Tables["memberships"] }, "m", PricedPlayer> {
-  return db
-    .selectFrom("memberships as m")
-    .select(["m.id", "m.role", "m.cost"])
-    .where("m.team_id", "=", teamId)
-    .where(isPickable);
-}
-
-export function rosterOf(db: Database, teamId: Id): RawBuilder<RosterPlayer[]> {
-  return jsonArrayFrom(
-    db
-      .selectFrom("memberships as m")
-      .leftJoin("member_merges as merge", "merge.merged_id", "m.id")
-      .select([
-        "m.id",
-        "m.role",
-        "m.cost",
-        isPickable.as("pickable"),
-        "merge.kept_id as mergedInto",
-      ])
-      .where("m.team_id", "=", teamId),
-  );
-}
-
 export function callupsOf(db: Database, matchId: Id): RawBuilder<string[]> {
   return arrayOf(db.selectFrom("callups").select("membership_id").where("event_id", "=", matchId));
-}
-
-/** A team's game as it stands at this point of a write, the write's own changes included. */
-export interface Game {
-  settings: GameSettings;
-  roster: RosterPlayer[];
-}
-
-export function readGame(db: Database, teamId: string): Promise<Game> {
-  return db
-    .selectNoFrom([settingsOf(teamId).as("settings"), rosterOf(db, teamId).as("roster")])
-    .executeTakeFirstOrThrow();
 }

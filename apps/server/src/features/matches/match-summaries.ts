@@ -2,9 +2,9 @@ import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
 import type { LineupStatus } from "@fantamates/domain/rules/lineup";
 import { type Nullable, type SelectQueryBuilder, sql } from "kysely";
 
-import { isoInstant } from "../../db/expressions";
+import { type Id, isoInstant } from "../../db/expressions";
 import type { Database, Tables } from "../../db/tables";
-import { type Id, MATCH_HEADER, teamMatches } from "./match-queries";
+import { MATCH_HEADER, teamMatches } from "./match-queries";
 
 type Joined = Tables & {
   e: Tables["events"];

@@ -1,7 +1,8 @@
 import type { TeamWrite } from "../../team-lock/team-write";
 import { carryOver } from "../lineups/carry-over";
 import { countLineups } from "../lineups/count-lineups";
-import { type Game, readGame, teamMatches } from "./match-queries";
+import { type Game, readGame } from "../teams/game-queries";
+import { teamMatches } from "./match-queries";
 
 async function freeze(
   { db, now }: TeamWrite,

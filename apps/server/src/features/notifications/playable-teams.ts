@@ -4,7 +4,7 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 import { anyOf } from "../../db/expressions";
 import type { Database } from "../../db/tables";
 import { SETTINGS_COLUMNS } from "../../team-lock/team-write";
-import { pickablePlayers } from "../matches/match-queries";
+import { pickablePlayers } from "../teams/game-queries";
 
 /** Those of these teams in which a lineup can be saved. Nobody is reminded to do the impossible. */
 export async function playableTeams(

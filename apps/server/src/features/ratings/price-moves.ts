@@ -4,8 +4,9 @@ import { rowsOf } from "../../db/rows";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { chargeNewCosts } from "../lineups/new-costs";
 import { reviewLineups } from "../lineups/review";
-import { pickablePlayers, teamMatches } from "../matches/match-queries";
+import { teamMatches } from "../matches/match-queries";
 import { formOf } from "../standings/form";
+import { pickablePlayers } from "../teams/game-queries";
 
 export async function movePricesAfterMatch(write: TeamWrite): Promise<void> {
   const { db, team } = write;

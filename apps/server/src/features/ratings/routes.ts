@@ -6,9 +6,10 @@ import { type Placeholders, precompile } from "../../db/precompile";
 import type { Handlers } from "../../http/handler";
 import { writeTeam } from "../../team-lock/lock-team";
 import { matchPeople } from "../matches/match-people";
-import { MATCH_HEADER, type MatchKey, settingsOf, teamMatches } from "../matches/match-queries";
+import { MATCH_HEADER, type MatchKey, teamMatches } from "../matches/match-queries";
 import { readMatch } from "../matches/read-settled";
 import { byName } from "../roster/queries";
+import { settingsOf } from "../teams/game-queries";
 import { publishRatings } from "./publish";
 import { enteredRatings } from "./stored-ratings";
 

@@ -1,9 +1,9 @@
 import type { Rating } from "@fantamates/domain/contract/ratings/schemas";
 import type { SelectQueryBuilder } from "kysely";
 
+import type { Id } from "../../db/expressions";
 import { asNumber } from "../../db/rows";
 import type { Database, Tables } from "../../db/tables";
-import type { Id } from "../matches/match-queries";
 
 /** A match's ratings as they were entered. */
 export function enteredRatings(

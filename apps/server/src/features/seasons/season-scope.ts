@@ -1,9 +1,9 @@
 import { ApiError } from "@fantamates/domain/contract/api-error";
 import { type RawBuilder, type SelectQueryBuilder, sql } from "kysely";
 
+import type { Id } from "../../db/expressions";
 import type { Database, Tables } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
-import type { Id } from "../matches/match-queries";
 
 export interface SeasonKey<Value = string> {
   teamId: Value;

@@ -5,9 +5,9 @@ import type { Database } from "../../db/tables";
 import type { Handlers } from "../../http/handler";
 import { selectInvitees } from "../availability/invitees";
 import { requireEvent } from "../events/stored-event";
-import { isPickable } from "../matches/match-queries";
 import { byName } from "../roster/queries";
 import { formOf } from "../standings/form";
+import { isPickable } from "../teams/game-queries";
 
 async function listPlayers(db: Database, teamId: string, eventId: string): Promise<SidesPlayer[]> {
   const rows = await selectInvitees(db, teamId, eventId)

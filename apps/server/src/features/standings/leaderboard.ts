@@ -6,9 +6,9 @@ import { type Nullable, type RawBuilder, type SelectQueryBuilder, sql } from "ky
 import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import { batched } from "../../db/batched";
+import type { Id } from "../../db/expressions";
 import type { Placeholders } from "../../db/precompile";
 import type { Database, Tables } from "../../db/tables";
-import type { Id } from "../matches/match-queries";
 import { joinedInTime, type SeasonKey, teamSeason } from "../seasons/season-scope";
 
 type Joined = Tables & { m: Tables["memberships"]; s: Nullable<Tables["standings"]> };

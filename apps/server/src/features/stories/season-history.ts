@@ -5,10 +5,11 @@ import { isoInstant } from "../../db/expressions";
 import { type Placeholders, precompile } from "../../db/precompile";
 import { arrayOf, asNumber } from "../../db/rows";
 import { trainingCounts } from "../attendance/training-counts";
-import { isPickable, teamMatches } from "../matches/match-queries";
+import { teamMatches } from "../matches/match-queries";
 import { joinedInTime, seasonEnd, type SeasonKey, teamSeason } from "../seasons/season-scope";
 import { appearances } from "../standings/appearances";
 import { managerTallies, memberStandings, tally } from "../standings/leaderboard";
+import { isPickable } from "../teams/game-queries";
 
 export const selectSeasonHistory = precompile((db, given: Placeholders<SeasonKey>) => {
   const people = memberStandings(db, given)

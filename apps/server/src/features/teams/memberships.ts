@@ -4,8 +4,8 @@ import { jsonBuildObject } from "kysely/helpers/postgres";
 
 import { type Placeholders, precompile } from "../../db/precompile";
 import type { Database } from "../../db/tables";
-import { settingsOf } from "../matches/match-queries";
 import { MEMBER_COLUMNS } from "../roster/queries";
+import { settingsOf } from "./game-queries";
 import { lockingKickoff } from "./settings-lock";
 
 const selectMemberships = precompile((db, given: Placeholders<{ userId: string }>) =>

@@ -5,7 +5,7 @@ import type { Database } from "../../db/tables";
 import type { MemberCaller } from "../../http/handler";
 import type { TeamWrite } from "../../team-lock/team-write";
 import { listUnratedMatches } from "../events/pending-events";
-import { pickablePlayers } from "../matches/match-queries";
+import { pickablePlayers } from "./game-queries";
 
 export async function requireMatchesRated({ db, team, now }: TeamWrite): Promise<void> {
   const matches = await listUnratedMatches(db, team.id, now);

@@ -5,13 +5,8 @@ import { jsonArrayFrom } from "kysely/helpers/postgres";
 
 import { type Placeholders, precompile } from "../../db/precompile";
 import { arrayOf } from "../../db/rows";
-import {
-  callupsOf,
-  MATCH_HEADER,
-  type MatchKey,
-  rosterOf,
-  teamMatches,
-} from "../matches/match-queries";
+import { callupsOf, MATCH_HEADER, type MatchKey, teamMatches } from "../matches/match-queries";
+import { rosterOf } from "../teams/game-queries";
 
 export const selectBallot = precompile((db, given: Placeholders<MatchKey>) => {
   const played = db
