@@ -87,7 +87,7 @@ test("a phone ten minutes slow locks the builder at the server's kickoff", async
   const matchId = await club.addMatch(inHours(5 / 60));
   await page.clock.install({ time: inHours(-10 / 60) });
   await openAs(club.player, `/match/${matchId}/lineup`);
-  await expect(shown(page, /locks in [34] min/)).toBeVisible();
+  await expect(shown(page, /Locks in [34] min/)).toBeVisible();
 
   await page.context().setOffline(true);
   await page.clock.fastForward("05:00");

@@ -48,6 +48,22 @@ test("a manager picks five and a captain, warned of who may not play", async ({
     .toMatchObject({ picks, modifier: "captain", modifierTarget: picks[4] });
 });
 
+test("on a short phone, an empty slot opens the players who can fill it", async ({
+  page,
+  club,
+  openAs,
+}) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openAs(club.player, `/match/${await club.addMatch()}/lineup`);
+  await button(page, "Pick a midfielder").first().tap();
+  await chooseInSheet(page, "Tom Keller");
+  await expect(group(page, "Pitch")).toContainText("Keller");
+
+  await button(page, "Pick a midfielder").tap();
+  await expect(page.getByRole("dialog")).toContainText(/Pietro Gallo.*90 of 100 credits left/);
+  await expect(page.getByRole("dialog")).not.toContainText(/Tom Keller|Gigi Ferri/);
+});
+
 test("an overspend or a second goalkeeper blocks the save, and says so", async ({
   page,
   club,

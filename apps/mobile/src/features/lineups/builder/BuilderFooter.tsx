@@ -1,5 +1,5 @@
 import { lineupProblems } from "@fantamates/domain/rules/lineup-validity";
-import { MainAction, Text } from "@fantamates/ui";
+import { CONFINED_TEXT_SCALE, MainAction, Text } from "@fantamates/ui";
 import type { PropsWithChildren, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -24,7 +24,13 @@ export function BuilderFooter({
     <>
       {picks.length === 0 ? <SameAsLastTime builder={builder} /> : children}
       {doubtful.length > 0 && (
-        <Text variant="label" color="$warning" textAlign="center" numberOfLines={2}>
+        <Text
+          variant="label"
+          color="$warning"
+          textAlign="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+        >
           {t("lineups.doubtful", { count: doubtful.length, names: format.list(doubtful) })}
         </Text>
       )}

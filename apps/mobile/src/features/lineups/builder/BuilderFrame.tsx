@@ -16,7 +16,7 @@ export function BuilderFrame({ match, ...screen }: BuilderFrameProps): ReactNode
   const name = matchTitle(t, match);
   const countdown = (
     <Countdown to={match.startsAt}>
-      {(time) => dotted(name, t("lineups.locksIn", { time }))}
+      {(time) => dotted(t("matches.locksIn", { time }), name)}
     </Countdown>
   );
   return (
