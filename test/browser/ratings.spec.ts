@@ -57,7 +57,11 @@ test("a gamble on a 6 loses 3, until a correction makes it a 7", async ({ page, 
   await callUp(club, matchId);
   await saveLineup(club, matchId, { modifier: "gamble", modifierTarget: club.picks[0] });
   await club.kickOff(matchId);
+  await page.setViewportSize({ width: 320, height: 640 });
   await openAs(club.coach, `/match/${matchId}/ratings`);
+
+  const target = await group(page, "Gigi Ferri").getByRole("button", { name: "6.5" }).boundingBox();
+  expect(target!.width).toBeGreaterThanOrEqual(44);
 
   await button(page, "Give the rest a 6").tap();
   await button(page, "Publish").tap();

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable, type StyleProp, type ViewStyle } from "react-native";
 
 import { useColors } from "../theme/ui-context";
 import { controlProps } from "./control-props";
@@ -10,7 +10,7 @@ export interface Action {
   onPress: () => unknown;
 }
 
-interface TappableProps extends ControlState, Pick<PressableProps, "hitSlop"> {
+interface TappableProps extends ControlState {
   /** The accessible name, where the text inside does not give one. */
   label?: string;
   onPress: () => unknown;
@@ -33,7 +33,6 @@ export function Tappable(props: TappableProps): ReactNode {
       aria-expanded={props.expanded}
       aria-busy={props.busy}
       disabled={props.disabled}
-      hitSlop={props.hitSlop}
       onPress={() => void onPress()}
       style={({ pressed }) => [focusRing, style, pressed && { opacity: 0.6 }]}
       {...controlProps({ role, selected })}

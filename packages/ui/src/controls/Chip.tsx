@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
-import type { ViewStyle } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Icon } from "../basics/Icon";
 import { memoControl } from "../basics/memo-control";
@@ -28,19 +28,36 @@ function paint({ selected, tone }: ChipProps): Record<"ink" | "fill" | "edge", C
   return { ink: "onAction", fill: "action", edge: "action" };
 }
 
-export const Chip = memoControl(function Chip(props: ChipProps): ReactNode {
-  const { label, onPress, selected, icon, iconOnly, grow, disabled } = props;
-  const colors = useColors();
-  const { ink, fill, edge } = paint(props);
-  const style: ViewStyle = {
+// The target reaches into the gaps at its sides, as `hitSlop` would if browsers had it.
+const REACH = 2;
+
+const styles = StyleSheet.create({
+  target: {
+    flexShrink: 1,
+    marginHorizontal: -REACH,
+    paddingHorizontal: REACH,
+    borderRadius: radius.control,
+  },
+  face: {
+    flexGrow: 1,
     flexDirection: "row",
     alignItems: "center",
     justifyContent: "center",
     gap: space.xs,
     minHeight: TAP,
-    maxWidth: "100%",
     borderRadius: radius.control,
     borderWidth: 1,
+  },
+  share: { flex: 1 },
+  tight: { padding: 2 },
+  roomy: { minWidth: TAP, paddingHorizontal: space.lg },
+});
+
+export const Chip = memoControl(function Chip(props: ChipProps): ReactNode {
+  const { label, onPress, selected, icon, iconOnly, grow, disabled } = props;
+  const colors = useColors();
+  const { ink, fill, edge } = paint(props);
+  const painted = {
     borderColor: colors[edge],
     backgroundColor: colors[fill],
     opacity: disabled ? 0.45 : 1,
@@ -52,23 +69,21 @@ export const Chip = memoControl(function Chip(props: ChipProps): ReactNode {
       selected={selected}
       disabled={disabled}
       onPress={onPress}
-      hitSlop={2}
-      style={[
-        style,
-        grow ? { flex: 1, padding: 2 } : { minWidth: TAP, paddingHorizontal: space.lg },
-      ]}
+      style={[styles.target, grow && styles.share]}
     >
-      {icon && <Icon icon={icon} size={16} color={ink} />}
-      {!iconOnly && (
-        <Text
-          variant="control"
-          color={`$${ink}`}
-          textAlign="center"
-          maxFontSizeMultiplier={grow ? CONFINED_TEXT_SCALE : undefined}
-        >
-          {label}
-        </Text>
-      )}
+      <View style={[styles.face, grow ? styles.tight : styles.roomy, painted]}>
+        {icon && <Icon icon={icon} size={16} color={ink} />}
+        {!iconOnly && (
+          <Text
+            variant="control"
+            color={`$${ink}`}
+            textAlign="center"
+            maxFontSizeMultiplier={grow ? CONFINED_TEXT_SCALE : undefined}
+          >
+            {label}
+          </Text>
+        )}
+      </View>
     </Tappable>
   );
 });
