@@ -22,7 +22,9 @@ async function callUpSix({ teamId, coach, player, picks, addMatch }: Club) {
 
 async function save(page: Page) {
   await page.getByRole("button", { name: "Save formation" }).click();
-  await expect(page.getByText("No changes to save")).toBeVisible();
+  const reason = await page.getByText("No changes to save").boundingBox();
+  const toast = await page.getByText("Formation saved").locator("..").boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThan(reason!.y);
 }
 
 /** The points that a drag passes on its way from one player's handle to another's. */

@@ -6,37 +6,32 @@ import { Icon } from "../basics/Icon";
 import { Text } from "../basics/Text";
 import { toneIcons } from "../feedback/tone-icons";
 import { useGutter } from "../layout/use-gutter";
-import { radius, space } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, radius, space, TAP } from "../theme/measures";
 import type { Notice } from "./OverlayProvider";
 
-// Clears the tab bar, and a footer's main action.
-const LIFT = 84;
-
+/** Lies over the title, where it hides no footer and the keyboard cannot hide it. */
 export function Toast({ notice }: { notice?: Notice }): ReactNode {
-  const gutter = useGutter();
+  const clearOfBack = useGutter() + TAP - space.md;
   return (
     <YStack
       aria-live="polite"
       pointerEvents="none"
       position="absolute"
-      left={gutter}
-      right={gutter}
-      bottom={useSafeAreaInsets().bottom + LIFT}
-      alignItems="center"
+      left={clearOfBack}
+      right={clearOfBack}
+      top={useSafeAreaInsets().top + space.lg}
     >
       {notice && (
         <XStack
           alignItems="center"
           gap={space.md}
-          maxWidth="100%"
-          paddingVertical={space.lg}
-          paddingHorizontal={space.page}
+          padding={space.lg}
           borderRadius={radius.card}
           backgroundColor="$text"
           boxShadow="0 4px 14px rgba(0, 0, 0, 0.25)"
         >
           <Icon icon={toneIcons[notice.tone]} size={18} color={`${notice.tone}Fill`} />
-          <Text variant="strong" color="$page">
+          <Text variant="strong" color="$page" maxFontSizeMultiplier={CONFINED_TEXT_SCALE}>
             {notice.text}
           </Text>
         </XStack>
