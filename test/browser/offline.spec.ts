@@ -41,6 +41,7 @@ test("reloads offline, and opens screens that were never visited", async ({
 
   await page.goto("/manage/medical");
   await expect(page.getByRole("heading", { name: "No connection" })).toBeVisible();
+  await expect(shown(page, "Offline · updated")).toHaveCount(0);
   await page.context().setOffline(false);
   await expect(page.getByRole("heading", { name: "No connection" })).toBeHidden();
 });

@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 
 import { useErrorText } from "../i18n/error-text";
 import { goBack } from "./navigation";
+import { NotStored } from "./NotStored";
 
 /** True in a screen whose body scrolls and pads itself. */
 export const BareBodyContext = createContext(false);
@@ -23,10 +24,7 @@ export function QueryStatus({ query, loading = <Skeleton /> }: QueryStatusProps)
   if (!error) return loading;
 
   const retry = { label: t("common.tryAgain"), onPress: () => query.refetch() };
-  if (error instanceof NoAnswerError) {
-    const message = t("offline.notStored");
-    return <ErrorState offline title={t("offline.title")} message={message} action={retry} />;
-  }
+  if (error instanceof NoAnswerError) return <NotStored retry={retry} />;
   const action = isTemporary(error)
     ? retry
     : { label: t("common.goBack"), onPress: () => goBack() };

@@ -1,4 +1,4 @@
-import { Icon, space, Text, XStack } from "@fantamates/ui";
+import { CONFINED_TEXT_SCALE, Icon, space, Text, XStack } from "@fantamates/ui";
 import CloudOff from "lucide-react-native/icons/cloud-off";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useClockOffset, useServerNow } from "../../data/server-time";
 import { useStaleSince } from "../../data/stale-since";
 import { useFormat } from "../../i18n/format";
+import { useShowsNotStored } from "../NotStored";
 
 const TICK_MS = 30_000;
 
@@ -16,12 +17,16 @@ function DataAge({ fetchedAt }: { fetchedAt: number }): ReactNode {
   return (
     <XStack role="status" alignItems="center" gap={space.sm} paddingBottom={space.md}>
       <Icon icon={CloudOff} size={14} color="muted" />
-      <Text variant="caption">{t("offline.note", { age })}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={CONFINED_TEXT_SCALE}>
+        {t("offline.note", { age })}
+      </Text>
     </XStack>
   );
 }
 
 export function OfflineNote(): ReactNode {
   const fetchedAt = useStaleSince();
-  return fetchedAt === undefined ? null : <DataAge fetchedAt={fetchedAt} />;
+  // The age of the team's name would be read as the age of what is missing.
+  const isMissingData = useShowsNotStored();
+  return fetchedAt === undefined || isMissingData ? null : <DataAge fetchedAt={fetchedAt} />;
 }
