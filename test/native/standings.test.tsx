@@ -84,6 +84,7 @@ test("a picture of the table reaches the share sheet as a file URL, and a failur
   jest.mocked(captureRef).mockResolvedValue(Platform.OS === "ios" ? path : `file://${path}`);
   await openApp("/leaderboard", { script });
   await tap("Share the table");
+  expect(await screen.findByText(/is on top/)).toHaveProp("maxFontSizeMultiplier", 1);
   await tap("Share picture");
   expect(await screen.findByText("The picture could not be made. Try again.")).toBeOnTheScreen();
 

@@ -2,7 +2,7 @@ import { YStack } from "@tamagui/stacks";
 import type { ReactNode } from "react";
 
 import { Text } from "../basics/Text";
-import { space } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, space } from "../theme/measures";
 import { Button, type ButtonProps } from "./Button";
 
 interface MainActionProps extends Pick<ButtonProps, "label" | "onPress" | "busy" | "icon"> {
@@ -14,7 +14,7 @@ export function MainAction({ blockedBy, ...button }: MainActionProps): ReactNode
   return (
     <YStack gap={space.sm} aria-live="polite">
       {blockedBy ? (
-        <Text variant="control" textAlign="center">
+        <Text variant="control" textAlign="center" maxFontSizeMultiplier={CONFINED_TEXT_SCALE}>
           {blockedBy}
         </Text>
       ) : null}

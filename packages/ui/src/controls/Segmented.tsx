@@ -5,7 +5,7 @@ import type { ViewStyle } from "react-native";
 import { memoControl } from "../basics/memo-control";
 import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
-import { radius, TAP } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, radius, TAP } from "../theme/measures";
 
 export interface Option<Value> {
   value: Value;
@@ -56,7 +56,12 @@ const Segment = memoControl(function Segment(props: SegmentProps): ReactNode {
         borderRadius={radius.control - 2}
         backgroundColor={chosen ? "$page" : "transparent"}
       >
-        <Text variant="control" textAlign="center" color={chosen && !disabled ? "$text" : "$muted"}>
+        <Text
+          variant="control"
+          textAlign="center"
+          color={chosen && !disabled ? "$text" : "$muted"}
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+        >
           {label}
         </Text>
       </YStack>

@@ -9,7 +9,7 @@ import { type Action, Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
 import type { Tone } from "../theme/colors";
-import { radius, space, TAP } from "../theme/measures";
+import { CONFINED_TEXT_SCALE, radius, space, TAP } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
 import { toneIcons } from "./tone-icons";
 
@@ -20,6 +20,8 @@ interface BannerProps {
   icon?: LucideIcon;
   action?: Action;
   onDismiss?: () => unknown;
+  /** It never scrolls away, so its text may not grow to fill the screen. */
+  pinned?: boolean;
 }
 
 const actionTarget: ViewStyle = {
@@ -38,9 +40,13 @@ export function Banner({
   icon,
   action,
   onDismiss,
+  pinned,
 }: BannerProps): ReactNode {
   const { labels } = useUi();
-  const color = `$${tone}` as const;
+  const ink = {
+    color: `$${tone}`,
+    maxFontSizeMultiplier: pinned ? CONFINED_TEXT_SCALE : undefined,
+  } as const;
   return (
     <XStack
       role={tone === "bad" ? "alert" : "status"}
@@ -51,21 +57,16 @@ export function Banner({
         <Icon icon={icon ?? toneIcons[tone]} size={18} color={tone} />
         <YStack flex={1} gap={2}>
           {title ? (
-            <Text variant="strong" fontFamily="$bold" color={color}>
+            <Text variant="strong" fontFamily="$bold" {...ink}>
               {title}
             </Text>
           ) : null}
-          <Text fontSize={13} lineHeight={18} color={color}>
+          <Text fontSize={13} lineHeight={18} {...ink}>
             {message}
           </Text>
           {action && (
             <Tappable {...action} style={actionTarget}>
-              <Text
-                variant="control"
-                fontFamily="$bold"
-                color={color}
-                textDecorationLine="underline"
-              >
+              <Text variant="control" fontFamily="$bold" {...ink} textDecorationLine="underline">
                 {action.label}
               </Text>
             </Tappable>

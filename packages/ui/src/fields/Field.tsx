@@ -42,7 +42,7 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
     <XStack flexWrap="wrap" gap={space.md}>
       {Children.map(children, (field) =>
         field ? (
-          <YStack flexGrow={1} flexBasis={150 * fontScale}>
+          <YStack flexGrow={1} flexShrink={1} flexBasis={150 * fontScale}>
             {field}
           </YStack>
         ) : null,

@@ -5,7 +5,8 @@ import { View, type ViewStyle } from "react-native";
 import { Avatar, type Person } from "../basics/Avatar";
 import { Tappable } from "../basics/Tappable";
 import { Text } from "../basics/Text";
-import { radius, space } from "../theme/measures";
+import { Wrap } from "../layout/Wrap";
+import { CONFINED_TEXT_SCALE, radius, space } from "../theme/measures";
 
 interface Place extends Person {
   rank: number;
@@ -14,13 +15,28 @@ interface Place extends Person {
 }
 
 const STEPS = [
-  { index: 1, medal: "silver", height: 68, avatar: 48 },
-  { index: 0, medal: "gold", height: 88, avatar: 60 },
-  { index: 2, medal: "bronze", height: 56, avatar: 48 },
+  { index: 1, medal: "silver", rise: 23, avatar: 48 },
+  { index: 0, medal: "gold", rise: 43, avatar: 60 },
+  { index: 2, medal: "bronze", rise: 11, avatar: 48 },
 ] as const;
 
 const column: ViewStyle = { flex: 1, alignItems: "center", gap: space.xs };
+const confined = { maxFontSizeMultiplier: CONFINED_TEXT_SCALE };
 const roundTop = { borderTopLeftRadius: radius.control, borderTopRightRadius: radius.control };
+
+/** On one line or two. Each is cut short if it must be, which reads better than a split word. */
+function Name({ name }: { name: string }): ReactNode {
+  const [first, ...others] = name.split(" ");
+  return (
+    <Wrap justifyContent="center" gap={0} columnGap={space.xs} maxWidth="100%">
+      {[first, others.join(" ")].filter(Boolean).map((part, index) => (
+        <Text key={index} variant="control" numberOfLines={1} {...confined}>
+          {part}
+        </Text>
+      ))}
+    </Wrap>
+  );
+}
 
 function Step({ place, step }: { place?: Place; step: (typeof STEPS)[number] }): ReactNode {
   const figure = place && (
@@ -32,21 +48,19 @@ function Step({ place, step }: { place?: Place; step: (typeof STEPS)[number] }):
         size={step.avatar}
         ring={step.medal}
       />
-      <Text variant="control" textAlign="center" numberOfLines={2}>
-        {place.name}
-      </Text>
+      <Name name={place.name} />
       <YStack alignSelf="stretch" paddingTop={4} backgroundColor={`$${step.medal}`} {...roundTop}>
         <YStack
           alignItems="center"
-          minHeight={step.height}
-          padding={space.sm}
+          paddingTop={space.sm}
+          paddingBottom={step.rise}
           backgroundColor="$navy"
           {...roundTop}
         >
-          <Text variant="heading" color="$onNavy">
+          <Text variant="heading" color="$onNavy" {...confined}>
             {place.rank}
           </Text>
-          <Text variant="label" color="$onNavy">
+          <Text variant="label" color="$onNavy" {...confined}>
             {place.value}
           </Text>
         </YStack>

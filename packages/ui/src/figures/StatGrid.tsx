@@ -4,6 +4,7 @@ import { useWindowDimensions, View } from "react-native";
 
 import { Text } from "../basics/Text";
 import { Surface } from "../layout/Card";
+import { useGutter } from "../layout/use-gutter";
 import { radius, space } from "../theme/measures";
 
 interface StatGridProps {
@@ -12,10 +13,12 @@ interface StatGridProps {
 }
 
 const LONG_VALUE = 7;
+const LEAST_CELL_WIDTH = 84;
 
 export function StatGrid({ stats, columns = 3 }: StatGridProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const across = Math.max(1, Math.round(columns / Math.max(1, fontScale)));
+  const { width, fontScale } = useWindowDimensions();
+  const fitting = Math.floor((width - 2 * useGutter()) / (LEAST_CELL_WIDTH * fontScale));
+  const across = Math.max(1, Math.min(columns, fitting));
   const fontSize = stats.some(({ value }) => value.length >= LONG_VALUE) && across > 2 ? 15 : 20;
 
   return (

@@ -2,9 +2,9 @@ import { XStack, YStack } from "@tamagui/stacks";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import { memo, type ReactNode } from "react";
 
-import { Text } from "../basics/Text";
+import { PINNED_TEXT, Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
-import { CONFINED_TEXT_SCALE, space } from "../theme/measures";
+import { space } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
 
 export interface HeaderProps {
@@ -13,9 +13,6 @@ export interface HeaderProps {
   onBack?: () => void;
   action?: ReactNode;
 }
-
-// A header never scrolls away, so it may not grow to fill the screen.
-const PINNED_TEXT = { numberOfLines: 2, maxFontSizeMultiplier: CONFINED_TEXT_SCALE };
 
 export const Header = memo(function Header({
   title,

@@ -5,7 +5,7 @@ import type { ViewStyle } from "react-native";
 
 import { Icon } from "../basics/Icon";
 import { type Action, Tappable } from "../basics/Tappable";
-import { Text } from "../basics/Text";
+import { PINNED_TEXT, Text } from "../basics/Text";
 import { CONFINED_TEXT_SCALE, space, TAP } from "../theme/measures";
 
 interface LargeHeaderProps {
@@ -18,7 +18,13 @@ export function LargeHeader({ title, overline, trailing }: LargeHeaderProps): Re
   return (
     <XStack alignItems="center" gap={space.md}>
       <YStack flex={1} paddingTop={16} paddingBottom={12}>
-        {typeof overline === "string" ? <Text variant="caption">{overline}</Text> : overline}
+        {typeof overline === "string" ? (
+          <Text variant="caption" {...PINNED_TEXT}>
+            {overline}
+          </Text>
+        ) : (
+          overline
+        )}
         <Text variant="title" role="heading" aria-level={1}>
           {title}
         </Text>

@@ -51,7 +51,7 @@ export function PlayerLine({
             tone={position === "SUB" ? "neutral" : roleTones[ROLE_OF_LINE[position]]}
           />
           {(position === "SUB" || ROLE_OF_LINE[position] !== role) && (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" flex={1} numberOfLines={1}>
               {t(`common.roleNames.${role}`)}
             </Text>
           )}

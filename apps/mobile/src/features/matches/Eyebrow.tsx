@@ -1,10 +1,14 @@
 import { Text } from "@fantamates/ui";
-import type { ReactNode } from "react";
+import type { ComponentProps, ReactNode } from "react";
 
-export function Eyebrow({ children }: { children: string }): ReactNode {
+export function Eyebrow(props: ComponentProps<typeof Text>): ReactNode {
   return (
-    <Text variant="label" color="$onNavy" textTransform="uppercase" letterSpacing={0.4}>
-      {children}
-    </Text>
+    <Text
+      variant="label"
+      color="$onNavy"
+      textTransform="uppercase"
+      letterSpacing={0.4}
+      {...props}
+    />
   );
 }

@@ -1,13 +1,13 @@
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
 import type { BestLineup } from "@fantamates/domain/rules/best-lineup";
-import { Figure, Row, Sheet, StatGrid, Text } from "@fantamates/ui";
+import { FieldRow, Figure, Row, Sheet, Text } from "@fantamates/ui";
 import Sparkles from "lucide-react-native/icons/sparkles";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../i18n/format";
 import { Emblem } from "./Emblem";
-import { LineupsSideBySide } from "./LineupsSideBySide";
+import { LineupColumn } from "./LineupColumn";
 
 export function BestLineupRow({
   match,
@@ -36,14 +36,10 @@ export function BestLineupRow({
       />
       <Sheet open={isOpen} title={t("stories.best.title")} onClose={() => setOpen(false)}>
         <Text color="$muted">{t("stories.best.about", { count: best.totalCost })}</Text>
-        <StatGrid
-          columns={2}
-          stats={[
-            { label: t("stories.best.possible"), value: format.points(best.points) },
-            { label: t("matches.yourPoints"), value: format.points(match.points) },
-          ]}
-        />
-        <LineupsSideBySide match={match} lineups={mine ? [best, mine] : [best]} />
+        <FieldRow>
+          <LineupColumn match={match} lineup={best} label={t("stories.best.possible")} />
+          {mine && <LineupColumn match={match} lineup={mine} label={t("matches.yourPoints")} />}
+        </FieldRow>
       </Sheet>
     </>
   );

@@ -13,6 +13,7 @@ export function NewReleaseNote(): ReactNode {
   return (
     <YStack paddingBottom={space.md}>
       <Banner
+        pinned
         message={t("offline.update.ready")}
         action={{ label: t("offline.update.apply"), onPress: switchToIt }}
       />

@@ -13,6 +13,7 @@ export function PastSeasonNote(): ReactNode {
   return (
     <YStack paddingBottom={space.md}>
       <Banner
+        pinned
         message={t("common.pastSeason.viewing", { season: season.label })}
         action={{
           label: t("common.pastSeason.leave", { season: team.season }),

@@ -29,6 +29,7 @@ export function RefusedWriteNote(): ReactNode {
   return (
     <YStack paddingBottom={space.md}>
       <Banner
+        pinned
         tone="bad"
         title={errorText(refusalOf(entry))}
         message={t("offline.refused", { title: entry.title, outcome })}

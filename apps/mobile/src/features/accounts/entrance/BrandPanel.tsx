@@ -1,10 +1,11 @@
-import { radius, space, Text, YStack } from "@fantamates/ui";
+import { CONFINED_TEXT_SCALE, radius, space, Text, YStack } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { CentreCircle } from "./CentreCircle";
 
 const STRIPES = 5;
+const TAGLINE_WIDTH = 340;
 
 export function BrandPanel({ compact }: { compact?: boolean }): ReactNode {
   const { t } = useTranslation();
@@ -35,7 +36,13 @@ export function BrandPanel({ compact }: { compact?: boolean }): ReactNode {
           <Text variant={compact ? "title" : "display"} color="$onNavy" maxFontSizeMultiplier={1.1}>
             Fantamates
           </Text>
-          <Text variant={compact ? "label" : "strong"} color="$onNavy" textAlign="center">
+          <Text
+            variant={compact ? "label" : "strong"}
+            color="$onNavy"
+            textAlign="center"
+            maxWidth={TAGLINE_WIDTH}
+            maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+          >
             {t("accounts.tagline")}
           </Text>
         </YStack>

@@ -1,4 +1,4 @@
-import { Button, Screen, space, Text, Wrap, YStack } from "@fantamates/ui";
+import { Button, Screen, space, Text, useIsCramped, Wrap, YStack } from "@fantamates/ui";
 import { router } from "expo-router";
 import Languages from "lucide-react-native/icons/languages";
 import ShieldCheck from "lucide-react-native/icons/shield-check";
@@ -28,11 +28,12 @@ export function EntranceScreen({
   const { t } = useTranslation();
   const language = LANGUAGE_NAMES[useLanguage().language];
   const [isChoosingLanguage, setChoosingLanguage] = useState(false);
+  const isCramped = useIsCramped();
   useDocumentTitle(title);
 
   return (
     <Screen>
-      <BrandPanel compact={compact} />
+      <BrandPanel compact={compact || isCramped} />
       <YStack gap={space.xs} marginTop={space.sm}>
         <Text variant="title" role="heading" aria-level={1}>
           {title}

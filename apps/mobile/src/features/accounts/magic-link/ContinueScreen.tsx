@@ -33,13 +33,18 @@ export function ContinueScreen(): ReactNode {
     },
   });
 
+  const isSpent = spend.error instanceof ApiError && spend.error.code === "sign_in_link_spent";
+
   return (
-    <EntranceScreen title={t("accounts.continue.title")} intro={t("accounts.continue.intro")}>
+    <EntranceScreen
+      title={t("accounts.continue.title")}
+      intro={isSpent ? undefined : t("accounts.continue.intro")}
+    >
       {current && spend.isIdle && (
         <Banner message={t("accounts.continue.signedIn", { email: current.email })} />
       )}
       {spend.isError && <Banner tone="bad" message={errorText(spend.error)} />}
-      {spend.error instanceof ApiError && spend.error.code === "sign_in_link_spent" ? (
+      {isSpent ? (
         <Button
           label={t(isSignedIn ? "accounts.openApp" : "accounts.continue.askAgain")}
           onPress={() => startAfresh(isSignedIn ? "/" : "/email-link")}

@@ -72,7 +72,7 @@ export function PasswordScreen(): ReactNode {
         </>
       )}
       <AccountField form={form} name="password" kind="newPassword" />
-      <Text color="$muted">{t("accounts.password.signsOthersOut")}</Text>
+      <Text variant="caption">{t("accounts.password.signsOthersOut")}</Text>
       <FormProblem form={form} />
     </StackScreen>
   );

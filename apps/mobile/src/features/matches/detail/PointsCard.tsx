@@ -32,7 +32,7 @@ export function PointsCard({ match }: { match: MatchDetail }): ReactNode {
             {format.points(match.points)}
           </Text>
         </YStack>
-        <YStack alignItems="flex-end">
+        <YStack alignItems="flex-end" marginLeft="auto">
           <Text variant="heading" color="$onNavy">
             {placeText(t, format, match)}
           </Text>

@@ -1,5 +1,5 @@
 import type { MemberStats } from "@fantamates/domain/contract/standings/schemas";
-import { BarChart, Card } from "@fantamates/ui";
+import { BarChart, Card, Text } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -25,6 +25,7 @@ export function FormChart({ stats }: { stats: MemberStats }): ReactNode {
           highlight: score !== null && playerAverage !== null && score >= playerAverage,
         }))}
       />
+      <Text variant="micro">{t("profile.form.key")}</Text>
     </Card>
   );
 }

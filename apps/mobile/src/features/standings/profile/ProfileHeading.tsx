@@ -1,5 +1,14 @@
 import type { Member } from "@fantamates/domain/contract/roster/member";
-import { Badge, Button, space, Text, Wrap, XStack, YStack } from "@fantamates/ui";
+import {
+  Badge,
+  Button,
+  CONFINED_TEXT_SCALE,
+  space,
+  Text,
+  Wrap,
+  XStack,
+  YStack,
+} from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -16,27 +25,40 @@ export function ProfileHeading({ member }: { member: Member }): ReactNode {
   return (
     <XStack alignItems="center" gap={space.lg}>
       <MemberAvatar member={member} size={72} />
-      <YStack flex={1} gap={space.sm}>
-        <Text variant="heading" role="heading" aria-level={2}>
+      <YStack flex={1} paddingTop={space.sm}>
+        <Text
+          variant="heading"
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={CONFINED_TEXT_SCALE}
+        >
           {member.name}
         </Text>
-        <Wrap>
-          {member.isStaff ? <Badge label={t("roster.staff")} /> : <RoleBadge role={member.role} />}
-          {member.active && !member.isStaff && (
-            <Badge label={t("profile.cost", { count: member.cost })} />
+        <XStack alignItems="center" gap={space.sm}>
+          <Wrap flex={1} paddingVertical={space.sm}>
+            {member.isStaff ? (
+              <Badge label={t("roster.staff")} />
+            ) : (
+              <RoleBadge role={member.role} />
+            )}
+            {member.active && !member.isStaff && (
+              <Badge label={t("profile.cost", { count: member.cost })} />
+            )}
+            {member.isAdmin && <Badge label={t("roster.admin")} />}
+            {!member.active && <Badge label={t("profile.formerMember")} />}
+          </Wrap>
+          {(isOwn || (viewer.isAdmin && member.active)) && (
+            <Button
+              variant="quiet"
+              compact
+              label={t("common.edit")}
+              onPress={() =>
+                router.push(isOwn ? "/account/profile" : `/manage/roster/${member.id}`)
+              }
+            />
           )}
-          {member.isAdmin && <Badge label={t("roster.admin")} />}
-          {!member.active && <Badge label={t("profile.formerMember")} />}
-        </Wrap>
+        </XStack>{" "}
       </YStack>
-      {(isOwn || (viewer.isAdmin && member.active)) && (
-        <Button
-          variant="quiet"
-          compact
-          label={t("common.edit")}
-          onPress={() => router.push(isOwn ? "/account/profile" : `/manage/roster/${member.id}`)}
-        />
-      )}
     </XStack>
   );
 }

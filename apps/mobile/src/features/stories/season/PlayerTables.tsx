@@ -1,6 +1,6 @@
 import type { PlayerRecord, SeasonStories } from "@fantamates/domain/contract/stories/schemas";
 import { sharedRank } from "@fantamates/domain/rules/ranking";
-import { Chip, EmptyState, GroupedList, Wrap } from "@fantamates/ui";
+import { Chip, EmptyState, GroupedList, Wrap, YStack } from "@fantamates/ui";
 import ListOrdered from "lucide-react-native/icons/list-ordered";
 import { useState, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -34,13 +34,14 @@ export function PlayerTables({ people }: SeasonStories): ReactNode {
       above={
         <Wrap>
           {TABLES.map((name) => (
-            <Chip
-              key={name}
-              grow
-              label={t(`stories.tables.${name}.title`)}
-              selected={name === table}
-              onPress={() => setTable(name)}
-            />
+            <YStack key={name} flexGrow={1} minWidth="20%">
+              <Chip
+                grow
+                label={t(`stories.tables.${name}.title`)}
+                selected={name === table}
+                onPress={() => setTable(name)}
+              />
+            </YStack>
           ))}
         </Wrap>
       }

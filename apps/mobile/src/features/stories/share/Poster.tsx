@@ -15,6 +15,8 @@ export interface PosterProps {
 
 /** More would be too small to read in a chat. */
 const MOST_PLACES = 25;
+/** The picture is for others, whatever text size its sender reads at. */
+const UNSCALED = { maxFontSizeMultiplier: 1 };
 
 /** Initials stand in for photos, which members gave to the team and not to a chat. */
 export function Poster({
@@ -29,18 +31,20 @@ export function Poster({
   return (
     <YStack backgroundColor="$navy" padding={space.page} gap={space.lg}>
       <YStack gap={space.xs}>
-        <Eyebrow>{overline}</Eyebrow>
-        <Text variant="title" color="$onNavy">
+        <Eyebrow {...UNSCALED}>{overline}</Eyebrow>
+        <Text {...UNSCALED} variant="title" color="$onNavy">
           {title}
         </Text>
-        <Text color="$onNavy">{subtitle}</Text>
+        <Text {...UNSCALED} color="$onNavy">
+          {subtitle}
+        </Text>
       </YStack>
       {honours.map(({ honour, holder }) => (
         <YStack key={honour}>
-          <Text variant="caption" color="$onNavy">
+          <Text {...UNSCALED} variant="caption" color="$onNavy">
             {honour}
           </Text>
-          <Text variant="heading" color="$onNavy">
+          <Text {...UNSCALED} variant="heading" color="$onNavy">
             {holder}
           </Text>
         </YStack>
@@ -49,26 +53,26 @@ export function Poster({
         <YStack
           backgroundColor="$card"
           borderRadius={radius.card}
-          padding={space.lg}
+          padding={space.md}
           gap={space.sm}
         >
           {places.slice(0, MOST_PLACES).map(({ id, name, rank, points }) => (
-            <XStack key={id} alignItems="center" gap={space.md}>
-              <Text variant="strong" minWidth={20} textAlign="center">
+            <XStack key={id} alignItems="center" gap={space.sm}>
+              <Text {...UNSCALED} variant="strong" minWidth={20} textAlign="center">
                 {rank}
               </Text>
               <Avatar id={id} name={name} size={30} ring={rank === 1 ? "gold" : undefined} />
-              <Text variant="strong" flex={1}>
+              <Text {...UNSCALED} variant="control" flex={1}>
                 {name}
               </Text>
-              <Text variant="strong" fontFamily="$bold" flexShrink={0}>
+              <Text {...UNSCALED} variant="strong" fontFamily="$bold" flexShrink={0}>
                 {format.points(points)}
               </Text>
             </XStack>
           ))}
         </YStack>
       )}
-      <Text variant="label" color="$onNavy" textAlign="center">
+      <Text {...UNSCALED} variant="label" color="$onNavy" textAlign="center">
         {t("stories.share.signature")}
       </Text>
     </YStack>

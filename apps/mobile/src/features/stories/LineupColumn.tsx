@@ -3,7 +3,7 @@ import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
 import type { BestLineup } from "@fantamates/domain/rules/best-lineup";
 import { fieldedPicks } from "@fantamates/domain/rules/lineup-score";
 import { ROLES } from "@fantamates/domain/rules/roles";
-import { Card, space, Text, XStack } from "@fantamates/ui";
+import { Card, space, StatGrid, Text, XStack, YStack } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -12,7 +12,11 @@ import { peopleNamed, shortName } from "../lineups/people";
 import { scoresIn } from "../matches/detail/scores";
 import { RoleBadge } from "../roster/RoleBadge";
 
-type Compared = BestLineup | SavedLineup;
+interface LineupColumnProps {
+  match: MatchDetail;
+  lineup: BestLineup | SavedLineup;
+  label: string;
+}
 
 function Line({
   badge,
@@ -36,7 +40,8 @@ function Line({
   );
 }
 
-function Column({ match, lineup }: { match: MatchDetail; lineup: Compared }): ReactNode {
+/** A scored lineup, narrow enough to stand beside another. */
+export function LineupColumn({ match, lineup, label }: LineupColumnProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const scoreOf = scoresIn(match);
@@ -49,37 +54,24 @@ function Column({ match, lineup }: { match: MatchDetail; lineup: Compared }): Re
   const target = match.people.find(({ id }) => id === lineup.modifierTarget);
 
   return (
-    <Card flex={1} flexBasis={0} padding={space.md} gap={space.sm}>
-      {fielded.map((player) => (
-        <Line
-          key={player.id}
-          badge={<RoleBadge role={player.role} />}
-          name={shortName(player)}
-          points={format.points(scoreOf(player.id).fantaScore)}
-        />
-      ))}
-      {target && (
-        <Line
-          name={`${t(`scoring.modifiers.${lineup.modifier}`)}: ${shortName(target)}`}
-          points={format.signed(lineup.modifierEffect ?? 0)}
-        />
-      )}
-    </Card>
-  );
-}
-
-export function LineupsSideBySide({
-  match,
-  lineups,
-}: {
-  match: MatchDetail;
-  lineups: Compared[];
-}): ReactNode {
-  return (
-    <XStack gap={space.sm}>
-      {lineups.map((lineup, side) => (
-        <Column key={side} match={match} lineup={lineup} />
-      ))}
-    </XStack>
+    <YStack flexGrow={1} gap={space.sm}>
+      <StatGrid stats={[{ label, value: format.points(lineup.points) }]} />
+      <Card flexGrow={1} padding={space.md} gap={space.sm}>
+        {fielded.map((player) => (
+          <Line
+            key={player.id}
+            badge={<RoleBadge role={player.role} />}
+            name={shortName(player)}
+            points={format.points(scoreOf(player.id).fantaScore)}
+          />
+        ))}
+        {target && (
+          <Line
+            name={`${t(`scoring.modifiers.${lineup.modifier}`)}: ${shortName(target)}`}
+            points={format.signed(lineup.modifierEffect ?? 0)}
+          />
+        )}
+      </Card>
+    </YStack>
   );
 }
