@@ -2,6 +2,7 @@ import { createContext, type ReactNode, use, useEffect, useMemo, useState } from
 import { AccessibilityInfo } from "react-native";
 
 import type { Tone } from "../theme/colors";
+import { useBrowserBack } from "./use-browser-back";
 
 export interface Question {
   title: string;
@@ -20,6 +21,11 @@ export interface Notice {
   tone: Tone;
 }
 
+interface OpenSheet {
+  id: string;
+  close: () => void;
+}
+
 interface Overlays {
   question?: OpenQuestion;
   notice?: Notice;
@@ -30,7 +36,7 @@ interface OverlayActions {
   confirm: (question: Question) => Promise<boolean>;
   toast: (text: string, tone?: Tone) => void;
   /** Puts a sheet on top, until the function that it returns is called. */
-  raiseSheet: (id: string) => () => void;
+  raiseSheet: (sheet: OpenSheet) => () => void;
 }
 
 const TOAST_MS = 4000;
@@ -41,7 +47,10 @@ const ActionsContext = createContext<OverlayActions | null>(null);
 export function OverlayProvider({ children }: { children: ReactNode }): ReactNode {
   const [questions, setQuestions] = useState<OpenQuestion[]>([]);
   const [notice, setNotice] = useState<Notice>();
-  const [sheets, setSheets] = useState<string[]>([]);
+  const [sheets, setSheets] = useState<OpenSheet[]>([]);
+  const [asked] = questions;
+  const topSheet = sheets.at(-1);
+  useBrowserBack(asked ? () => asked.answer(false) : topSheet?.close);
 
   useEffect(() => {
     if (!notice) return undefined;
@@ -63,9 +72,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
         setNotice({ text, tone });
         AccessibilityInfo.announceForAccessibility(text);
       },
-      raiseSheet: (id) => {
-        setSheets((open) => [...open, id]);
-        return () => setSheets((open) => open.filter((other) => other !== id));
+      raiseSheet: (sheet) => {
+        setSheets((open) => [...open, sheet]);
+        return () => setSheets((open) => open.filter((other) => other !== sheet));
       },
     }),
     [],
@@ -73,7 +82,7 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactNod
 
   return (
     <ActionsContext value={actions}>
-      <OverlaysContext value={{ question: questions[0], notice, topSheet: sheets.at(-1) }}>
+      <OverlaysContext value={{ question: asked, notice, topSheet: topSheet?.id }}>
         {children}
       </OverlaysContext>
     </ActionsContext>

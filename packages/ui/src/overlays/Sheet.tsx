@@ -1,10 +1,10 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useId } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useId } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Text } from "../basics/Text";
+import { PINNED_TEXT, Text } from "../basics/Text";
 import { IconButton } from "../controls/IconButton";
 import { KeyboardRoom } from "../layout/KeyboardRoom";
 import { InColumnContext } from "../layout/use-gutter";
@@ -41,7 +41,11 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > SHEET_WIDTH;
   const id = useId();
-  useEffect(() => (open ? raiseSheet(id) : undefined), [open, id, raiseSheet]);
+  const close = useEffectEvent(onClose);
+  useEffect(
+    () => (open ? raiseSheet({ id, close: () => close() }) : undefined),
+    [open, id, raiseSheet],
+  );
   if (!open) return null;
 
   return (
@@ -65,6 +69,7 @@ export function Sheet({
           {...(floats && {
             marginBottom: insets.bottom + TAP,
             paddingBottom: 0,
+            overflow: "hidden",
             borderWidth: 1,
             borderBottomLeftRadius: radius.feature,
             borderBottomRightRadius: radius.feature,
@@ -76,7 +81,7 @@ export function Sheet({
             paddingLeft={space.page}
             paddingRight={space.page - space.md}
           >
-            <Text flex={1} variant="heading" role="heading" aria-level={2}>
+            <Text flex={1} variant="heading" role="heading" aria-level={2} {...PINNED_TEXT}>
               {title}
             </Text>
             <IconButton icon={X} label={labels.close} onPress={onClose} />
