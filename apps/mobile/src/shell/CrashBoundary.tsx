@@ -20,8 +20,8 @@ function CrashScreen({ onLeave }: { onLeave: () => void }): ReactNode {
   );
 }
 
-/** Keeps one screen's crash from taking the app with it, and reports it. */
-class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
+/** Keeps a crash from taking the app with it, and reports it. */
+export class CrashBoundary extends Component<PropsWithChildren, { hasCrashed: boolean }> {
   static override contextType = RuntimeContext;
   override state = { hasCrashed: false };
 

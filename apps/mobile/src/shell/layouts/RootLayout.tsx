@@ -10,7 +10,7 @@ import { useLoadedLanguage } from "../../i18n/language";
 import { useOptionalAccount } from "../../state/runtime";
 import { AccountChores } from "../AccountChores";
 import { BackBeforeExit } from "../BackBeforeExit";
-import { withCrashBoundary } from "../CrashBoundary";
+import { CrashBoundary, withCrashBoundary } from "../CrashBoundary";
 
 function Screens(): ReactNode {
   const account = useOptionalAccount();
@@ -46,7 +46,10 @@ export function RootLayout(): ReactNode {
   );
   return (
     <UiProvider locale={dateLocale.code} labels={labels}>
-      <Screens />
+      {/* What no boundary catches would reach Crashlytics with its message. */}
+      <CrashBoundary>
+        <Screens />
+      </CrashBoundary>
     </UiProvider>
   );
 }
