@@ -24,7 +24,7 @@ test("three players are ticked, and Share sends their names", async ({ page, clu
     },
   });
   await openAs(coach, `/event/${id}`);
-  await page.getByRole("button", { name: /^Call-up/ }).click();
+  await page.getByRole("button", { name: /^Call players up/ }).click();
   for (const name of ["Luca Rossi", "Gigi Ferri", "Marco Bianchi"])
     await page.getByRole("checkbox", { name }).click();
   await page.getByLabel("Meeting time").fill("13:15");
