@@ -54,8 +54,8 @@ test("a past season keeps its table, its awards and its profile", async ({
 
   await openAs(game.player, "/profile");
   await expect(page.getByRole("group", { name: "Fantasy total: 0.0" })).toBeVisible();
-  await page.getByRole("button", { name: "Seasons", exact: true }).click();
-  await page.getByRole("button", { name: /2026\/27/ }).click();
+  await page.getByRole("tab", { name: "Leaderboard" }).click();
+  await page.getByRole("button", { name: /2026\/27 Champion: Luca Rossi/ }).click();
 
   await page.getByRole("tab", { name: "Players" }).click();
   await expect(page.getByRole("button", { name: "1st, Marco Bianchi, 2," })).toBeVisible();

@@ -57,6 +57,13 @@ const season: SeasonStories = {
 
 const script = { getLeaderboard: { rows }, getSeasonStories: season, getMemberStats: stats };
 
+test("staff who come to training but never play have no player's stats", async () => {
+  const getMemberStats = { ...stats, member: { ...COACH, isStaff: true }, matchesPlayed: 0 };
+  await openApp(`/player/${COACH.id}`, { script: { getMemberStats } });
+  expect(await screen.findByText("As a manager")).toBeOnTheScreen();
+  expect(screen.queryByText("As a player")).toBeNull();
+});
+
 test("the Leaderboard has its tables and awards, and a row opens a profile", async () => {
   await openApp("/leaderboard", { script });
   expect(await screen.findByText("Title race")).toBeOnTheScreen();

@@ -29,7 +29,7 @@ export function PointsCard({ match }: { match: MatchDetail }): ReactNode {
         <YStack>
           <Eyebrow>{t("matches.yourPoints")}</Eyebrow>
           <Text variant="display" color="$onNavy">
-            {format.points(match.points)}
+            {format.points(match.joinedLater ? null : match.points)}
           </Text>
         </YStack>
         <YStack alignItems="flex-end" marginLeft="auto">

@@ -47,9 +47,7 @@ export function MemberEditor({ member }: { member: RosterMember }): ReactNode {
       footer={<SubmitButton form={form} label={t("common.save")} />}
     >
       <ProfileLink member={member} />
-      {!hasAccount && (
-        <FormTextField control={control} name="name" label={t("roster.fields.name")} />
-      )}
+      <FormTextField control={control} name="name" label={t("roster.fields.name")} />
       <FormSegmentedField
         control={control}
         name="role"
