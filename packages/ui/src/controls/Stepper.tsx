@@ -1,11 +1,11 @@
-import { XStack } from "@tamagui/stacks";
 import Minus from "lucide-react-native/icons/minus";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Text } from "../basics/Text";
 import { radius } from "../theme/measures";
-import { useUi } from "../theme/ui-context";
+import { useColors, useUi } from "../theme/ui-context";
 import { IconButton } from "./IconButton";
 
 interface StepperProps {
@@ -19,23 +19,29 @@ interface StepperProps {
   disabled?: boolean;
 }
 
+const styles = StyleSheet.create({
+  frame: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "space-between",
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+});
+
 export function Stepper(props: StepperProps): ReactNode {
   const { label, value, onChange, min, max, step = 1, format = String, disabled } = props;
   const { labels } = useUi();
+  const { line, page } = useColors();
   // Rounded, so that steps of a tenth gather no floating-point dust.
   const move = (by: number): unknown =>
     onChange(Math.min(max, Math.max(min, Math.round((value + by) * 100) / 100)));
 
   return (
-    <XStack
+    <View
       role="group"
       aria-label={label}
-      alignItems="center"
-      justifyContent="space-between"
-      borderWidth={1}
-      borderColor="$line"
-      borderRadius={radius.control}
-      backgroundColor="$page"
+      style={[styles.frame, { borderColor: line, backgroundColor: page }]}
     >
       <IconButton
         icon={Minus}
@@ -63,6 +69,6 @@ export function Stepper(props: StepperProps): ReactNode {
         disabled={disabled || value >= max}
         onPress={() => move(step)}
       />
-    </XStack>
+    </View>
   );
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from "@fantamates/domain/rules/limits";
-import { Stepper, Text, YStack } from "@fantamates/ui";
+import { Stepper, Text } from "@fantamates/ui";
 import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 
 interface CounterProps {
   label: string;
@@ -11,9 +12,13 @@ interface CounterProps {
 
 const NOT_ENTERED = -1;
 
+const styles = StyleSheet.create({
+  counter: { flexGrow: 1, flexBasis: 102, gap: 2, justifyContent: "flex-end" },
+});
+
 export function Counter({ label, value, onChange }: CounterProps): ReactNode {
   return (
-    <YStack flexGrow={1} flexBasis={102} gap={2} justifyContent="flex-end">
+    <View style={styles.counter}>
       <Text variant="caption" textAlign="center" numberOfLines={2}>
         {label}
       </Text>
@@ -25,6 +30,6 @@ export function Counter({ label, value, onChange }: CounterProps): ReactNode {
         format={(count) => (count === NOT_ENTERED ? "?" : String(count))}
         onChange={onChange}
       />
-    </YStack>
+    </View>
   );
 }

@@ -3,7 +3,7 @@ import { Button, ProgressBar, space, Text, Wrap, XStack, YStack } from "@fantama
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useWatched } from "../../state/watchable";
+import { useWatchedPart } from "../../state/watchable";
 import { linesOf, restOf, withEntries } from "./ratings-draft";
 import type { RatingsEntry } from "./use-ratings-entry";
 
@@ -11,11 +11,11 @@ const PASS_MARK = 6;
 
 export function RatingsProgress({ entry }: { entry: RatingsEntry }): ReactNode {
   const { t } = useTranslation();
-  const draft = useWatched(entry.draft);
-  const lines = linesOf(draft, entry.sheet);
-  const rest = restOf(draft, lines);
-  const rated = lines.length - rest.length;
-  const progress = t("ratings.progress", { rated, total: lines.length });
+  const { draft, sheet, edit } = entry;
+  const total = useWatchedPart(draft, (current) => linesOf(current, sheet).length);
+  const rest = useWatchedPart(draft, (current) => restOf(current, linesOf(current, sheet)));
+  const rated = total - rest.length;
+  const progress = t("ratings.progress", { rated, total });
 
   const forTheRest = (label: string, change: Partial<Performance>): ReactNode => (
     <Button
@@ -23,7 +23,7 @@ export function RatingsProgress({ entry }: { entry: RatingsEntry }): ReactNode {
       compact
       label={label}
       disabled={rest.length === 0}
-      onPress={() => entry.edit((current) => withEntries(current, rest, change))}
+      onPress={() => edit((current) => withEntries(current, rest, change))}
     />
   );
 
@@ -32,7 +32,7 @@ export function RatingsProgress({ entry }: { entry: RatingsEntry }): ReactNode {
       <XStack alignItems="center" gap={space.lg}>
         <Text variant="strong">{progress}</Text>
         <YStack flex={1}>
-          <ProgressBar label={progress} value={rated} max={lines.length} />
+          <ProgressBar label={progress} value={rated} max={total} />
         </YStack>
       </XStack>
       <Wrap justifyContent="space-between" rowGap={0}>
