@@ -119,6 +119,15 @@ test("an account with no password proves its old address, then its new one", asy
   expect(app.callsTo("confirmEmailChange")).toEqual([{ body: { email, code: "222222" } }]);
 });
 
+test("it is offered a code to set its first password, too", async () => {
+  const getMe = { user: { ...USER, hasPassword: false }, memberships: [] };
+  const setPassword = () => Promise.reject(new ApiError("mailed_code_needed"));
+  await openApp("/account/password", { script: { getMe, setPassword } });
+  await type("New password", "one I will remember");
+  await tap("Save password");
+  expect(await screen.findByRole("button", { name: "Email me a code" })).toBeOnTheScreen();
+});
+
 test("the privacy page needs no account, and names who runs the server", async () => {
   const getOperator = { name: "ASD Aurora", email: "secretary@aurora.example" };
   await openApp("/privacy", { as: null, script: { getOperator } });

@@ -9,6 +9,7 @@ import { FormProblem } from "../../../forms/fields";
 import { goBack } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
 import { AccountField } from "../AccountField";
+import { CodeIfNeeded } from "./CodeIfNeeded";
 import { ForgottenPassword } from "./ForgottenPassword";
 import { usePasswordQuestion } from "./password-question";
 
@@ -74,6 +75,7 @@ export function PasswordScreen(): ReactNode {
       <AccountField form={form} name="password" kind="newPassword" />
       <Text variant="caption">{t("accounts.password.signsOthersOut")}</Text>
       <FormProblem form={form} />
+      <CodeIfNeeded question={question} retry={form.submit} />
     </StackScreen>
   );
 }
