@@ -94,3 +94,8 @@ test("body text follows the phone's text size all the way, and a title part of i
   expect(await screen.findByText("Title")).toHaveProp("maxFontSizeMultiplier", 1.4);
   expect(screen.getByText("Body")).not.toHaveProp("maxFontSizeMultiplier");
 });
+
+test("text that is meant to be copied can be selected", async () => {
+  await show(() => <Text copyable>B4RSP7</Text>);
+  expect(await screen.findByText("B4RSP7")).toHaveProp("selectable", true);
+});

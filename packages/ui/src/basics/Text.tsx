@@ -1,4 +1,5 @@
 import { Text as BaseText, styled } from "@tamagui/core";
+import { Platform } from "react-native";
 
 import { CONFINED_TEXT_SCALE } from "../theme/measures";
 
@@ -32,6 +33,8 @@ export const Text = styled(BaseText, {
       tag: { fontFamily: "$semibold", fontSize: 11, lineHeight: 14 },
       micro: { fontFamily: "$body", fontSize: 11, lineHeight: 14, color: "$muted" },
     },
+    // On phones, Tamagui drops `userSelect` before it would turn it into `selectable`.
+    copyable: { true: { userSelect: "text", ...(Platform.OS !== "web" && { selectable: true }) } },
   } as const,
 
   defaultVariants: { variant: "body" },

@@ -44,7 +44,7 @@ function MessageSheet({ match, squad, onClose }: Callup & { onClose: () => void 
     <Sheet open title={t("callups.message")} onClose={onClose} footer={footer}>
       <CallupWarnings squad={squad} />
       <Card>
-        <Text userSelect="text">{text}</Text>
+        <Text copyable>{text}</Text>
       </Card>
     </Sheet>
   );

@@ -54,7 +54,7 @@ function NewLink({ url }: { url: string }): ReactNode {
         message={t("exports.feed.readyMessage")}
       />
       <Card title={t("exports.feed.link")}>
-        <Text variant="caption" userSelect="text">
+        <Text variant="caption" copyable>
           {url}
         </Text>
       </Card>

@@ -56,7 +56,7 @@ export function InviteScreen(): ReactNode {
         >
           <QrCode value={link} size={QR_SIZE} color={INK} backgroundColor={PAPER} />
         </YStack>
-        <Text variant="display" color="$onNavy" letterSpacing={5} userSelect="text">
+        <Text variant="display" color="$onNavy" letterSpacing={5} copyable>
           {code}
         </Text>
       </FeatureCard>
