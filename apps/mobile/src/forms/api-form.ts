@@ -82,17 +82,20 @@ export function useApiForm<Name extends RouteName, Values extends FieldValues, R
   useEffect(() => {
     if (isDirty) loadBodyCheck().catch(() => undefined);
   }, [isDirty]);
-  useLeaveGuard(askBeforeLeaving && isDirty, () => isSubmitting.current || isReleased.current);
+  useLeaveGuard(askBeforeLeaving && isDirty, () => isReleased.current, form.formState.isSubmitting);
 
   async function save(values: Values): Promise<void> {
     try {
       const result = await onSubmit(toBody(values), values);
       form.reset(values, { keepDirtyValues: false, keepValues: true });
+      release();
       await onDone?.(result);
     } catch (error) {
       for (const { field, message } of problemsOf(error, { values, fieldFor, errorText })) {
         form.setError((field ?? "root") as Path<Values>, { message }, { shouldFocus: true });
       }
+    } finally {
+      isReleased.current = false;
     }
   }
 

@@ -34,8 +34,12 @@ export function useAskToDiscard(isSaving = false): () => Promise<boolean> {
  * Asks before a screen with unsaved changes is left. `isSaved` is asked at the moment of leaving,
  * since a form that has just been saved leaves before it renders again.
  */
-export function useLeaveGuard(hasChanges: boolean, isSaved?: () => boolean): void {
-  const askToDiscard = useAskToDiscard();
+export function useLeaveGuard(
+  hasChanges: boolean,
+  isSaved?: () => boolean,
+  isSaving?: boolean,
+): void {
+  const askToDiscard = useAskToDiscard(isSaving);
   const navigation = useNavigation();
   const hasAgreed = useRef(false);
   const ask = async (): Promise<boolean> => (hasAgreed.current = await askToDiscard());
