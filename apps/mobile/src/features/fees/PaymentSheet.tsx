@@ -5,12 +5,12 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamAction, useTeamMutation } from "../../data/team-queries";
+import { useToday } from "../../data/today";
 import { newId } from "../../device/ids";
 import { useApiForm } from "../../forms/api-form";
 import { FormDateField, FormTextField } from "../../forms/fields";
 import { FormSheet } from "../../forms/FormSheet";
 import { useFormat } from "../../i18n/format";
-import { useToday } from "../desk/today";
 import { AmountField } from "./AmountField";
 import { editableAmount } from "./fee-text";
 

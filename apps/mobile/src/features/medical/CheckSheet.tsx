@@ -6,12 +6,12 @@ import { useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useTeamAction, useTeamMutation } from "../../data/team-queries";
+import { useToday } from "../../data/today";
 import { newId } from "../../device/ids";
 import { useApiForm } from "../../forms/api-form";
 import { FormDateField, FormTextField } from "../../forms/fields";
 import { FormSheet } from "../../forms/FormSheet";
 import { useFormat } from "../../i18n/format";
-import { useToday } from "../desk/today";
 
 interface CheckSheetProps {
   memberId: string;

@@ -5,12 +5,12 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../../data/team-queries";
+import { NumberRow } from "../../../forms/NumberRow";
 import { useFormat } from "../../../i18n/format";
 import { dotted } from "../../../i18n/phrases";
 import { QueryView } from "../../../shell/QueryView";
 import { StackScreen } from "../../../shell/StackScreen";
 import { LockNotice } from "../../teams/lock/LockNotice";
-import { NumberRow } from "../../teams/NumberRow";
 import { NoPlayers } from "../NoPlayers";
 import { usePlayerEdits } from "../player-edits";
 import { RoleBadge } from "../RoleBadge";

@@ -7,8 +7,8 @@ import { type FieldPathByValue, useController } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
+import { NumberRow, type NumberRowProps } from "../../../forms/NumberRow";
 import { useFormat } from "../../../i18n/format";
-import { NumberRow, type NumberRowProps } from "../NumberRow";
 
 type NumberName = FieldPathByValue<GameSettings, number>;
 

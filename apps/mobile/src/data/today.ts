@@ -1,7 +1,7 @@
 import { dateIn } from "@fantamates/domain/rules/zoned-time";
 
-import { useMembership } from "../../data/membership";
-import { useServerClock } from "../../data/server-time";
+import { useMembership } from "./membership";
+import { useServerClock } from "./server-time";
 
 /** By the server's clock, in the team's zone. */
 export function useToday(): string {

@@ -3,8 +3,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform } from "react-native";
 
-import { typedNumber } from "../../forms/typed-number";
-import { useFormat } from "../../i18n/format";
+import { useFormat } from "../i18n/format";
+import { typedNumber } from "./typed-number";
 
 interface Range {
   min: number;

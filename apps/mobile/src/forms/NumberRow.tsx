@@ -1,7 +1,7 @@
 import { Figure, Row, type RowProps, Stepper, YStack } from "@fantamates/ui";
 import { type ReactNode, useState } from "react";
 
-import { useFormat } from "../../i18n/format";
+import { useFormat } from "../i18n/format";
 import { NumberSheet, type RangedNumber } from "./NumberSheet";
 
 export interface NumberRowProps extends RangedNumber, Pick<RowProps, "subtitle" | "leading"> {
