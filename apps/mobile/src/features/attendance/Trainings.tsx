@@ -1,11 +1,12 @@
 import type { SeasonAttendance } from "@fantamates/domain/contract/attendance/schemas";
-import { Badge, DateBlock, GroupedList, Row } from "@fantamates/ui";
+import { Badge, GroupedList, Row } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRefresh } from "../../data/refresh";
 import { useFormat } from "../../i18n/format";
+import { EventDate } from "../events/EventDate";
 
 function TurnoutBadge({ present, recorded }: SeasonAttendance["trainings"][number]): ReactNode {
   const { t } = useTranslation();
@@ -27,12 +28,7 @@ export function Trainings({ trainings, next }: SeasonAttendance): ReactNode {
       onRefresh={useRefresh()}
       renderItem={(training) => (
         <Row
-          leading={
-            <DateBlock
-              day={format.pattern(training.startsAt, "d")}
-              month={format.pattern(training.startsAt, "MMM")}
-            />
-          }
+          leading={<EventDate startsAt={training.startsAt} />}
           title={`${format.pattern(training.startsAt, "EEE")} ${format.time(training.startsAt)}`}
           subtitle={training.place}
           trailing={training.id !== next?.id && <TurnoutBadge {...training} />}

@@ -1,12 +1,11 @@
 import type { Invitee } from "@fantamates/domain/contract/events/schemas";
-import { Badge, Row, Text } from "@fantamates/ui";
+import { Row, Text } from "@fantamates/ui";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../data/membership";
 import { useErrorText } from "../../i18n/error-text";
 import { MemberAvatar } from "../roster/MemberAvatar";
-import { RoleBadge } from "../roster/RoleBadge";
+import { RoleOrStaffBadge } from "../roster/RoleOrStaffBadge";
 import { AnswerChips } from "./AnswerChips";
 import { UnsentBadge } from "./UnsentBadge";
 import { type AskedEvent, useAnswer } from "./use-answer";
@@ -18,11 +17,10 @@ interface InviteeRowProps {
 }
 
 export function InviteeRow({ event, invitee, canAnswer }: InviteeRowProps): ReactNode {
-  const { t } = useTranslation();
   const { member } = useMembership();
   const errorText = useErrorText();
   const { answer, send, isUnsent, refusal } = useAnswer(event, invitee);
-  const { id, name, role, isStaff, reason } = invitee;
+  const { id, name, reason } = invitee;
 
   return (
     <Row
@@ -31,7 +29,7 @@ export function InviteeRow({ event, invitee, canAnswer }: InviteeRowProps): Reac
       leading={<MemberAvatar member={invitee} />}
       subtitle={
         <>
-          {isStaff ? <Badge label={t("availability.staff")} /> : <RoleBadge role={role} />}
+          <RoleOrStaffBadge member={invitee} />
           {isUnsent && <UnsentBadge />}
           {reason ? <Text variant="caption">{reason}</Text> : null}
           {refusal && (

@@ -5,7 +5,7 @@ import ShieldCheck from "lucide-react-native/icons/shield-check";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
-import { RoleBadge } from "./RoleBadge";
+import { RoleOrStaffBadge } from "./RoleOrStaffBadge";
 
 export function MemberBadges({ member }: { member: Member | FormerMember }): ReactNode {
   const { t } = useTranslation();
@@ -13,7 +13,7 @@ export function MemberBadges({ member }: { member: Member | FormerMember }): Rea
     return <Badge label={t(member.removed ? "roster.removed" : "roster.left")} />;
   return (
     <>
-      {member.isStaff ? <Badge label={t("roster.staff")} /> : <RoleBadge role={member.role} />}
+      <RoleOrStaffBadge member={member} />
       {member.isAdmin && <Badge icon={ShieldCheck} label={t("roster.admin")} />}
       {!member.hasAccount && <Text variant="caption">{t("roster.noAccount")}</Text>}
     </>

@@ -1,5 +1,5 @@
 import type { CalendarEntry } from "@fantamates/domain/contract/events/schemas";
-import { Badge, DateBlock, Row, Text } from "@fantamates/ui";
+import { Badge, Row, Text } from "@fantamates/ui";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -12,6 +12,7 @@ import { UnsentBadge } from "../../availability/UnsentBadge";
 import { useAnswer, useIsOpenToAnswers } from "../../availability/use-answer";
 import { CallupBadge } from "../CallupBadge";
 import { eventTitle } from "../event-title";
+import { EventDate } from "../EventDate";
 
 interface EventRowProps {
   event: CalendarEntry;
@@ -30,7 +31,7 @@ export function EventRow({ event, compact }: EventRowProps): ReactNode {
   return (
     <Row
       title={eventTitle(t, event)}
-      leading={<DateBlock day={pattern(startsAt, "d")} month={pattern(startsAt, "MMM")} />}
+      leading={<EventDate startsAt={startsAt} />}
       subtitle={
         <>
           <Text variant="caption" width="100%" numberOfLines={2}>

@@ -1,5 +1,5 @@
 import type { MatchSummary } from "@fantamates/domain/contract/matches/schemas";
-import { Badge, Button, DateBlock, Figure, Row } from "@fantamates/ui";
+import { Badge, Button, Figure, Row } from "@fantamates/ui";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactNode } from "react";
@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useFormat } from "../../../i18n/format";
 import { dotted } from "../../../i18n/phrases";
+import { EventDate } from "../../events/EventDate";
 import { useDraftExpiry } from "../../lineups/lineup-state";
 import { LineupBadge } from "../../lineups/LineupBadge";
 import { matchTitle, noLineupText, placeText, resultText } from "../match-words";
@@ -42,12 +43,7 @@ export function MatchRow({ match }: { match: MatchSummary }): ReactNode {
   useDraftExpiry(match);
   return (
     <Row
-      leading={
-        <DateBlock
-          day={format.pattern(match.startsAt, "d")}
-          month={format.pattern(match.startsAt, "MMM")}
-        />
-      }
+      leading={<EventDate startsAt={match.startsAt} />}
       title={matchTitle(t, match)}
       subtitle={
         match.status === "scored"

@@ -15,7 +15,7 @@ import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
 import { MemberAvatar } from "../../roster/MemberAvatar";
-import { RoleBadge } from "../../roster/RoleBadge";
+import { RoleOrStaffBadge } from "../../roster/RoleOrStaffBadge";
 
 export function ProfileHeading({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
@@ -36,11 +36,7 @@ export function ProfileHeading({ member }: { member: Member }): ReactNode {
         </Text>
         <XStack alignItems="center" gap={space.sm}>
           <Wrap flex={1} paddingVertical={space.sm}>
-            {member.isStaff ? (
-              <Badge label={t("roster.staff")} />
-            ) : (
-              <RoleBadge role={member.role} />
-            )}
+            <RoleOrStaffBadge member={member} />
             {member.active && !member.isStaff && (
               <Badge label={t("profile.cost", { count: member.cost })} />
             )}
