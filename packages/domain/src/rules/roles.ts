@@ -5,3 +5,8 @@ export type RoleSlots = Record<Role, number>;
 
 export const DEFAULT_ROLE: Role = "MID";
 export const DEFAULT_COST = 10;
+
+/** Sorts from the keeper to the attack. */
+export function byRole(one: { role: Role }, other: { role: Role }): number {
+  return ROLES.indexOf(one.role) - ROLES.indexOf(other.role);
+}

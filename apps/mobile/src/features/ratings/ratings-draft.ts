@@ -2,7 +2,7 @@ import type { BodyInput, Reply } from "@fantamates/domain/contract/calls";
 import type { MatchResult } from "@fantamates/domain/contract/matches/match";
 import type { SheetPlayer } from "@fantamates/domain/contract/ratings/schemas";
 import { DID_NOT_PLAY, type Performance } from "@fantamates/domain/rules/player-score";
-import { ROLES } from "@fantamates/domain/rules/roles";
+import { byRole } from "@fantamates/domain/rules/roles";
 import type { Scoring } from "@fantamates/domain/rules/settings";
 
 export type RatingsSheet = Reply<"getRatingsSheet">;
@@ -61,9 +61,7 @@ export function linesOf(
 
 /** From the keeper to the attack. */
 export function linesByRole(draft: RatingsDraft, roster: Roster): RatingLine[] {
-  return linesOf(draft, roster).sort(
-    (a, b) => ROLES.indexOf(a.player.role) - ROLES.indexOf(b.player.role),
-  );
+  return linesOf(draft, roster).sort((a, b) => byRole(a.player, b.player));
 }
 
 export function draftOf(

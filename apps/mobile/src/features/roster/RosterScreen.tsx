@@ -1,6 +1,6 @@
 import type { Reply } from "@fantamates/domain/contract/calls";
 import type { FormerMember, RosterMember } from "@fantamates/domain/contract/roster/schemas";
-import { ROLES } from "@fantamates/domain/rules/roles";
+import { byRole } from "@fantamates/domain/rules/roles";
 import {
   Button,
   EmptyState,
@@ -72,9 +72,7 @@ function RosterList({ members, former }: Reply<"listMembers">): ReactNode {
   const { t } = useTranslation();
   const refresh = useRefresh();
   const staff = members.filter((member) => member.isStaff);
-  const players = ROLES.flatMap((role) =>
-    members.filter((member) => !member.isStaff && member.role === role),
-  );
+  const players = members.filter((member) => !member.isStaff).sort(byRole);
   const isAlone = members.length === 1;
 
   return (

@@ -1,6 +1,6 @@
 import type { SidesPlayer } from "@fantamates/domain/contract/sides/schemas";
 import { makeFairSides, type Sides } from "@fantamates/domain/rules/fair-sides";
-import { ROLES } from "@fantamates/domain/rules/roles";
+import { byRole } from "@fantamates/domain/rules/roles";
 import { useMemo } from "react";
 
 import { useDraft } from "../../state/drafts";
@@ -34,9 +34,7 @@ export function useSides(eventId: string, players: SidesPlayer[]): SidesState {
 
   const store = (sides: Sides): void => setDraft({ sides, wereIn: draft?.wereIn ?? areIn });
   const inRoleOrder = (ids: string[]): SidesPlayer[] =>
-    ROLES.flatMap((wanted) =>
-      players.filter(({ id, role }) => role === wanted && ids.includes(id)),
-    );
+    players.filter(({ id }) => ids.includes(id)).sort(byRole);
 
   return {
     sides: { bibs: inRoleOrder(bibs), shirts: inRoleOrder(shirts) },

@@ -2,7 +2,7 @@ import type { SavedLineup } from "@fantamates/domain/contract/lineups/lineup";
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
 import type { BestLineup } from "@fantamates/domain/rules/best-lineup";
 import { fieldedPicks } from "@fantamates/domain/rules/lineup-score";
-import { ROLES } from "@fantamates/domain/rules/roles";
+import { byRole } from "@fantamates/domain/rules/roles";
 import { Card, space, StatGrid, Text, XStack, YStack } from "@fantamates/ui";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
@@ -47,9 +47,7 @@ export function LineupColumn({ match, lineup, label }: LineupColumnProps): React
   const scoreOf = scoresIn(match);
   const substitutions = "substitutions" in lineup ? lineup.substitutions : [];
   const fielded = peopleNamed(fieldedPicks(lineup.picks, substitutions), match.people).sort(
-    (a, b) =>
-      ROLES.indexOf(a.role) - ROLES.indexOf(b.role) ||
-      scoreOf(b.id).fantaScore - scoreOf(a.id).fantaScore,
+    (a, b) => byRole(a, b) || scoreOf(b.id).fantaScore - scoreOf(a.id).fantaScore,
   );
   const target = match.people.find(({ id }) => id === lineup.modifierTarget);
 

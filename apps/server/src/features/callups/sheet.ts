@@ -1,5 +1,5 @@
 import type { CallupSheet } from "@fantamates/domain/contract/callups/schemas";
-import { ROLES } from "@fantamates/domain/rules/roles";
+import { byRole } from "@fantamates/domain/rules/roles";
 
 import { arrayOf } from "../../db/rows";
 import type { Database } from "../../db/tables";
@@ -56,7 +56,7 @@ export async function readCallupSheet(
 
   const candidates = invitees
     .filter(({ isStaff, calledUp }) => !isStaff || calledUp)
-    .sort((a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role))
+    .sort(byRole)
     .map((invitee) => ({
       ...invitee,
       calledUpLast: calledUpLast.has(invitee.id),

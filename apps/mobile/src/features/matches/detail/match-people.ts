@@ -1,14 +1,12 @@
 import type { MatchPerson } from "@fantamates/domain/contract/matches/match";
 import type { MatchDetail } from "@fantamates/domain/contract/matches/schemas";
-import { ROLES } from "@fantamates/domain/rules/roles";
+import { byRole } from "@fantamates/domain/rules/roles";
 
 import { peopleNamed } from "../../lineups/people";
 
 export function calledUpPeople({ people, callups }: MatchDetail): MatchPerson[] {
   const called = new Set(callups);
-  return ROLES.flatMap((role) =>
-    people.filter((person) => person.role === role && called.has(person.id)),
-  );
+  return people.filter(({ id }) => called.has(id)).sort(byRole);
 }
 
 /** Those who have a lineup in the match. */
