@@ -39,6 +39,7 @@ test("a coach imports a roster and a league's fixtures, and has a playable game"
       `04/05/${NEXT_YEAR};17.00;Old Boys;Bar & Sport`,
     ),
   );
+  await expect(page.getByText("No rows can be imported yet")).toBeVisible();
   await tap(page, /Your team in this file/);
   await page.getByRole("dialog").getByText("ASD Aurora").click();
   await expect(page.getByRole("checkbox", { name: "vs Old Boys" })).not.toBeChecked();

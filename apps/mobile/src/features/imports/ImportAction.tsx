@@ -42,8 +42,13 @@ export function ImportAction<Values>({
   });
   const error = source.error ?? importing.error;
   const { readable, toFix, ticked } = lines;
-  const isAllKnown = readable.length > 0 && readable.every(({ isKnown }) => isKnown);
-  const nothingToDo = t(isAllKnown ? "imports.nothingNew" : "imports.nothingTicked");
+
+  function whyBlocked(): string | null {
+    if (ticked.length > 0) return null;
+    if (readable.length === 0) return t("imports.nothingRead");
+    const isAllKnown = readable.every(({ isKnown }) => isKnown);
+    return t(isAllKnown ? "imports.nothingNew" : "imports.nothingTicked");
+  }
 
   return (
     <>
@@ -59,7 +64,7 @@ export function ImportAction<Values>({
             ? t(`imports.${subject}.apply`, { count: ticked.length })
             : t("imports.apply")
         }
-        blockedBy={ticked.length === 0 ? nothingToDo : null}
+        blockedBy={whyBlocked()}
         busy={importing.isPending || source.isReading}
         onPress={() => importing.mutate()}
       />

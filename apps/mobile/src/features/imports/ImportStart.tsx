@@ -33,7 +33,7 @@ export function ImportStart({
   const footer = (
     <>
       {source.error && <Banner tone="bad" message={errorText(source.error)} />}
-      {!action && (
+      {!action && !source.error && (
         <Text variant="caption" textAlign="center">
           {t(`imports.${subject}.formats`)}
         </Text>
