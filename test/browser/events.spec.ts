@@ -131,6 +131,20 @@ test("a player answers in one tap without signal, and the coach reads the reason
   await expect(page.getByText("1 in · 1 out · 5 to answer")).toBeVisible();
 });
 
+test("a long name stays whole beside In and Out on a narrow phone", async ({
+  page,
+  club,
+  openAs,
+}) => {
+  const name = "Papastathopoulos";
+  await club.coach.api.addMember({ teamId: club.teamId, body: { name } });
+  await page.setViewportSize({ width: 320, height: 844 });
+  await openAs(club.coach, `/event/${await club.addMatch()}/answers`);
+
+  const heightOf = (text: string) => page.getByText(text).evaluate((title) => title.clientHeight);
+  expect(await heightOf(name)).toBe(await heightOf("Gigi Ferri"));
+});
+
 test("Add to my calendar downloads the event as an .ics file", async ({ page, club, openAs }) => {
   await openAs(club.player, `/event/${await club.addMatch("2100-01-10T13:30:00Z")}`);
   const downloading = page.waitForEvent("download");
