@@ -29,6 +29,7 @@ const actionTarget: ViewStyle = {
   justifyContent: "center",
   minWidth: TAP,
   minHeight: TAP,
+  paddingVertical: space.lg,
   marginTop: -space.sm,
   marginBottom: -12,
 };
