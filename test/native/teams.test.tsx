@@ -113,6 +113,7 @@ test("the roster opens a member to edit", async () => {
   await type("Cost", "18");
   await tap("Save");
   await expectSent(app, "updateMember", { memberId: KEEPER.id, body: { cost: 18 } });
+  expect(app.callsTo("updateMember")[0]?.body).toEqual({ cost: 18 });
 });
 
 test("a removed member can be restored", async () => {
@@ -156,6 +157,7 @@ test("a scoring value is typed on a keypad with a minus sign, and kept in range"
   }
   fireEvent.press(screen.getByText("Save settings"));
   await expectSent(app, "updateSettings", { body: { scoring: { ownGoal: -1.2 } } });
+  expect(app.callsTo("updateSettings")[0]?.body).not.toHaveProperty("roleSlots");
 });
 
 test("the team's currency is chosen from a list", async () => {
@@ -164,7 +166,8 @@ test("the team's currency is chosen from a list", async () => {
   await tap(/^Currency/);
   await tap(/British Pound/);
   await tap("Save");
-  await expectSent(app, "updateTeam", { body: { currency: "GBP", timeZone: "Europe/Rome" } });
+  await expectSent(app, "updateTeam", { body: { currency: "GBP" } });
+  expect(app.callsTo("updateTeam")[0]?.body).toEqual({ currency: "GBP" });
 });
 
 test("recorded money is not given another currency without a question", async () => {

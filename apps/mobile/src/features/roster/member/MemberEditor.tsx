@@ -7,6 +7,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useTeamMutation } from "../../../data/team-queries";
 import { useApiForm } from "../../../forms/api-form";
+import { changedFields } from "../../../forms/changed-fields";
 import { FormSegmentedField, FormSwitchRow, FormTextField } from "../../../forms/fields";
 import { SubmitButton } from "../../../forms/SubmitButton";
 import { typedNumber } from "../../../forms/typed-number";
@@ -29,7 +30,7 @@ export function MemberEditor({ member }: { member: RosterMember }): ReactNode {
   const save = useTeamMutation("updateMember");
   const form = useApiForm("updateMember", {
     values: { name, role, cost: String(member.cost), isAdmin, isStaff },
-    toBody: (values) => ({ ...values, cost: typedNumber(values.cost) }),
+    toBody: (values) => changedFields(member, { ...values, cost: typedNumber(values.cost) }),
     onSubmit: (body) => save.mutateAsync({ memberId: member.id, body }),
     onDone: (saved) => {
       toast(t("common.saved"));

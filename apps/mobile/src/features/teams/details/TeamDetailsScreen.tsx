@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useTeamMutation, useTeamQuery } from "../../../data/team-queries";
 import { useApiForm } from "../../../forms/api-form";
+import { changedFields } from "../../../forms/changed-fields";
 import { FormChoiceField, FormTextField } from "../../../forms/fields";
 import { SubmitButton } from "../../../forms/SubmitButton";
 import { useCloseScreen } from "../../../shell/navigation";
@@ -27,7 +28,8 @@ export function TeamDetailsScreen(): ReactNode {
   const toast = useToast();
   const closeScreen = useCloseScreen("/manage");
   const confirm = useConfirm();
-  const { name, season, timeZone, currency } = useMembership().team;
+  const { team } = useMembership();
+  const { name, season, timeZone, currency } = team;
   const options = useTeamQuery("getTeamOptions");
   const save = useTeamMutation("updateTeam");
 
@@ -50,7 +52,7 @@ export function TeamDetailsScreen(): ReactNode {
 
   const form = useApiForm("updateTeam", {
     values: { name, season, timeZone, currency },
-    toBody: (values) => values,
+    toBody: (values) => changedFields(team, values),
     onSubmit: saveDetails,
     onDone: () => {
       toast(t("common.saved"));

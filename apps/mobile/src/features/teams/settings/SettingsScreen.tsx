@@ -8,6 +8,7 @@ import { useTranslation } from "react-i18next";
 import { useMembership } from "../../../data/membership";
 import { useTeamMutation } from "../../../data/team-queries";
 import { type ApiForm, useApiForm } from "../../../forms/api-form";
+import { changedFields } from "../../../forms/changed-fields";
 import { SubmitButton } from "../../../forms/SubmitButton";
 import { useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
@@ -38,7 +39,7 @@ export function SettingsScreen(): ReactNode {
   const save = useTeamMutation("updateSettings");
   const form = useApiForm("updateSettings", {
     values: { budget, lineupSize, roleSlots, scoring, modifiers, houseRules },
-    toBody: (values) => values,
+    toBody: (values) => changedFields(team, values),
     onSubmit: (body) => save.mutateAsync({ body }),
     onDone: () => {
       toast(t("settings.saved"));
