@@ -57,7 +57,7 @@ export function CallupActions({
 }: Callup & { checklist: Checklist }): ReactNode {
   const { t } = useTranslation();
   const toast = useToast();
-  const [isSharing, setIsSharing] = useState(false);
+  const [savedSquad, setSavedSquad] = useState<Callup["squad"] | null>(null);
   const { hasChanges, isSaving, meetingProblem, save } = checklist;
   const count = callup.squad.length;
 
@@ -87,10 +87,12 @@ export function CallupActions({
           label={t("common.share")}
           busy={isSaving}
           disabled={count === 0 || !!meetingProblem}
-          onPress={async () => setIsSharing(await save())}
+          onPress={async () => (await save()) && setSavedSquad(callup.squad)}
         />
       </XStack>
-      {isSharing && <MessageSheet {...callup} onClose={() => setIsSharing(false)} />}
+      {savedSquad && (
+        <MessageSheet match={callup.match} squad={savedSquad} onClose={() => setSavedSquad(null)} />
+      )}
     </>
   );
 }
