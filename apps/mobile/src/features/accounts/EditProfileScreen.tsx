@@ -7,7 +7,7 @@ import { useApiMutation } from "../../data/account-queries";
 import { useMe } from "../../data/me";
 import { useApiForm } from "../../forms/api-form";
 import { FormProblem } from "../../forms/fields";
-import { goBack } from "../../shell/navigation";
+import { useCloseScreen } from "../../shell/navigation";
 import { StackScreen } from "../../shell/StackScreen";
 import { AvatarEditor } from "../avatars/AvatarEditor";
 import { AccountField } from "./AccountField";
@@ -17,13 +17,14 @@ export function EditProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const { first } = useLocalSearchParams<{ first?: string }>();
   const backTo = first ? "/" : "/account";
+  const closeScreen = useCloseScreen(backTo);
   const { displayName } = useMe().user;
   const save = useApiMutation("updateProfile");
   const form = useApiForm("updateProfile", {
     values: { displayName: first ? "" : displayName },
     toBody: (values) => values,
     onSubmit: (body) => save.mutateAsync({ body }),
-    onDone: () => goBack(backTo),
+    onDone: closeScreen,
   });
 
   return (

@@ -7,7 +7,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamAction, useTeamQuery } from "../../data/team-queries";
-import { goBack } from "../../shell/navigation";
+import { goBack, useCloseScreen } from "../../shell/navigation";
 import { QueryView } from "../../shell/QueryView";
 import { StackScreen } from "../../shell/StackScreen";
 import { RosterPlayerRow } from "./RosterPlayerRow";
@@ -15,10 +15,11 @@ import { RosterPlayerRow } from "./RosterPlayerRow";
 function UnclaimedPlayers({ players, claimedId }: Reply<"getOwnClaim">): ReactNode {
   const { t } = useTranslation();
   const answer = useTeamAction("setOwnClaim");
+  const closeScreen = useCloseScreen();
   const claimed = players.find(({ id }) => id === claimedId);
 
   async function claim(playerId: string | null): Promise<void> {
-    if ((await answer.run({ body: { playerId } })) && playerId) goBack();
+    if ((await answer.run({ body: { playerId } })) && playerId) closeScreen();
   }
 
   function row(player: Member): ReactNode {
@@ -69,11 +70,12 @@ function UnclaimedPlayers({ players, claimedId }: Reply<"getOwnClaim">): ReactNo
 
 export function ClaimScreen(): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const query = useTeamQuery("getOwnClaim");
   const answer = useTeamAction("setOwnClaim");
 
   async function answerNobody(): Promise<void> {
-    if (await answer.run({ body: { playerId: null } })) goBack();
+    if (await answer.run({ body: { playerId: null } })) closeScreen();
   }
 
   const footer = query.data?.claimedId ? (

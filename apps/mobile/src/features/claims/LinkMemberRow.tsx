@@ -6,12 +6,13 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useTeamQuery } from "../../data/team-queries";
-import { goBack } from "../../shell/navigation";
+import { useCloseScreen } from "../../shell/navigation";
 import { useLink } from "./use-link";
 
 /** For someone who is on the roster twice: once as an admin added them, once as they joined. */
 export function LinkMemberRow({ member }: { member: Member }): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen("/manage/roster");
   const link = useLink();
   const [isChoosing, setChoosing] = useState(false);
   const members = useTeamQuery("listMembers").data?.members ?? [];
@@ -21,7 +22,7 @@ export function LinkMemberRow({ member }: { member: Member }): ReactNode {
     const other = others.find(({ id }) => id === otherId);
     if (!other) return;
     const [joiner, player] = member.hasAccount ? [member, other] : [other, member];
-    if (await link.run({ joiner, player })) goBack("/manage/roster");
+    if (await link.run({ joiner, player })) closeScreen();
   }
 
   if (!member.active || others.length === 0) return null;

@@ -6,13 +6,14 @@ import { useTranslation } from "react-i18next";
 
 import { useApiAction, useApiMutation } from "../../../data/account-queries";
 import { useApiForm } from "../../../forms/api-form";
-import { goBack } from "../../../shell/navigation";
+import { useCloseScreen } from "../../../shell/navigation";
 import { CodeFields } from "../magic-link/CodeFields";
 
 export type ChangeRequest = BodyInput<"requestEmailChange">;
 
 export function NewAddressCode({ asked }: { asked: ChangeRequest }): ReactNode {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen("/account");
   const toast = useToast();
   const email = asked.email.trim();
   const request = useApiAction("requestEmailChange");
@@ -23,7 +24,7 @@ export function NewAddressCode({ asked }: { asked: ChangeRequest }): ReactNode {
     onSubmit: (body) => change.mutateAsync({ body }),
     onDone() {
       toast(t("accounts.address.change.done"));
-      goBack("/account");
+      closeScreen();
     },
     fieldFor: { address_code_wrong: "code" },
     askBeforeLeaving: false,

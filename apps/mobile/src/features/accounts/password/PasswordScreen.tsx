@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { useApiMutation } from "../../../data/account-queries";
 import { useApiForm } from "../../../forms/api-form";
 import { FormProblem } from "../../../forms/fields";
-import { goBack } from "../../../shell/navigation";
+import { goBack, useCloseScreen } from "../../../shell/navigation";
 import { StackScreen } from "../../../shell/StackScreen";
 import { AccountField } from "../AccountField";
 import { CodeIfNeeded } from "./CodeIfNeeded";
@@ -18,6 +18,7 @@ export function PasswordScreen(): ReactNode {
   const toast = useToast();
   const { offer } = useLocalSearchParams<{ offer?: string }>();
   const backTo = offer ? "/" : "/account";
+  const closeScreen = useCloseScreen(backTo);
   const question = usePasswordQuestion(offer !== undefined);
   const save = useApiMutation("setPassword");
   const form = useApiForm("setPassword", {
@@ -26,7 +27,7 @@ export function PasswordScreen(): ReactNode {
     onSubmit: (body) => save.mutateAsync({ body }).catch(question.askIfRefused),
     onDone() {
       toast(t("accounts.password.saved"));
-      goBack(backTo);
+      closeScreen();
     },
     fieldFor: { password_wrong: "currentPassword" },
     askBeforeLeaving: false,
