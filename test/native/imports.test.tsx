@@ -87,6 +87,16 @@ test("a pasted list stays in its field when there is no connection", async () =>
   expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
 });
 
+test("a typed list is not left from its review without a question", async () => {
+  const previewRoster = { ...LAYOUT, rows: [] };
+  await openApp("/manage/import-roster", { script: { previewRoster } });
+  fireEvent.changeText(await screen.findByLabelText("Or paste a list from your chat"), "1. Ugo Re");
+  await tap("Read the list");
+  await screen.findByText("Pasted list");
+  await tap("Back");
+  expect(await screen.findByText("Leave without saving?")).toBeOnTheScreen();
+});
+
 test("a past match is left out until it is ticked, and then asked about", async () => {
   const row = {
     row: 2,

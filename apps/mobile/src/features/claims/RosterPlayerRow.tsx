@@ -19,7 +19,7 @@ export function RosterPlayerRow({ player, ...row }: RosterPlayerRowProps): React
       subtitle={
         <>
           <RoleBadge role={player.role} />
-          <Text variant="caption">{t("claims.credits", { count: player.cost })}</Text>
+          <Text variant="caption">{t("roster.cost", { count: player.cost })}</Text>
         </>
       }
     />

@@ -14,6 +14,8 @@ export interface ImportActionProps<Values> {
   subject: "roster" | "fixtures";
   source: Pick<FilePreview<unknown, unknown>, "shown" | "error" | "isReading" | "close">;
   lines: ImportLines<Values>;
+  /** The rows were typed, and are in no file to come back to. */
+  hasTyped?: boolean;
   /** Resolves to null if the person thinks better of it. */
   onImport: (rows: Values[]) => Promise<ImportOutcome | null>;
 }
@@ -22,6 +24,7 @@ export function ImportAction<Values>({
   subject,
   source,
   lines,
+  hasTyped = false,
   onImport,
 }: ImportActionProps<Values>): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +32,7 @@ export function ImportAction<Values>({
   const toast = useToast();
   const closeScreen = useCloseScreen("/manage");
   const isImported = useRef(false);
-  useLeaveGuard(lines.hasChanges, () => isImported.current);
+  useLeaveGuard(hasTyped || lines.hasChanges, () => isImported.current);
 
   const importing = useMutation({
     mutationFn: () => onImport(lines.ticked),

@@ -17,7 +17,7 @@ export function WhenAndWhere({ match }: { match: MatchSummary }): ReactNode {
       <Text color="$onNavy">
         {dotted(
           `${format.nearDay(match.startsAt, now)} ${format.time(match.startsAt)}`,
-          match.meetAt && t("matches.meet", { time: format.time(match.meetAt) }),
+          match.meetAt && t("events.detail.meet", { time: format.time(match.meetAt) }),
         )}
       </Text>
       {match.place ? (

@@ -36,7 +36,7 @@ export function SeasonRow({ season }: { season: Season }): ReactNode {
         </>
       }
       trailing={
-        champion && <Figure value={format.points(champion.total)} unit={t("seasons.points")} />
+        champion && <Figure value={format.points(champion.total)} unit={t("matches.pointsUnit")} />
       }
       highlight={viewed ? viewed.id === id : isCurrent}
       chevron

@@ -20,10 +20,10 @@ export function ImportRosterScreen(): ReactNode {
     api.previewRoster({ teamId, body, query }),
   );
 
-  const preview = source.shown?.preview;
-  if (preview) return <RosterReview key={preview.sheet} source={source} preview={preview} />;
-
   const hasTyped = pasted.trim() !== "";
+  const preview = source.shown?.preview;
+  if (preview) return <RosterReview key={preview.sheet} {...{ source, preview, hasTyped }} />;
+
   const readList = {
     label: t("imports.roster.readList"),
     onPress: () =>

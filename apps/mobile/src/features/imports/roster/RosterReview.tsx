@@ -17,6 +17,7 @@ import { PlayerEditor } from "./PlayerEditor";
 
 interface RosterReviewProps {
   source: FilePreview<QueryInput<"previewRoster">, RosterPreview>;
+  hasTyped: boolean;
   preview: RosterPreview;
 }
 
@@ -53,14 +54,12 @@ function PlayerDetails({ role, cost, isStaff }: PlayerDraft): ReactNode {
   return (
     <>
       {role && <RoleBadge role={role} />}
-      {cost !== null && (
-        <Text variant="caption">{t("imports.roster.credits", { count: cost })}</Text>
-      )}
+      {cost !== null && <Text variant="caption">{t("roster.cost", { count: cost })}</Text>}
     </>
   );
 }
 
-export function RosterReview({ source, preview }: RosterReviewProps): ReactNode {
+export function RosterReview({ source, preview, hasTyped }: RosterReviewProps): ReactNode {
   const { t } = useTranslation();
   const lines = useImportLines(useMemo(() => linesOf(preview, t), [preview, t]));
   const importRoster = useTeamMutation("importRoster");
@@ -69,6 +68,7 @@ export function RosterReview({ source, preview }: RosterReviewProps): ReactNode 
     <ImportReview
       subject="roster"
       source={source}
+      hasTyped={hasTyped}
       lines={lines}
       viewOf={({ values }) => ({ title: values.name, details: <PlayerDetails {...values} /> })}
       Editor={PlayerEditor}

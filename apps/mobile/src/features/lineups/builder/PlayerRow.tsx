@@ -39,7 +39,7 @@ export function PlayerRow({ player, trailing, ...row }: PlayerRowProps): ReactNo
       subtitle={<PlayerFacts player={player} />}
       trailing={
         <XStack alignItems="center" gap={space.md}>
-          <Figure value={String(player.cost)} unit={t("lineups.credits", { count: player.cost })} />
+          <Figure value={String(player.cost)} unit={t("roster.credits", { count: player.cost })} />
           {trailing}
         </XStack>
       }

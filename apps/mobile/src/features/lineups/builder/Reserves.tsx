@@ -48,7 +48,7 @@ export function Reserves({ builder }: { builder: Builder }): ReactNode {
             label: player.name,
             hint: dotted(
               t(`common.roles.${player.role}`),
-              `${player.cost} ${t("lineups.credits", { count: player.cost })}`,
+              t("roster.cost", { count: player.cost }),
               doubtAbout(t, player),
             ),
           }))}
