@@ -58,6 +58,9 @@ test("the editor asks before a kickoff in the past, and names what a deletion lo
   await openAs(coach, `/event/${matchId}/edit`);
 
   await page.getByLabel("Date", { exact: true }).fill("2020-01-05");
+  await coach.api.updateMember({ teamId, memberId: player.memberId, body: { isAdmin: true } });
+  await player.api.updateEvent({ teamId, eventId: matchId, body: { place: "The other admin’s" } });
+  await expect(page.getByLabel("Place")).toHaveValue("The other admin’s");
   await button(page, "Save").click();
   await button(page, "Save and lock").click();
   await button(page, "Edit").click();

@@ -1,11 +1,13 @@
 import type { EventDetail } from "@fantamates/domain/contract/events/schemas";
 import { SERIES_SCOPES } from "@fantamates/domain/rules/weekly-repeats";
+import { type LocalTime, toInstant } from "@fantamates/domain/rules/zoned-time";
 import { useToast } from "@fantamates/ui";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
 import { useMembership } from "../../../data/membership";
+import { useServerClock } from "../../../data/server-time";
 import { useTeamMutation } from "../../../data/team-queries";
 import { useApiForm } from "../../../forms/api-form";
 import { FormSegmentedField } from "../../../forms/fields";
@@ -27,20 +29,31 @@ function Editor({ event }: { event: EventDetail }): ReactNode {
   const format = useFormat();
   const toast = useToast();
   const update = useTeamMutation("updateEvent");
-  const [opened] = useState(() => valuesOf(event, timeZone));
+  const clock = useServerClock();
+  const stored = valuesOf(event, timeZone);
   const eventPage = `/event/${event.id}`;
 
+  /** A cancelled event that is given another day to come is on again. */
+  function isRescheduled(local: LocalTime): boolean {
+    if (event.status !== "cancelled" || local.date === stored.date) return false;
+    const start = toInstant(local, timeZone);
+    return start !== null && start > clock();
+  }
+
   const form = useApiForm("updateEvent", {
-    defaultValues: opened,
+    values: stored,
     fieldFor: FIELD_FOR,
-    toBody: (values) => toChanges(values, opened, timeZone),
+    toBody: (values) => ({
+      ...toChanges(values, stored, timeZone),
+      status: isRescheduled(values) ? ("scheduled" as const) : undefined,
+    }),
     onSubmit: (body) => update.mutateAsync({ eventId: event.id, body }),
     onDone() {
       toast(t("common.saved"));
       goBack(eventPage);
     },
   });
-  const scope = useWatch({ control: form.control, name: "scope" });
+  const [scope, date, time] = useWatch({ control: form.control, name: ["scope", "date", "time"] });
   useMeetingFollowsStart(form, event);
 
   return (
@@ -48,7 +61,7 @@ function Editor({ event }: { event: EventDetail }): ReactNode {
       title={t("events.editor.editTitle")}
       subtitle={`${eventTitle(t, event)} · ${format.day(event.startsAt)}`}
       backTo={eventPage}
-      footer={<SaveEvent form={form} stored={event} />}
+      footer={<SaveEvent form={form} stored={event} restores={isRescheduled({ date, time })} />}
     >
       {event.following > 0 && (
         <FormSegmentedField

@@ -25,9 +25,10 @@ function effectOf(
 interface SaveEventProps {
   form: ApiForm<EventValues>;
   stored?: TeamEvent;
+  restores?: boolean;
 }
 
-export function SaveEvent({ form, stored }: SaveEventProps): ReactNode {
+export function SaveEvent({ form, stored, restores }: SaveEventProps): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useMembership().team;
   const clock = useServerClock();
@@ -54,7 +55,11 @@ export function SaveEvent({ form, stored }: SaveEventProps): ReactNode {
   return (
     <>
       <FormProblem form={{ problem }} />
-      <MainAction label={t("common.save")} busy={form.formState.isSubmitting} onPress={save} />
+      <MainAction
+        label={t(restores ? "events.restore.withSave" : "common.save")}
+        busy={form.formState.isSubmitting}
+        onPress={save}
+      />
     </>
   );
 }

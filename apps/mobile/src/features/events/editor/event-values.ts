@@ -91,12 +91,12 @@ export function toNewEvent(values: EventValues, timeZone: string): BodyInput<"cr
 /** Only what was edited, so that later weeks and another admin's changes keep the rest. */
 export function toChanges(
   values: EventValues,
-  opened: EventValues,
+  stored: EventValues,
   timeZone: string,
 ): BodyInput<"updateEvent"> {
   const event = toNewEvent(values, timeZone);
   const ifEdited = <Value>(value: Value, ...names: (keyof EventValues)[]): Value | undefined =>
-    names.some((name) => values[name] !== opened[name]) ? value : undefined;
+    names.some((name) => values[name] !== stored[name]) ? value : undefined;
 
   return {
     type: ifEdited(event.type, "type"),

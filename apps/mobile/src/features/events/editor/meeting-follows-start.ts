@@ -20,7 +20,10 @@ export function useMeetingFollowsStart(
     return watch((_values, { name, type }) => {
       if (name === "meetTime" && type === "change") isSetByHand.current = true;
       const start = name === "time" && !isSetByHand.current && toInstant(getValues(), timeZone);
-      if (start) setValue("meetTime", toLocal(new Date(start.getTime() - leadMs), timeZone).time);
+      if (start)
+        setValue("meetTime", toLocal(new Date(start.getTime() - leadMs), timeZone).time, {
+          shouldDirty: true,
+        });
     }).unsubscribe;
   }, [watch, getValues, setValue, startsAt, meetAt, timeZone]);
 }
