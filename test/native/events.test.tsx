@@ -49,7 +49,7 @@ test("the reminder names the silent, links to the event and holds no reason", as
   const share = jest.spyOn(Share, "share").mockResolvedValue({ action: "sharedAction" });
   await openApp(`${PAGE}/answers`, { script: { getEvent: EVENT } });
   expect(await screen.findByText("Sore ankle")).toBeOnTheScreen();
-  await tap("Remind the silent");
+  await tap("Remind those who have not answered");
 
   expect(share.mock.lastCall?.[0].message?.split("\n")).toEqual([
     "ASD Aurora – vs Dog & Duck, Sun 10 Jan, 14:30",
@@ -62,6 +62,19 @@ test("a cancelled event waits for no answers, and offers admins no call-up", asy
   await openApp(PAGE, { script: { getEvent: { ...EVENT, status: "cancelled" } } });
   expect(await screen.findByText("0 in · 1 out")).toBeOnTheScreen();
   expect(screen.queryByText("For admins")).toBeNull();
+});
+
+test("a cancelled match that is given a new day is on again", async () => {
+  const app = await openApp(`${PAGE}/edit`, {
+    script: { getEvent: { ...EVENT, status: "cancelled" }, updateEvent: FIXTURE },
+  });
+  await pick("Date", "2099-03-21");
+  await tap("Save and restore");
+
+  await screen.findByText("Saved");
+  expect(app.callsTo("updateEvent")).toMatchObject([
+    { body: { status: "scheduled", startsAt: expect.stringMatching(/^2099-03-21/) } },
+  ]);
 });
 
 describe("the editor's pickers", () => {

@@ -8,7 +8,7 @@ import { useTranslation } from "react-i18next";
 
 import { useFormat } from "../../../i18n/format";
 import { AdminLinks } from "../../events/AdminLinks";
-import { shortName } from "../../lineups/people";
+import { shirtName } from "../../lineups/people";
 import { managersOf } from "./match-people";
 
 export function MatchLinks({ match }: { match: MatchDetail }): ReactNode {
@@ -29,7 +29,7 @@ export function MatchLinks({ match }: { match: MatchDetail }): ReactNode {
         <Row
           icon={Shirt}
           title={t("matches.lineupsSaved", { count: managers.length })}
-          subtitle={format.list(managers.map(shortName))}
+          subtitle={format.list(managers.map((person) => shirtName(person, match.people)).sort())}
         />
       )}
     </AdminLinks>
