@@ -2,6 +2,7 @@ import { memo, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { Text } from "../basics/Text";
+import { CONFINED_TEXT_SCALE } from "../theme/measures";
 
 export const Figure = memo(function Figure({
   value,
@@ -15,7 +16,11 @@ export const Figure = memo(function Figure({
       <Text variant="heading" fontSize={17}>
         {value}
       </Text>
-      {unit ? <Text variant="micro">{unit}</Text> : null}
+      {unit ? (
+        <Text variant="micro" maxFontSizeMultiplier={CONFINED_TEXT_SCALE}>
+          {unit}
+        </Text>
+      ) : null}
     </View>
   );
 });

@@ -34,7 +34,7 @@ export function EventRow({ event, compact }: EventRowProps): ReactNode {
       leading={<EventDate startsAt={startsAt} />}
       subtitle={
         <>
-          <Text variant="caption" width="100%" numberOfLines={2}>
+          <Text variant="caption" width="100%" numberOfLines={3}>
             {dotted(`${pattern(startsAt, "EEE")} ${time(startsAt)}`, place)}
           </Text>
           {event.status === "cancelled" && <Badge tone="bad" label={t("events.cancelled")} />}
