@@ -42,13 +42,13 @@ export function AdminLinks({ event, calledUpCount: count, children }: AdminLinks
   const calledUp = count > 0 ? t("callups.count", { count }) : t("callups.nobody");
 
   return (
-    <Section title={t("matches.links.title")}>
+    <Section title={t("events.links.title")}>
       <RowGroup>
         {offered.map((name) => (
           <Row
             key={name}
             icon={LINKS[name].icon}
-            title={t(name === "attendance" ? "attendance.title" : `matches.links.${name}`)}
+            title={t(`events.links.${name}`)}
             subtitle={name === "callups" && calledUp}
             chevron
             onPress={() => router.push(LINKS[name].href(event.id))}

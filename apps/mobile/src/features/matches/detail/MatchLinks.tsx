@@ -21,7 +21,7 @@ export function MatchLinks({ match }: { match: MatchDetail }): ReactNode {
     <AdminLinks event={{ id, type: "match", status }} calledUpCount={callups.length}>
       <Row
         icon={Pencil}
-        title={t("matches.links.edit")}
+        title={t("events.links.editMatch")}
         chevron
         onPress={() => router.push(`/event/${id}/edit`)}
       />
