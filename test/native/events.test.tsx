@@ -139,6 +139,26 @@ describe("deleting an event with unsaved edits", () => {
   });
 });
 
+test("the editor follows a postponement, so that a new kickoff does not undo it", async () => {
+  const app = await openApp(`${PAGE}/edit`, { script: { getEvent: EVENT, updateEvent: FIXTURE } });
+  await pick("Kickoff", "20:00");
+  app.script.getEvent = {
+    ...EVENT,
+    startsAt: "2100-01-17T13:30:00.000Z",
+    meetAt: "2100-01-17T12:30:00.000Z",
+  };
+  app.announceChange(TEAM.id);
+  await screen.findByText(/· Sun 17 Jan/);
+  await tap("Save");
+
+  await screen.findByText("Saved");
+  expect(app.callsTo("updateEvent")[0]?.body).toEqual({
+    startsAt: "2100-01-17T19:00:00.000Z",
+    meetAt: "2100-01-17T18:00:00.000Z",
+    scope: "one",
+  });
+});
+
 describe("Add to my calendar", () => {
   const isIos = Platform.OS === "ios";
   const openForm = createEventInCalendarAsync as jest.Mock;
