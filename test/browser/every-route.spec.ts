@@ -97,3 +97,18 @@ for (const [round, colorScheme] of ROUNDS.entries()) {
     await visitEach(page, files, club);
   });
 }
+
+test("a question over a sheet is accessible, and so is the sheet afterwards", async ({
+  page,
+  server,
+  openAs,
+}) => {
+  const club = await furnishClub(server);
+  await openAs(club.coach, `/manage/fees/${club.ids.memberId}`);
+  await page.getByRole("button", { name: /1 Oct 2026/ }).click();
+  await tap(page, "Delete payment");
+  await expect(page.getByRole("dialog", { name: /^Delete/ })).toBeVisible();
+  expect(await seriousViolations(page)).toEqual([]);
+  await tap(page, "Cancel");
+  await expect(page.getByRole("dialog").getByRole("textbox").first()).toBeVisible();
+});

@@ -1,13 +1,15 @@
 import type { ReactNode } from "react";
-import { Modal } from "react-native";
+import { Modal, Platform } from "react-native";
 
 export interface LayerProps {
   title: string;
   onClose: () => void;
+  /** Another layer lies on top. */
+  covered?: boolean;
   children: ReactNode;
 }
 
-export function ModalLayer({ title, onClose, children }: LayerProps): ReactNode {
+export function ModalLayer({ title, onClose, covered, children }: LayerProps): ReactNode {
   return (
     <Modal
       transparent
@@ -15,6 +17,8 @@ export function ModalLayer({ title, onClose, children }: LayerProps): ReactNode 
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
+      // A phone hides a covered modal from screen readers by itself.
+      aria-hidden={Platform.OS === "web" && covered}
       onRequestClose={onClose}
     >
       {children}

@@ -1,6 +1,6 @@
 import { XStack, YStack } from "@tamagui/stacks";
 import X from "lucide-react-native/icons/x";
-import { type ReactNode, useEffect, useEffectEvent, useId } from "react";
+import { type ReactNode, use, useEffect, useEffectEvent, useId } from "react";
 import { ScrollView, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -12,7 +12,7 @@ import { COLUMN_WIDTH, radius, space, TAP } from "../theme/measures";
 import { useUi } from "../theme/ui-context";
 import { ModalLayer } from "./ModalLayer";
 import { OverlayHost } from "./OverlayHost";
-import { useOverlayActions } from "./OverlayProvider";
+import { OverlaysContext, useOverlayActions } from "./OverlayProvider";
 import { Scrim } from "./Scrim";
 
 interface SheetProps {
@@ -41,6 +41,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const floats = useWindowDimensions().width > SHEET_WIDTH;
   const id = useId();
+  const { question, topSheet = id } = use(OverlaysContext);
   const close = useEffectEvent(onClose);
   useEffect(
     () => (open ? raiseSheet({ id, close: () => close() }) : undefined),
@@ -49,7 +50,7 @@ export function Sheet({
   if (!open) return null;
 
   return (
-    <ModalLayer title={title} onClose={onClose}>
+    <ModalLayer title={title} onClose={onClose} covered={!!question || topSheet !== id}>
       <KeyboardRoom
         style={{ justifyContent: floats ? "center" : "flex-end", paddingTop: insets.top + TAP }}
       >
