@@ -57,8 +57,10 @@ test("the name that an admin gives holds in that team, until its owner takes ano
   });
   expect(await player.api.getMe()).toMatchObject(named("Luca Rossi", "Rossi Sr"));
 
-  await player.api.updateProfile({ body: { displayName: "Luca Neri" } });
-  expect(await player.api.getMe()).toMatchObject(named("Luca Neri", "Luca Neri"));
+  for (const displayName of ["Luca Rossi", "Luca Neri"]) {
+    await player.api.updateProfile({ body: { displayName } });
+    expect(await player.api.getMe()).toMatchObject(named(displayName, displayName));
+  }
 });
 
 test("many roles and costs change together, or not at all", async () => {

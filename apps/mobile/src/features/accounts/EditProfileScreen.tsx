@@ -4,8 +4,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useApiMutation } from "../../data/account-queries";
-import { useMe } from "../../data/me";
+import { useChosenMembership, useMe } from "../../data/me";
 import { useApiForm } from "../../forms/api-form";
+import { changedFields } from "../../forms/changed-fields";
 import { FormProblem } from "../../forms/fields";
 import { useCloseScreen } from "../../shell/navigation";
 import { StackScreen } from "../../shell/StackScreen";
@@ -18,11 +19,13 @@ export function EditProfileScreen(): ReactNode {
   const { first } = useLocalSearchParams<{ first?: string }>();
   const backTo = first ? "/" : "/account";
   const closeScreen = useCloseScreen(backTo);
-  const { displayName } = useMe().user;
+  const { user } = useMe();
+  // A claim or an admin may have given them another name in this team.
+  const name = useChosenMembership()?.member.name ?? user.displayName;
   const save = useApiMutation("updateProfile");
   const form = useApiForm("updateProfile", {
-    values: { displayName: first ? "" : displayName },
-    toBody: (values) => values,
+    values: { displayName: first ? "" : name },
+    toBody: (values) => (first ? values : changedFields({ displayName: name }, values)),
     onSubmit: (body) => save.mutateAsync({ body }),
     onDone: closeScreen,
   });

@@ -15,7 +15,7 @@ export async function changeProfile(write: AccountWrite, changes: ProfileChanges
   } = changes;
 
   // A team may know them by another name, which a new photo leaves alone.
-  const name = displayName === account.display_name ? undefined : displayName;
+  const name = changes.displayName;
   if (name !== undefined || avatarUrl !== account.avatar_url) {
     await lockOwnMemberships(write);
     await db

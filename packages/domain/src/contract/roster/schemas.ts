@@ -47,7 +47,7 @@ export const rosterSchemas = {
     }),
   },
   updateMember: {
-    summary: "Change a member. Only a player without an account can be renamed.",
+    summary: "Change a member. A name given here holds in this team alone.",
     body: newPlayer.extend({ isAdmin: z.boolean() }).partial(),
     reply: member,
   },
