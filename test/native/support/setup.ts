@@ -1,14 +1,19 @@
 import "react-native-gesture-handler/jestSetup";
 import "@testing-library/react-native/dont-cleanup-after-each";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { cleanupAsync, configure } from "@testing-library/react-native";
+import { cleanupAsync, configure, screen } from "@testing-library/react-native";
 
+import { looseText } from "./loose-text";
 import { keychain } from "./phone";
 
 configure({ asyncUtilTimeout: 10_000 });
 
 // The library's own clean-up waits a turn first, in which the app's timers would render outside act.
-afterEach(() => cleanupAsync());
+afterEach(async () => {
+  const loose = screen.isDetached ? [] : looseText(screen.toJSON());
+  await cleanupAsync();
+  if (loose.length > 0) throw new Error(`Text outside a Text: ${JSON.stringify(loose)}`);
+});
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

@@ -53,7 +53,7 @@ export function ProfileHeading({ member }: { member: Member }): ReactNode {
               }
             />
           )}
-        </XStack>{" "}
+        </XStack>
       </YStack>
     </XStack>
   );
