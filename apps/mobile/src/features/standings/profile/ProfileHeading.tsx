@@ -38,7 +38,7 @@ export function ProfileHeading({ member }: { member: Member }): ReactNode {
           <Wrap flex={1} paddingVertical={space.sm}>
             <RoleOrStaffBadge member={member} />
             {member.active && !member.isStaff && (
-              <Badge label={t("profile.cost", { count: member.cost })} />
+              <Badge label={t("roster.cost", { count: member.cost })} />
             )}
             {member.isAdmin && <Badge label={t("roster.admin")} />}
             {!member.active && <Badge label={t("profile.formerMember")} />}
